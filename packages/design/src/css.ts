@@ -1,0 +1,32 @@
+import { duration, fontSize, palettes, radius, spacing } from './tokens';
+
+/** Returns a style sheet with every token as a custom property, such as `--color-text-muted`. */
+export function buildTokenStyleSheet(): string {
+  return `/* Generated from packages/design by \`npm run generate\`. */
+:root {
+  color-scheme: light dark;
+${formatProperties('color', palettes.light, '')}
+${formatProperties('spacing', spacing, 'px')}
+${formatProperties('radius', radius, 'px')}
+${formatProperties('font-size', fontSize, 'px')}
+${formatProperties('duration', duration, 'ms')}
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+${formatProperties('color', palettes.dark, '').replaceAll('  ', '    ')}
+  }
+}
+`;
+}
+
+function formatProperties(
+  prefix: string,
+  tokens: Record<string, string | number>,
+  unit: string
+): string {
+  return Object.entries(tokens)
+    .map(([name, value]) => `  --${prefix}-${name.replace(/[A-Z]/g, '-$&')}: ${value}${unit};`)
+    .join('\n')
+    .toLowerCase();
+}
