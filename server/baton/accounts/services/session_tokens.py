@@ -1,0 +1,41 @@
+from datetime import timedelta
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from baton.accounts.models import SessionToken, User
+from baton.accounts.selectors import list_valid_session_tokens
+from baton.common.broadcast import publish_broadcast
+from baton.common.identifiers import generate_token, hash_token
+
+TOKEN_REVOKED_TOPIC = "token_revoked"
+LAST_USED_RESOLUTION = timedelta(hours=1)
+
+
+def create_session_token(*, user: User, device_name: str = "") -> str:
+    """Return a new token. Only its hash is stored."""
+    token = generate_token()
+    SessionToken.objects.create(user=user, token_hash=hash_token(token), device_name=device_name)
+    return token
+
+
+def authenticate_session_token(*, token: str) -> SessionToken | None:
+    """Return the valid session for `token`, and restart its idle timeout."""
+    try:
+        session = (
+            list_valid_session_tokens().select_related("user").get(token_hash=hash_token(token))
+        )
+    except SessionToken.DoesNotExist:
+        return None
+    now = timezone.now()
+    if now - session.last_used_at > LAST_USED_RESOLUTION:
+        SessionToken.objects.filter(id=session.id).update(last_used_at=now)
+    return session
+
+
+@transaction.atomic
+def revoke_session_token(*, token_id: UUID) -> None:
+    """Delete the session, and close its sockets in every web process."""
+    SessionToken.objects.filter(id=token_id).delete()
+    publish_broadcast(TOKEN_REVOKED_TOPIC, token_id=str(token_id))

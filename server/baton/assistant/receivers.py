@@ -1,0 +1,26 @@
+from typing import Any
+
+from django.dispatch import receiver
+
+from baton.assistant.services.replies import enqueue_reply
+from baton.conversations.models import Conversation, Message, ModeChange
+from baton.conversations.signals import message_received, mode_changed
+
+
+@receiver(message_received)
+def handle_message_received(message: Message, **kwargs: Any) -> None:
+    _enqueue_scheduled_reply(message.conversation)
+
+
+@receiver(mode_changed)
+def handle_mode_changed(mode_change: ModeChange, **kwargs: Any) -> None:
+    _enqueue_scheduled_reply(mode_change.conversation)
+
+
+def _enqueue_scheduled_reply(conversation: Conversation) -> None:
+    if conversation.draft_due_at is not None:
+        enqueue_reply(
+            org_id=conversation.org_id,
+            conversation_id=conversation.id,
+            eta=conversation.draft_due_at,
+        )

@@ -1,0 +1,18 @@
+from uuid import UUID
+
+from celery import shared_task
+
+from baton.assistant.services import replies
+from baton.conversations.models import Conversation
+from baton.organizations.overdue_work import list_overdue_work
+
+
+@shared_task
+def reply_to_conversation(org_id: UUID, conversation_id: UUID) -> None:
+    replies.reply_to_conversation(org_id=org_id, conversation_id=conversation_id)
+
+
+@shared_task
+def enqueue_overdue_replies() -> None:
+    for org_id, conversation_id in list_overdue_work(Conversation, due_column="draft_due_at"):
+        replies.enqueue_reply(org_id=org_id, conversation_id=conversation_id)

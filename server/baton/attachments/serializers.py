@@ -1,0 +1,11 @@
+from rest_framework import serializers
+
+from baton.common.serializers import Serializer
+
+
+class AttachmentSerializer(Serializer):
+    id = serializers.UUIDField()
+    mime = serializers.CharField()
+    size_bytes = serializers.IntegerField()
+    width = serializers.IntegerField(allow_null=True)
+    height = serializers.IntegerField(allow_null=True)

@@ -1,0 +1,19 @@
+"""The web process: Socket.IO on the event loop, and Django's WSGI handler on a thread pool."""
+
+from typing import cast
+
+from a2wsgi import WSGIMiddleware
+from a2wsgi.wsgi_typing import WSGIApp
+from django.conf import settings
+from django.db import connection
+
+from baton.config.wsgi import application as django_application
+from baton.organizations.isolation import verify_row_level_security
+from baton.realtime.server import create_socket_application
+
+verify_row_level_security()
+connection.close()
+
+application = create_socket_application(
+    http_application=WSGIMiddleware(cast(WSGIApp, django_application), workers=settings.WEB_THREADS)
+)

@@ -1,0 +1,182 @@
+"""Settings for every environment. A variable that has no default is required."""
+
+from datetime import timedelta
+from pathlib import Path
+from urllib.parse import urlsplit
+
+import django_stubs_ext
+import environ
+from corsheaders.defaults import default_headers
+from django.core.exceptions import ImproperlyConfigured
+
+django_stubs_ext.monkeypatch()
+
+env = environ.Env()
+BASE_DIR = Path(__file__).resolve().parents[2]
+
+# Security
+
+DEBUG = env.bool("DEBUG", default=False)
+SECRET_KEY: str = env.str("SECRET_KEY")
+if len(SECRET_KEY) < 50:
+    raise ImproperlyConfigured(f"SECRET_KEY has {len(SECRET_KEY)} characters; the minimum is 50.")
+
+PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+_public_host = urlsplit(PUBLIC_URL).hostname
+_uses_https = PUBLIC_URL.startswith("https://")
+if not _uses_https and _public_host not in {"localhost", "127.0.0.1"}:
+    raise ImproperlyConfigured(f"PUBLIC_URL must start with https://; got {PUBLIC_URL!r}.")
+
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[_public_host, "localhost", "127.0.0.1"])
+CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]
+CSRF_COOKIE_SECURE = _uses_https
+SESSION_COOKIE_SECURE = _uses_https
+SECURE_SSL_REDIRECT = _uses_https
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_HSTS_SECONDS = int(timedelta(days=365).total_seconds())
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+CORS_ALLOWED_ORIGINS = env.list("CORS_ALLOWED_ORIGINS", default=[])
+CORS_ALLOW_HEADERS = [*default_headers, "x-organization-id"]
+DATA_UPLOAD_MAX_MEMORY_SIZE = 4 * 1024 * 1024
+
+# Each rate is "<request count>/<window in seconds>".
+RATE_LIMITS: dict[str, str] = {
+    "code_per_email": env.str("RATE_CODE_PER_EMAIL", default="5/900"),
+    "password_per_email": env.str("RATE_PASSWORD_PER_EMAIL", default="10/900"),
+    "sign_in_per_address": env.str("RATE_SIGN_IN_PER_ADDRESS", default="100/900"),
+    "visitor_per_address": env.str("RATE_VISITOR_PER_ADDRESS", default="30/3600"),
+    "message_per_visitor": env.str("RATE_MESSAGE_PER_VISITOR", default="30/60"),
+}
+
+# Django
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "django.contrib.staticfiles",
+    "corsheaders",
+    "drf_spectacular",
+    "baton.common",
+    "baton.accounts",
+    "baton.organizations",
+    "baton.events",
+    "baton.attachments",
+    "baton.customers",
+    "baton.conversations",
+    "baton.assistant",
+    "baton.webchat",
+    "baton.realtime",
+]
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "corsheaders.middleware.CorsMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+ROOT_URLCONF = "baton.config.urls"
+AUTH_USER_MODEL = "accounts.User"
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+LANGUAGE_CODE = "en"
+TIME_ZONE = "UTC"
+STATIC_URL = "/static/"
+STATIC_ROOT = BASE_DIR / "staticfiles"
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"line": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "line"}},
+    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
+    "loggers": {"django": {"handlers": []}, "django.request": {"level": "ERROR"}},
+}
+
+# PostgreSQL
+
+WEB_THREADS: int = env.int("WEB_THREADS", default=8)
+DATABASES = {"default": env.db_url("DATABASE_URL", engine="baton.common.database")}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 1,
+    "max_size": env.int("DATABASE_POOL_SIZE", default=WEB_THREADS + 4),
+    "timeout": 10,
+}
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+# Redis and Celery
+
+REDIS_URL: str = env.str("REDIS_URL")
+# Redis pub/sub ignores the database number, so installations that share Redis need a prefix each.
+REDIS_PREFIX: str = env.str("REDIS_PREFIX", default="baton")
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_PREFIX},
+    }
+}
+CELERY_BROKER_URL = REDIS_URL
+# A request does not wait for an unreachable broker: the scheduler re-enqueues overdue work.
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_PREFIX}:",
+    "max_retries": 0,
+    "socket_connect_timeout": 1,
+}
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_DEFAULT_QUEUE = "default"
+CELERY_TASK_QUEUES: dict[str, dict[str, str]] = {
+    name: {"exchange": name, "routing_key": name} for name in ("default", "drafts")
+}
+# The prefork pool would close the database pool around every task.
+CELERY_WORKER_POOL = "threads"
+CELERY_WORKER_CONCURRENCY = 8
+CELERY_WORKER_PREFETCH_MULTIPLIER = 32
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+_task_intervals_in_seconds = {
+    "baton.accounts.tasks.enqueue_overdue_sign_in_codes": 15,
+    "baton.accounts.tasks.delete_expired_credentials": 3600,
+    "baton.assistant.tasks.enqueue_overdue_replies": 5,
+    "baton.common.tasks.delete_expired_rate_counters": 3600,
+    "baton.conversations.tasks.enqueue_overdue_deliveries": 5,
+    "baton.events.tasks.delete_expired_events": 3600,
+}
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": interval, "options": {"expires": interval}}
+    for task, interval in _task_intervals_in_seconds.items()
+}
+
+# E-mail
+
+vars().update(env.email_url("EMAIL_URL"))
+EMAIL_TIMEOUT = 15
+DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default=f"Baton <baton@{_public_host}>")
+
+# API
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["baton.accounts.authentication.SessionTokenAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_PARSER_CLASSES": ["baton.common.parsers.JSONParser"],
+    "DEFAULT_PAGINATION_CLASS": "baton.common.pagination.CursorPagination",
+    "DEFAULT_SCHEMA_CLASS": "baton.common.schema.ApiSchema",
+    "DEFAULT_METADATA_CLASS": None,
+    "EXCEPTION_HANDLER": "baton.common.error_responses.handle_api_exception",
+    "URL_FORMAT_OVERRIDE": None,
+}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Baton API",
+    "VERSION": "0.1.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    # Enums stay inline, so that two fields named "status" or "kind" need no global names.
+    "POSTPROCESSING_HOOKS": [],
+}
+
+# Baton
+
+CHANNEL_BACKENDS = {"web": "baton.webchat.backend.WebchatBackend"}
+DRAFT_GENERATOR = "baton.assistant.generators.knowledge.KnowledgeDraftGenerator"
+SOCKET_RECHECK_SECONDS: float = env.float("SOCKET_RECHECK_SECONDS", default=10)

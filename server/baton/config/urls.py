@@ -1,0 +1,16 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("baton.conversations.urls")),
+    path("", include("baton.realtime.urls")),
+    path("", include("baton.accounts.urls")),
+    path("", include("baton.assistant.urls")),
+    path("", include("baton.common.urls")),
+    path("", include("baton.customers.urls")),
+    path("", include("baton.organizations.urls")),
+    path("", include("baton.webchat.urls")),
+]
+
+handler400 = "baton.common.error_responses.render_bad_request"
+handler404 = "baton.common.error_responses.render_not_found"
+handler500 = "baton.common.error_responses.render_server_error"

@@ -1,0 +1,56 @@
+"""The interface between conversations and a channel kind. See `settings.CHANNEL_BACKENDS`."""
+
+from abc import ABC, abstractmethod
+from dataclasses import dataclass
+from datetime import timedelta
+
+from django.conf import settings
+from django.utils.module_loading import import_string
+
+from baton.conversations.choices import FailureReason
+from baton.conversations.models import Message
+
+
+@dataclass(frozen=True)
+class SendAccepted:
+    external_id: str
+
+
+@dataclass(frozen=True)
+class SendRefused:
+    reason: FailureReason
+
+
+@dataclass(frozen=True)
+class SendDeferred:
+    """The provider certainly did not accept the message, and may after `delay`."""
+
+    delay: timedelta
+
+
+@dataclass(frozen=True)
+class SendUnconfirmed:
+    """The provider may have accepted the message, so it is never sent again automatically."""
+
+
+SendOutcome = SendAccepted | SendRefused | SendDeferred | SendUnconfirmed
+
+
+class ChannelBackend:
+    """A channel whose customers read from Baton's database: a message is sent once it commits."""
+
+    def validate_message(self, message: Message) -> None:
+        """Raise ServiceError or ValidationError if the channel cannot send `message` now."""
+
+
+class RemoteChannelBackend(ChannelBackend, ABC):
+    """A channel whose messages a worker passes to a provider."""
+
+    @abstractmethod
+    def send_message(self, message: Message) -> SendOutcome:
+        """Make one attempt. Called with no transaction and no organization context open."""
+
+
+def get_channel_backend(kind: str) -> ChannelBackend:
+    backend_class: type[ChannelBackend] = import_string(settings.CHANNEL_BACKENDS[kind])
+    return backend_class()

@@ -1,0 +1,75 @@
+from django.db import models
+
+
+class ChannelKind(models.TextChoices):
+    WHATSAPP = "whatsapp"
+    WEB = "web"
+
+
+class Mode(models.TextChoices):
+    TRAINING = "training"
+    AUTOMATION = "automation"
+    HUMAN = "human"
+
+
+class ConversationStatus(models.TextChoices):
+    OPEN = "open"
+    CLOSED = "closed"
+
+
+class InboxFilter(models.TextChoices):
+    MINE = "mine"
+    UNASSIGNED = "unassigned"
+    ALL = "all"
+    PENDING_DRAFTS = "pending_drafts"
+    NEEDS_REPLY = "needs_reply"
+
+
+class Direction(models.TextChoices):
+    INBOUND = "inbound"
+    OUTBOUND = "outbound"
+
+
+class AuthorKind(models.TextChoices):
+    CUSTOMER = "customer"
+    MEMBER = "member"
+    AI = "ai"
+
+
+class MessageKind(models.TextChoices):
+    TEXT = "text"
+    IMAGE = "image"
+
+
+class MessageStatus(models.TextChoices):
+    QUEUED = "queued"
+    SENT = "sent"
+    DELIVERED = "delivered"
+    READ = "read"
+    FAILED = "failed"
+
+
+class FailureReason(models.TextChoices):
+    OUTCOME_UNKNOWN = "outcome_unknown"
+    CHANNEL_UNAVAILABLE = "channel_unavailable"
+
+
+class DraftState(models.TextChoices):
+    PENDING = "pending"
+    APPROVED = "approved"
+    EDITED = "edited"
+    REJECTED = "rejected"
+    EXPIRED = "expired"
+
+
+class ModeChangeReason(models.TextChoices):
+    """Why a member changed the mode."""
+
+    TAKE_CONTROL = "take_control"
+    MANUAL = "manual"
+
+
+class HandoffReason(models.TextChoices):
+    """Why the assistant changed the mode to human."""
+
+    NO_ANSWER = "no_answer"

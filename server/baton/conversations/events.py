@@ -1,0 +1,21 @@
+from enum import StrEnum
+
+
+class ConversationEvent(StrEnum):
+    NEW = "conversation:new"
+    UPDATED = "conversation:updated"
+
+
+class MessageEvent(StrEnum):
+    NEW = "message:new"
+    STATUS = "message:status"
+
+
+class DraftEvent(StrEnum):
+    PENDING = "draft:pending"
+    EXPIRED = "draft:expired"
+    REVIEWED = "draft:reviewed"
+
+
+class ModeEvent(StrEnum):
+    CHANGED = "mode:changed"

@@ -1,0 +1,95 @@
+from itertools import takewhile
+from uuid import UUID
+
+from django.db import connection
+from django.db.models import Count, F, Q, QuerySet
+
+from baton.conversations.choices import ChannelKind, ConversationStatus, Direction, InboxFilter
+from baton.conversations.models import IS_OPEN, AiDraft, Conversation, Message, ModeChange
+from baton.organizations.models import Membership
+
+MAX_UNANSWERED_MESSAGE_COUNT = 20
+
+
+def find_channel_org_id(*, kind: ChannelKind, external_id: str) -> UUID | None:
+    """Return the organization that owns a channel. Needs no context."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT find_channel_org_id(%s, %s)", [kind.value, external_id])
+        org_id: UUID | None = cursor.fetchone()[0]
+    return org_id
+
+
+def lock_conversation(*, conversation_id: UUID) -> Conversation:
+    return Conversation.objects.lock_rows().select_related("channel").get(id=conversation_id)
+
+
+def list_conversations() -> QuerySet[Conversation]:
+    """Return conversations with the annotations that ConversationSerializer reads."""
+    return Conversation.objects.annotate(
+        customer_name=F("customer__name"),
+        customer_phone=F("customer__phone"),
+        channel_kind=F("channel__kind"),
+    ).order_by("-last_message_at", "-id")
+
+
+def get_conversation(*, conversation_id: UUID) -> Conversation:
+    return list_conversations().get(id=conversation_id)
+
+
+def filter_conversations(
+    *, member: Membership, inbox_filter: InboxFilter | None = None, **field_values: object
+) -> QuerySet[Conversation]:
+    """With an `inbox_filter`, `status` defaults to open."""
+    if inbox_filter is None:
+        return list_conversations().filter(**field_values)
+    field_values.setdefault("status", ConversationStatus.OPEN)
+    condition = _build_filter_conditions(member)[inbox_filter]
+    conversations = list_conversations().filter(condition, **field_values)
+    if inbox_filter == InboxFilter.NEEDS_REPLY:
+        return conversations.order_by("waiting_since", "id")
+    return conversations
+
+
+def count_open_conversations(*, member: Membership, **field_values: object) -> dict[str, int]:
+    counts = {
+        name.value: Count("id", filter=condition)
+        for name, condition in _build_filter_conditions(member).items()
+    }
+    return Conversation.objects.filter(IS_OPEN, **field_values).aggregate(**counts)
+
+
+def require_conversation(*, conversation_id: UUID) -> None:
+    if not Conversation.objects.filter(id=conversation_id).exists():
+        raise Conversation.DoesNotExist
+
+
+def list_messages() -> QuerySet[Message]:
+    return Message.objects.select_related("attachment")
+
+
+def list_drafts() -> QuerySet[AiDraft]:
+    return AiDraft.objects.all()
+
+
+def list_mode_changes() -> QuerySet[ModeChange]:
+    return ModeChange.objects.all()
+
+
+def list_unanswered_messages(*, conversation_id: UUID) -> list[Message]:
+    """Return the customer messages that arrived after the last reply, in the order sent."""
+    by_arrival = Message.objects.filter(conversation_id=conversation_id).order_by("-id")
+    unanswered = takewhile(
+        lambda message: message.direction == Direction.INBOUND,
+        by_arrival[:MAX_UNANSWERED_MESSAGE_COUNT],
+    )
+    return sorted(unanswered, key=lambda message: (message.created_at, message.id))
+
+
+def _build_filter_conditions(member: Membership) -> dict[InboxFilter, Q]:
+    return {
+        InboxFilter.MINE: Q(assignee_id=member.id),
+        InboxFilter.UNASSIGNED: Q(assignee_id=None),
+        InboxFilter.ALL: Q(),
+        InboxFilter.PENDING_DRAFTS: Q(has_pending_draft=True),
+        InboxFilter.NEEDS_REPLY: IS_OPEN & Q(waiting_since__isnull=False),
+    }

@@ -1,0 +1,96 @@
+"""Passes a conversation's queued messages to its provider, one at a time and in order.
+
+Providers have no idempotency key, so `send_started_at` is committed before each call. A message
+whose call never reports back is not sent again: it fails as OUTCOME_UNKNOWN, and a member decides.
+"""
+
+from datetime import datetime, timedelta
+from typing import cast
+from uuid import UUID
+
+from django.db.models import F
+from django.utils import timezone
+
+from baton.common.after_commit import enqueue_task
+from baton.conversations.backends import (
+    RemoteChannelBackend,
+    SendAccepted,
+    SendDeferred,
+    SendOutcome,
+    SendRefused,
+    get_channel_backend,
+)
+from baton.conversations.choices import FailureReason, MessageStatus
+from baton.conversations.models import Conversation, Message
+from baton.conversations.selectors import list_messages, lock_conversation
+from baton.conversations.services.statuses import advance_message_status, lock_message
+from baton.organizations.context import open_system_context
+
+CONFIRMATION_TIMEOUT = timedelta(seconds=60)
+
+
+def enqueue_delivery(conversation: Conversation, *, eta: datetime | None = None) -> None:
+    enqueue_task(
+        "baton.conversations.tasks.deliver_queued_messages",
+        conversation.org_id,
+        conversation.id,
+        eta=eta,
+    )
+
+
+def deliver_queued_messages(*, org_id: UUID, conversation_id: UUID) -> None:
+    """Send messages until none is due. Holds no transaction during a provider's call."""
+    while True:
+        with open_system_context(org_id):
+            message = _claim_next_message(conversation_id)
+        if message is None:
+            return
+        backend = cast(RemoteChannelBackend, get_channel_backend(message.channel.kind))
+        outcome = backend.send_message(message)
+        with open_system_context(org_id):
+            _record_outcome(message.id, outcome)
+
+
+def _claim_next_message(conversation_id: UUID) -> Message | None:
+    lock_conversation(conversation_id=conversation_id)
+    now = timezone.now()
+    queue = (
+        list_messages()
+        .filter(conversation_id=conversation_id, send_due_at__isnull=False)
+        .select_related("channel", "conversation__customer")
+        .order_by(F("send_started_at").asc(nulls_last=True), "created_at", "id")
+    )
+    for message in queue[:2]:  # At most one message is in flight, and it sorts first.
+        if message.send_due_at and message.send_due_at > now:
+            return None
+        if message.send_started_at is None:
+            message.save_changes(
+                send_started_at=now,
+                send_due_at=now + CONFIRMATION_TIMEOUT,
+                send_attempt_count=message.send_attempt_count + 1,
+            )
+            return message
+        _record_outcome(message.id, SendRefused(FailureReason.OUTCOME_UNKNOWN))
+    return None
+
+
+def _record_outcome(message_id: UUID, outcome: SendOutcome) -> None:
+    """SendUnconfirmed changes nothing: the message waits for a status or CONFIRMATION_TIMEOUT."""
+    match outcome:
+        case SendAccepted(external_id):
+            advance_message_status(
+                message_id=message_id, status=MessageStatus.SENT, external_id=external_id
+            )
+        case SendRefused(reason):
+            advance_message_status(
+                message_id=message_id, status=MessageStatus.FAILED, failure_reason=reason
+            )
+        case SendDeferred(delay):
+            _defer_message(message_id, timezone.now() + delay)
+
+
+def _defer_message(message_id: UUID, due_at: datetime) -> None:
+    message = lock_message(message_id=message_id)
+    if message.status == MessageStatus.QUEUED:
+        message.save_changes(send_started_at=None, send_due_at=due_at)
+        enqueue_delivery(message.conversation, eta=due_at)

@@ -1,0 +1,43 @@
+from uuid import UUID
+
+from django.db import IntegrityError, transaction
+
+from baton.conversations.choices import ConversationStatus
+from baton.conversations.errors import OpenConversationExistsError
+from baton.conversations.selectors import lock_conversation
+from baton.conversations.services.modes import schedule_missing_draft
+from baton.conversations.services.updates import (
+    NO_DRAFT_SCHEDULE,
+    expire_pending_draft,
+    update_conversation,
+)
+
+
+@transaction.atomic
+def mark_conversation_read(*, conversation_id: UUID) -> None:
+    conversation = lock_conversation(conversation_id=conversation_id)
+    if conversation.unread_count:
+        update_conversation(conversation, unread_count=0)
+
+
+@transaction.atomic
+def close_conversation(*, conversation_id: UUID) -> None:
+    conversation = lock_conversation(conversation_id=conversation_id)
+    if conversation.status == ConversationStatus.CLOSED:
+        return
+    expire_pending_draft(conversation)
+    update_conversation(conversation, status=ConversationStatus.CLOSED, **NO_DRAFT_SCHEDULE)
+
+
+@transaction.atomic
+def reopen_conversation(*, conversation_id: UUID) -> None:
+    conversation = lock_conversation(conversation_id=conversation_id)
+    if conversation.status == ConversationStatus.OPEN:
+        return
+    try:
+        update_conversation(conversation, status=ConversationStatus.OPEN)
+    except IntegrityError as error:
+        raise OpenConversationExistsError(
+            f"Customer {conversation.customer_id} already has an open conversation on this channel."
+        ) from error
+    schedule_missing_draft(conversation)

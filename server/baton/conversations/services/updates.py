@@ -1,0 +1,58 @@
+"""Steps that several services share. Each takes a conversation that the caller has locked."""
+
+from datetime import datetime, timedelta
+from typing import Any
+
+from django.utils import timezone
+
+from baton.conversations.choices import ConversationStatus, DraftState
+from baton.conversations.errors import ConversationClosedError
+from baton.conversations.events import ConversationEvent, DraftEvent
+from baton.conversations.models import MAX_PREVIEW_LENGTH, Conversation, Message
+from baton.events.services import record_event
+
+DRAFT_DEBOUNCE_DELAY = timedelta(seconds=2)
+DRAFT_MAX_DELAY = timedelta(seconds=10)
+
+NO_DRAFT_SCHEDULE = {"draft_due_at": None, "draft_deadline_at": None}
+
+
+def update_conversation(conversation: Conversation, **changes: Any) -> None:
+    conversation.save_changes(**changes)
+    record_event(ConversationEvent.UPDATED, conversation.id)
+
+
+def require_open_status(conversation: Conversation) -> None:
+    if conversation.status != ConversationStatus.OPEN:
+        raise ConversationClosedError(f"Conversation {conversation.id} is closed.")
+
+
+def expire_pending_draft(conversation: Conversation) -> None:
+    if not conversation.has_pending_draft:
+        return
+    draft = conversation.drafts.get(state=DraftState.PENDING)
+    draft.save_changes(state=DraftState.EXPIRED)
+    record_event(DraftEvent.EXPIRED, draft.id)
+    update_conversation(conversation, has_pending_draft=False)
+
+
+def build_draft_schedule(conversation: Conversation) -> dict[str, datetime]:
+    """Return the changes that debounce drafting, so that a burst of messages gets one reply."""
+    now = timezone.now()
+    deadline = conversation.draft_deadline_at or now + DRAFT_MAX_DELAY
+    return {
+        "draft_due_at": min(now + DRAFT_DEBOUNCE_DELAY, deadline),
+        "draft_deadline_at": deadline,
+    }
+
+
+def build_preview(message: Message) -> dict[str, Any]:
+    """Return the changes that make `message` its conversation's last message."""
+    return {
+        "last_message_id": message.id,
+        "last_message_at": message.created_at,
+        "last_message_preview": " ".join(message.body.split())[:MAX_PREVIEW_LENGTH],
+        "last_message_kind": message.kind,
+        "last_message_author_kind": message.author_kind,
+        "last_message_author_id": message.author_id,
+    }

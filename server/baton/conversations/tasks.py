@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from celery import shared_task
+
+from baton.conversations.models import Message
+from baton.conversations.services import delivery
+from baton.organizations.overdue_work import list_overdue_work
+
+
+@shared_task
+def deliver_queued_messages(org_id: UUID, conversation_id: UUID) -> None:
+    delivery.deliver_queued_messages(org_id=org_id, conversation_id=conversation_id)
+
+
+@shared_task
+def enqueue_overdue_deliveries() -> None:
+    overdue = list_overdue_work(Message, due_column="send_due_at", id_column="conversation_id")
+    for org_id, conversation_id in overdue:
+        deliver_queued_messages.delay(org_id, conversation_id)

@@ -1,0 +1,31 @@
+import pytest
+
+from baton.conversations.choices import FailureReason, MessageStatus
+from baton.conversations.services.statuses import advance_message_status
+from tests.factories import MessageFactory
+
+
+@pytest.mark.parametrize(
+    ("current", "reported", "expected"),
+    [
+        ("queued", "read", "read"),
+        ("read", "delivered", "read"),
+        ("sent", "failed", "failed"),
+        ("failed", "sent", "failed"),
+        ("delivered", "failed", "delivered"),
+    ],
+)
+def test_status_moves_only_forward(organization, current, reported, expected):
+    message = MessageFactory(outbound=True, status=current)
+
+    assert advance_message_status(message_id=message.id, status=reported).status == expected
+
+
+def test_status_replaces_failure_of_unknown_outcome(organization):
+    message = MessageFactory(
+        outbound=True, status=MessageStatus.FAILED, failure_reason=FailureReason.OUTCOME_UNKNOWN
+    )
+
+    updated = advance_message_status(message_id=message.id, status=MessageStatus.SENT)
+
+    assert (updated.status, updated.failure_reason) == (MessageStatus.SENT, None)

@@ -1,0 +1,38 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from baton.conversations.selectors import list_messages, require_conversation
+from baton.conversations.serializers import (
+    MessageSerializer,
+    SendMessageSerializer,
+    ThreadQuerySerializer,
+)
+from baton.conversations.services import outbound
+from baton.organizations.api import OrganizationViewSet
+
+
+class MessageViewSet(OrganizationViewSet):
+    serializer_class = MessageSerializer
+
+    @extend_schema(parameters=[ThreadQuerySerializer])
+    def list(self, request: Request) -> Response:
+        query = ThreadQuerySerializer.parse_input(request.query_params)
+        require_conversation(**query)
+        return self.render_page(list_messages().filter(**query))
+
+    @extend_schema(request=SendMessageSerializer)
+    def create(self, request: Request) -> Response:
+        """Send a message. Repeating a request with the same `client_id` sends nothing more."""
+        data = SendMessageSerializer.parse_input(request.data)
+        message = outbound.send_member_message(member=self.member, **data)
+        return self.render_row(message, HTTPStatus.CREATED)
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="retry")
+    def retry_message(self, request: Request, pk: UUID) -> Response:
+        return self.render_row(outbound.retry_message(message_id=pk))

@@ -1,0 +1,7 @@
+from enum import StrEnum
+
+
+class CustomerEvent(StrEnum):
+    NEW = "customer:new"
+    UPDATED = "customer:updated"
+    DELETED = "customer:deleted"

@@ -1,0 +1,29 @@
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+
+from baton.organizations.models import Record
+
+MAX_NAME_LENGTH = 200
+
+
+class Customer(Record):
+    name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
+    phone = models.CharField(max_length=20, null=True, help_text="E.164")
+    email = models.EmailField(null=True)
+    wa_id = models.CharField(max_length=32, null=True)
+    wa_user_id = models.CharField(max_length=135, null=True)
+    # A customer with this id typed their own phone and e-mail: never match on those values.
+    web_visitor_id = models.CharField(max_length=36, null=True)
+    tags = ArrayField(models.CharField(max_length=40), default=list)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["org", "wa_id"], name="customer_unique_wa_id"),
+            models.UniqueConstraint(
+                fields=["org", "wa_user_id"], name="customer_unique_wa_user_id"
+            ),
+        ]
+        indexes = [
+            models.Index(fields=["org", "created_at", "id"], name="customer_by_creation"),
+            models.Index(fields=["org", "phone"], name="customer_by_phone"),
+        ]

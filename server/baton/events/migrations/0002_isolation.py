@@ -1,0 +1,12 @@
+from django.db import migrations
+
+from baton.organizations.isolation import IsolateModel
+
+
+class Migration(migrations.Migration):
+    dependencies = [("events", "0001_initial"), ("organizations", "0002_isolation")]
+
+    operations = [
+        IsolateModel("Event"),
+        IsolateModel("EventCounter"),
+    ]

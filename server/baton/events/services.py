@@ -1,0 +1,63 @@
+from datetime import timedelta
+from enum import StrEnum
+from typing import Any, cast
+from uuid import UUID
+
+from django.db import connection
+from django.utils import timezone
+
+from baton.common.after_commit import send_signal
+from baton.events.models import Event
+from baton.events.signals import event_recorded
+from baton.organizations.context import get_current_context, get_current_org_id
+
+EVENT_RETENTION = timedelta(days=7)
+
+# One round trip, because all of an organization's writers wait on the counter's lock until commit.
+# Deferred foreign keys are checked first: checking them under that lock can deadlock.
+APPEND_EVENTS_SQL = """
+    SET CONSTRAINTS ALL IMMEDIATE;
+    SET CONSTRAINTS ALL DEFERRED;
+    WITH counter AS (
+        INSERT INTO events_eventcounter AS existing (org_id, latest_sequence)
+        VALUES (%(org_id)s, %(count)s)
+        ON CONFLICT (org_id) DO UPDATE SET latest_sequence = existing.latest_sequence + %(count)s
+        RETURNING latest_sequence - %(count)s AS previous_sequence
+    )
+    INSERT INTO events_event (org_id, sequence, type, row_id, created_at)
+    SELECT %(org_id)s, previous_sequence + ordinality, type, row_id, %(now)s
+    FROM counter,
+        unnest(%(types)s::text[], %(row_ids)s::uuid[]) WITH ORDINALITY AS event (type, row_id)
+"""
+
+
+class EventBuffer:
+    """The events of one context. Calling it appends them to the log."""
+
+    def __init__(self, org_id: UUID) -> None:
+        self.org_id = org_id
+        self.events: list[tuple[str, UUID]] = []
+
+    def __call__(self) -> None:
+        distinct_events = dict.fromkeys(self.events)
+        parameters: dict[str, Any] = {
+            "org_id": self.org_id,
+            "count": len(distinct_events),
+            "types": [event_type for event_type, _ in distinct_events],
+            "row_ids": [row_id for _, row_id in distinct_events],
+            "now": timezone.now(),
+        }
+        with connection.cursor() as cursor:
+            cursor.execute(APPEND_EVENTS_SQL, parameters)
+        send_signal(event_recorded, org_id=self.org_id)
+
+
+def record_event(event_type: StrEnum, row_id: UUID) -> None:
+    """Append an event when the current context exits, as its transaction's last statement."""
+    callbacks = get_current_context().exit_callbacks
+    buffer = cast(EventBuffer, callbacks.setdefault("events", EventBuffer(get_current_org_id())))
+    buffer.events.append((event_type.value, row_id))
+
+
+def delete_expired_events() -> None:
+    Event.objects.filter(created_at__lt=timezone.now() - EVENT_RETENTION).delete()

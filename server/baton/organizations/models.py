@@ -1,0 +1,89 @@
+from typing import Any, ClassVar, Self, TypeVar
+
+from django.db import models
+from django.utils import timezone
+
+from baton.accounts.models import User
+from baton.common.identifiers import generate_id
+from baton.organizations.context import get_current_context
+
+ModelT = TypeVar("ModelT", bound=models.Model, covariant=True)
+
+
+class Organization(models.Model):
+    id = models.UUIDField(primary_key=True, default=generate_id)
+    name = models.CharField(max_length=100)
+    country = models.CharField(max_length=2, help_text="ISO 3166-1 alpha-2 code")
+    time_zone = models.CharField(max_length=64, help_text="IANA name")
+    currency = models.CharField(max_length=3, help_text="ISO 4217 code")
+    created_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return self.name
+
+
+class OrganizationManager(models.Manager[ModelT]):
+    """Filters by the current organization.
+
+    Row-level security enforces the same condition, but PostgreSQL uses no index for a policy.
+    """
+
+    def get_queryset(self) -> models.QuerySet[ModelT]:
+        org_id = get_current_context().org_id
+        queryset = super().get_queryset()
+        return queryset.filter(org_id=org_id) if org_id else queryset.none()
+
+    def lock_rows(self) -> models.QuerySet[ModelT]:
+        """Lock the selected rows until commit, without blocking rows that reference them."""
+        return self.select_for_update(of=["self"], no_key=True)
+
+
+class OrganizationModel(models.Model):
+    """Base of every table that has `org_id`. Its migration needs the IsolateModel operation."""
+
+    org = models.ForeignKey(Organization, models.CASCADE, related_name="+", db_index=False)
+
+    objects: ClassVar[OrganizationManager[Self]] = OrganizationManager()
+
+    class Meta:
+        abstract = True
+
+    def __str__(self) -> str:
+        # Logs may contain this string, so it holds no customer text.
+        return f"{type(self).__name__} {self.pk}"
+
+
+class Record(OrganizationModel):
+    """A row with an id. Of two copies of it, clients keep the one with the higher `revision`."""
+
+    id = models.UUIDField(primary_key=True, default=generate_id)
+    revision = models.PositiveIntegerField(default=1)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        abstract = True
+
+    def save_changes(self, **changes: Any) -> None:
+        """Write `changes` and increment `revision`. The caller holds the lock for this row."""
+        for field_name, value in changes.items():
+            setattr(self, field_name, value)
+        self.revision += 1
+        self.save(update_fields=[*changes, "revision"])
+
+
+class Role(models.TextChoices):
+    AGENT = "agent"
+    SUPERVISOR = "supervisor"
+    ADMIN = "admin"
+
+
+class Membership(Record):
+    user = models.ForeignKey(User, models.PROTECT, related_name="+")
+    role = models.CharField(max_length=16, choices=Role)
+    display_name = models.CharField(max_length=100)
+    active = models.BooleanField(default=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["org", "user"], name="membership_unique_user")
+        ]

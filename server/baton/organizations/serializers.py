@@ -1,0 +1,40 @@
+from drf_spectacular.utils import extend_schema_field, extend_schema_serializer
+from rest_framework import serializers
+
+from baton.common.serializers import Serializer
+from baton.organizations.models import Membership, Role
+from baton.organizations.permissions import ROLE_PERMISSIONS, Permission
+
+
+class RecordSerializer(Serializer):
+    id = serializers.UUIDField()
+    org_id = serializers.UUIDField()
+    revision = serializers.IntegerField()
+    created_at = serializers.DateTimeField()
+
+
+class MemberSerializer(RecordSerializer):
+    user_id = serializers.UUIDField()
+    role = serializers.ChoiceField(Role.choices)
+    permissions = serializers.SerializerMethodField()
+    display_name = serializers.CharField()
+    active = serializers.BooleanField()
+
+    @extend_schema_field(
+        serializers.ListField(child=serializers.ChoiceField([str(item) for item in Permission]))
+    )
+    def get_permissions(self, member: Membership) -> list[str]:
+        return sorted(ROLE_PERMISSIONS[member.role])
+
+
+class MembershipSerializer(MemberSerializer):
+    org_name = serializers.CharField(source="org.name")
+    org_country = serializers.CharField(source="org.country")
+    org_time_zone = serializers.CharField(source="org.time_zone")
+    org_currency = serializers.CharField(source="org.currency")
+
+
+@extend_schema_serializer(many=False)
+class MembershipListSerializer(Serializer):
+    results = MembershipSerializer(many=True)
+    next = serializers.CharField(allow_null=True)

@@ -1,0 +1,51 @@
+"""The rows that events carry. An app adds one entry here for each of its event enums."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from enum import StrEnum
+from typing import Any
+
+from django.db.models import QuerySet
+
+from baton.common.serializers import Serializer
+from baton.conversations.events import ConversationEvent, DraftEvent, MessageEvent, ModeEvent
+from baton.conversations.selectors import (
+    list_conversations,
+    list_drafts,
+    list_messages,
+    list_mode_changes,
+)
+from baton.conversations.serializers import (
+    ConversationSerializer,
+    DraftSerializer,
+    MessageSerializer,
+    ModeChangeSerializer,
+)
+from baton.customers.events import CustomerEvent
+from baton.customers.selectors import list_customers
+from baton.customers.serializers import CustomerSerializer
+from baton.events.member_events import MemberEvent
+from baton.organizations.selectors import list_members
+from baton.organizations.serializers import MemberSerializer
+
+
+@dataclass(frozen=True)
+class EventResource:
+    name: str
+    event_types: type[StrEnum]
+    list_rows: Callable[[], QuerySet[Any]]
+    serializer_class: type[Serializer]
+
+
+RESOURCES = [
+    EventResource("conversations", ConversationEvent, list_conversations, ConversationSerializer),
+    EventResource("customers", CustomerEvent, list_customers, CustomerSerializer),
+    EventResource("drafts", DraftEvent, list_drafts, DraftSerializer),
+    EventResource("members", MemberEvent, list_members, MemberSerializer),
+    EventResource("messages", MessageEvent, list_messages, MessageSerializer),
+    EventResource("mode_changes", ModeEvent, list_mode_changes, ModeChangeSerializer),
+]
+
+RESOURCE_BY_EVENT_TYPE = {
+    event_type.value: resource for resource in RESOURCES for event_type in resource.event_types
+}

@@ -1,0 +1,102 @@
+from unittest.mock import patch
+
+import pytest
+
+from baton.accounts.services.session_tokens import create_session_token
+from baton.conversations.tests.helpers import post_action, post_message, receive_text
+from baton.organizations.context import open_system_context
+from baton.webchat.selectors import find_visitor
+from baton.webchat.services import create_visitor
+from tests.clients import create_token_client
+from tests.concurrency import wait_until
+from tests.factories import ConversationFactory
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+
+@pytest.fixture
+def auth(agent):
+    return {"token": create_session_token(user=agent.user), "org_id": str(agent.org_id)}
+
+
+def test_member_receives_message_in_rest_shape(connect_socket, auth, agent_client, conversation):
+    socket = connect_socket(auth)
+
+    receive_text(conversation)
+
+    page = agent_client.get("/messages", {"conversation_id": conversation.id}).json()
+    assert [socket.wait_for_event("message:new")["row"]] == page["results"]
+
+
+def test_member_receives_no_event_of_other_organization(
+    connect_socket, auth, conversation, other_organization
+):
+    socket = connect_socket(auth)
+
+    receive_text(ConversationFactory(org=other_organization), "Theirs")
+    receive_text(conversation, "Ours")
+
+    assert socket.wait_for_event("message:new")["row"]["body"] == "Ours"
+
+
+def test_event_arrives_although_broadcast_is_lost(connect_socket, auth, conversation):
+    socket = connect_socket(auth)
+
+    with patch("baton.realtime.receivers.publish_broadcast"):
+        message = receive_text(conversation)
+
+    assert socket.wait_for_event("message:new")["row_id"] == str(message.id)
+
+
+def test_broadcast_delivers_event_without_polling(connect_socket, auth, conversation):
+    with patch("baton.realtime.event_reader.EventReader.poll_all_organizations"):
+        socket = connect_socket(auth)
+        receive_text(conversation)
+        socket.wait_for_event("message:new")
+
+        receive_text(conversation)
+
+        assert wait_until(lambda: len(socket.list_payloads("message:new")) == 2)
+
+
+@pytest.mark.parametrize("changes", [{"token": "wrong"}, {"token": None}, {"org_id": "x"}])
+def test_invalid_handshake_is_refused(connect_socket, auth, changes):
+    assert connect_socket(auth | changes).refusal == "authentication_failed"
+
+
+def test_non_member_is_refused(connect_socket, auth, other_organization):
+    socket = connect_socket(auth | {"org_id": str(other_organization.id)})
+
+    assert socket.refusal == "membership_required"
+
+
+def test_sign_out_closes_socket(connect_socket, auth):
+    socket = connect_socket(auth)
+
+    create_token_client(auth["token"]).post("/auth/sign-out")
+
+    assert wait_until(lambda: not socket.is_connected)
+
+
+def test_deactivation_closes_socket(connect_socket, auth, agent):
+    socket = connect_socket(auth)
+
+    with open_system_context(agent.org_id):
+        agent.save_changes(active=False)
+
+    assert wait_until(lambda: not socket.is_connected)
+
+
+def test_visitor_receives_only_own_messages(connect_socket, agent_client, organization, channel):
+    token = create_visitor(widget_key=channel.external_id, client_address="127.0.0.1")
+    with open_system_context(organization.id):
+        own = ConversationFactory(channel=channel, customer=find_visitor(token=token).customer)
+        other = ConversationFactory(channel=channel)
+    socket = connect_socket({"token": token}, "/webchat")
+
+    for conversation, body in [(other, "Theirs"), (own, "Yours")]:
+        post_action(agent_client, conversation, "take-control")
+        post_message(agent_client, conversation, body)
+
+    socket.wait_for_event("message:new")
+    assert [payload["row"]["body"] for _, payload in socket.events] == ["Yours"]

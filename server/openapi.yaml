@@ -1,0 +1,2407 @@
+openapi: 3.0.3
+info:
+  title: Baton API
+  version: 0.1.0
+paths:
+  /auth/code:
+    post:
+      operationId: auth_code_create
+      description: E-mail a sign-in code. The response is the same for an address
+        with no account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/password:
+    post:
+      operationId: auth_password_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: auth_sign_out_create
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/verify:
+    post:
+      operationId: auth_verify_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /conversations:
+    get:
+      operationId: conversations_list
+      description: List conversations by last message. `needs_reply` lists the longest
+        wait first.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: customer_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: filter
+        schema:
+          enum:
+          - mine
+          - unassigned
+          - all
+          - pending_drafts
+          - needs_reply
+          type: string
+          x-spec-enum-id: 221df0671a05e1bb
+          minLength: 1
+      - in: query
+        name: mode
+        schema:
+          enum:
+          - training
+          - automation
+          - human
+          type: string
+          x-spec-enum-id: de3be9837f5fe4d6
+          minLength: 1
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: status
+        schema:
+          enum:
+          - open
+          - closed
+          type: string
+          x-spec-enum-id: ff15a9edb78cc615
+          minLength: 1
+        description: With `filter`, defaults to open.
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedConversationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /conversations/{id}:
+    get:
+      operationId: conversations_retrieve
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /conversations/{id}/assign:
+    post:
+      operationId: conversations_assign_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /conversations/{id}/close:
+    post:
+      operationId: conversations_close_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /conversations/{id}/mode:
+    post:
+      operationId: conversations_mode_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangeModeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /conversations/{id}/read:
+    post:
+      operationId: conversations_read_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /conversations/{id}/reopen:
+    post:
+      operationId: conversations_reopen_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /conversations/{id}/take-control:
+    post:
+      operationId: conversations_take_control_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TakeControlRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /conversations/counts:
+    get:
+      operationId: conversations_counts_retrieve
+      description: Count the open conversations in each filter.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: mode
+        schema:
+          enum:
+          - training
+          - automation
+          - human
+          type: string
+          x-spec-enum-id: de3be9837f5fe4d6
+          minLength: 1
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationCounts'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /customers:
+    get:
+      operationId: customers_list
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - customers
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCustomerList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /customers/{id}:
+    get:
+      operationId: customers_retrieve
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Customer'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /drafts:
+    get:
+      operationId: drafts_list
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: state
+        schema:
+          enum:
+          - pending
+          - approved
+          - edited
+          - rejected
+          - expired
+          type: string
+          x-spec-enum-id: 9a744e668ad26b83
+          minLength: 1
+      tags:
+      - drafts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDraftList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /drafts/{id}/approve:
+    post:
+      operationId: drafts_approve_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - drafts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Draft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /drafts/{id}/edit:
+    post:
+      operationId: drafts_edit_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - drafts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EditDraftRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Draft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /drafts/{id}/reject:
+    post:
+      operationId: drafts_reject_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - drafts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Draft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events:
+    get:
+      operationId: events_list
+      description: |-
+        List the events after a sequence number, oldest first. 410 means: reload everything.
+
+        Socket.IO emits the same objects, each under its `type`. `row` is the row as it is when
+        the event is read, and null if it has been deleted.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: after
+        schema:
+          type: integer
+          maximum: 9007199254740992
+          minimum: 0
+          format: int64
+        description: Omit it to read only `latest_sequence`.
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: health_retrieve
+      description: Report whether the server reaches PostgreSQL and Redis.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /knowledge-entries:
+    get:
+      operationId: knowledge_entries_list
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - knowledge-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedKnowledgeEntryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: knowledge_entries_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - knowledge-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/KnowledgeEntryFieldsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/KnowledgeEntry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /knowledge-entries/{id}:
+    get:
+      operationId: knowledge_entries_retrieve
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - knowledge-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/KnowledgeEntry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: knowledge_entries_partial_update
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - knowledge-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedKnowledgeEntryFieldsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/KnowledgeEntry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: knowledge_entries_destroy
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - knowledge-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/memberships:
+    get:
+      operationId: me_memberships_retrieve
+      description: List the caller's active memberships in one page, by organization
+        name.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MembershipList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members:
+    get:
+      operationId: members_list
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMemberList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages:
+    get:
+      operationId: messages_list
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: messages_create
+      description: Send a message. Repeating a request with the same `client_id` sends
+        nothing more.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendMessageRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/{id}/retry:
+    post:
+      operationId: messages_retry_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /mode-changes:
+    get:
+      operationId: mode_changes_list
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - mode-changes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedModeChangeList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /webchat/messages:
+    get:
+      operationId: webchat_messages_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - webchat
+      security:
+      - visitorToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVisitorMessageList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: webchat_messages_create
+      tags:
+      - webchat
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendVisitorMessageRequest'
+        required: true
+      security:
+      - visitorToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorMessage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /webchat/visitors:
+    post:
+      operationId: webchat_visitors_create
+      tags:
+      - webchat
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateVisitorRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorSession'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    AssignRequest:
+      type: object
+      properties:
+        assignee_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - assignee_id
+    Attachment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        mime:
+          type: string
+        size_bytes:
+          type: integer
+        width:
+          type: integer
+          nullable: true
+        height:
+          type: integer
+          nullable: true
+      required:
+      - height
+      - id
+      - mime
+      - size_bytes
+      - width
+    ChangeModeRequest:
+      type: object
+      properties:
+        mode:
+          enum:
+          - training
+          - automation
+          - human
+          type: string
+          x-spec-enum-id: de3be9837f5fe4d6
+      required:
+      - mode
+    CodeSignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        device_name:
+          type: string
+          maxLength: 100
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
+    Conversation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        customer_id:
+          type: string
+          format: uuid
+        customer_name:
+          type: string
+        customer_phone:
+          type: string
+          nullable: true
+        channel_id:
+          type: string
+          format: uuid
+        channel_kind:
+          enum:
+          - whatsapp
+          - web
+          type: string
+          x-spec-enum-id: 0c63be3185698141
+        mode:
+          enum:
+          - training
+          - automation
+          - human
+          type: string
+          x-spec-enum-id: de3be9837f5fe4d6
+        status:
+          enum:
+          - open
+          - closed
+          type: string
+          x-spec-enum-id: ff15a9edb78cc615
+        assignee_id:
+          type: string
+          format: uuid
+          nullable: true
+        unread_count:
+          type: integer
+        has_pending_draft:
+          type: boolean
+        handoff_reason:
+          enum:
+          - no_answer
+          - null
+          type: string
+          x-spec-enum-id: 38f9bd57ffdce3ba
+          nullable: true
+        waiting_since:
+          type: string
+          format: date-time
+          nullable: true
+        last_customer_message_at:
+          type: string
+          format: date-time
+          nullable: true
+        last_message_at:
+          type: string
+          format: date-time
+        last_message_preview:
+          type: string
+        last_message_kind:
+          enum:
+          - text
+          - image
+          type: string
+          x-spec-enum-id: 8b949a4a95c0d603
+        last_message_author_kind:
+          enum:
+          - customer
+          - member
+          - ai
+          type: string
+          x-spec-enum-id: 45e4eb8bddb29549
+        last_message_author_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - assignee_id
+      - channel_id
+      - channel_kind
+      - created_at
+      - customer_id
+      - customer_name
+      - customer_phone
+      - handoff_reason
+      - has_pending_draft
+      - id
+      - last_customer_message_at
+      - last_message_at
+      - last_message_author_id
+      - last_message_author_kind
+      - last_message_kind
+      - last_message_preview
+      - mode
+      - org_id
+      - revision
+      - status
+      - unread_count
+      - waiting_since
+    ConversationCounts:
+      type: object
+      properties:
+        mine:
+          type: integer
+        unassigned:
+          type: integer
+        all:
+          type: integer
+        pending_drafts:
+          type: integer
+        needs_reply:
+          type: integer
+      required:
+      - all
+      - mine
+      - needs_reply
+      - pending_drafts
+      - unassigned
+    ConversationEvent:
+      type: object
+      properties:
+        sequence:
+          type: integer
+        type:
+          enum:
+          - conversation:new
+          - conversation:updated
+          type: string
+          x-spec-enum-id: 1f59a995fb295def
+        resource:
+          enum:
+          - conversations
+          type: string
+          x-spec-enum-id: 22e7590285c7cff3
+        row_id:
+          type: string
+          format: uuid
+        row:
+          allOf:
+          - $ref: '#/components/schemas/Conversation'
+          nullable: true
+      required:
+      - resource
+      - row
+      - row_id
+      - sequence
+      - type
+    CreateVisitorRequest:
+      type: object
+      properties:
+        widget_key:
+          type: string
+          minLength: 1
+          maxLength: 64
+        name:
+          type: string
+          maxLength: 200
+      required:
+      - widget_key
+    Customer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        name:
+          type: string
+        phone:
+          type: string
+          nullable: true
+        email:
+          type: string
+          nullable: true
+        wa_id:
+          type: string
+          nullable: true
+        wa_user_id:
+          type: string
+          nullable: true
+        web_visitor_id:
+          type: string
+          nullable: true
+        tags:
+          type: array
+          items:
+            type: string
+      required:
+      - created_at
+      - email
+      - id
+      - name
+      - org_id
+      - phone
+      - revision
+      - tags
+      - wa_id
+      - wa_user_id
+      - web_visitor_id
+    CustomerEvent:
+      type: object
+      properties:
+        sequence:
+          type: integer
+        type:
+          enum:
+          - customer:new
+          - customer:updated
+          - customer:deleted
+          type: string
+          x-spec-enum-id: fa4e92e60fbcc382
+        resource:
+          enum:
+          - customers
+          type: string
+          x-spec-enum-id: 0391d3b9c03b3c09
+        row_id:
+          type: string
+          format: uuid
+        row:
+          allOf:
+          - $ref: '#/components/schemas/Customer'
+          nullable: true
+      required:
+      - resource
+      - row
+      - row_id
+      - sequence
+      - type
+    Draft:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        conversation_id:
+          type: string
+          format: uuid
+        body:
+          type: string
+        state:
+          enum:
+          - pending
+          - approved
+          - edited
+          - rejected
+          - expired
+          type: string
+          x-spec-enum-id: 9a744e668ad26b83
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/DraftSource'
+        is_fallback:
+          type: boolean
+        reviewed_by:
+          type: string
+          format: uuid
+          nullable: true
+        reviewed_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - body
+      - conversation_id
+      - created_at
+      - id
+      - is_fallback
+      - org_id
+      - reviewed_at
+      - reviewed_by
+      - revision
+      - sources
+      - state
+    DraftEvent:
+      type: object
+      properties:
+        sequence:
+          type: integer
+        type:
+          enum:
+          - draft:pending
+          - draft:expired
+          - draft:reviewed
+          type: string
+          x-spec-enum-id: cfa939d6539037c3
+        resource:
+          enum:
+          - drafts
+          type: string
+          x-spec-enum-id: 04cda99939427394
+        row_id:
+          type: string
+          format: uuid
+        row:
+          allOf:
+          - $ref: '#/components/schemas/Draft'
+          nullable: true
+      required:
+      - resource
+      - row
+      - row_id
+      - sequence
+      - type
+    DraftSource:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+      required:
+      - id
+      - title
+    EditDraftRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4096
+      required:
+      - body
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+          description: Messages for each invalid field.
+        field_codes:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+          description: The code of each message in `fields`.
+        member_name:
+          type: string
+          description: In a 409, the member who acted first.
+      required:
+      - code
+      - message
+    Event:
+      oneOf:
+      - $ref: '#/components/schemas/ConversationEvent'
+      - $ref: '#/components/schemas/CustomerEvent'
+      - $ref: '#/components/schemas/DraftEvent'
+      - $ref: '#/components/schemas/MemberEvent'
+      - $ref: '#/components/schemas/MessageEvent'
+      - $ref: '#/components/schemas/ModeChangeEvent'
+      discriminator:
+        propertyName: resource
+        mapping:
+          conversations: '#/components/schemas/ConversationEvent'
+          customers: '#/components/schemas/CustomerEvent'
+          drafts: '#/components/schemas/DraftEvent'
+          members: '#/components/schemas/MemberEvent'
+          messages: '#/components/schemas/MessageEvent'
+          mode_changes: '#/components/schemas/ModeChangeEvent'
+    EventPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+        next:
+          type: string
+          nullable: true
+        latest_sequence:
+          type: integer
+      required:
+      - latest_sequence
+      - next
+      - results
+    Health:
+      type: object
+      properties:
+        database:
+          type: boolean
+        redis:
+          type: boolean
+      required:
+      - database
+      - redis
+    KnowledgeEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        title:
+          type: string
+          maxLength: 140
+        answer:
+          type: string
+          maxLength: 4096
+        questions:
+          type: array
+          items:
+            type: string
+            maxLength: 1000
+          maxItems: 500
+      required:
+      - answer
+      - created_at
+      - id
+      - org_id
+      - questions
+      - revision
+      - title
+    KnowledgeEntryFieldsRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 140
+        answer:
+          type: string
+          minLength: 1
+          maxLength: 4096
+        questions:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 1000
+          maxItems: 500
+      required:
+      - answer
+      - questions
+      - title
+    Member:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        user_id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - agent
+          - supervisor
+          - admin
+          type: string
+          x-spec-enum-id: d17b34d29bce75a7
+        permissions:
+          type: array
+          items:
+            enum:
+            - review_any_draft
+            - assign_anyone
+            - change_mode
+            - delete_any_note_or_task
+            - manage_leads
+            - manage_knowledge
+            - pause_automation
+            - manage_saved_replies
+            - manage_organization
+            type: string
+            x-spec-enum-id: 3c7cf0918ea026fb
+          readOnly: true
+        display_name:
+          type: string
+        active:
+          type: boolean
+      required:
+      - active
+      - created_at
+      - display_name
+      - id
+      - org_id
+      - permissions
+      - revision
+      - role
+      - user_id
+    MemberEvent:
+      type: object
+      properties:
+        sequence:
+          type: integer
+        type:
+          enum:
+          - member:new
+          - member:updated
+          type: string
+          x-spec-enum-id: 97b41b7bec900ede
+        resource:
+          enum:
+          - members
+          type: string
+          x-spec-enum-id: a137efd41f4bf15e
+        row_id:
+          type: string
+          format: uuid
+        row:
+          allOf:
+          - $ref: '#/components/schemas/Member'
+          nullable: true
+      required:
+      - resource
+      - row
+      - row_id
+      - sequence
+      - type
+    Membership:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        user_id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - agent
+          - supervisor
+          - admin
+          type: string
+          x-spec-enum-id: d17b34d29bce75a7
+        permissions:
+          type: array
+          items:
+            enum:
+            - review_any_draft
+            - assign_anyone
+            - change_mode
+            - delete_any_note_or_task
+            - manage_leads
+            - manage_knowledge
+            - pause_automation
+            - manage_saved_replies
+            - manage_organization
+            type: string
+            x-spec-enum-id: 3c7cf0918ea026fb
+          readOnly: true
+        display_name:
+          type: string
+        active:
+          type: boolean
+        org_name:
+          type: string
+        org_country:
+          type: string
+        org_time_zone:
+          type: string
+        org_currency:
+          type: string
+      required:
+      - active
+      - created_at
+      - display_name
+      - id
+      - org_country
+      - org_currency
+      - org_id
+      - org_name
+      - org_time_zone
+      - permissions
+      - revision
+      - role
+      - user_id
+    MembershipList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Membership'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        conversation_id:
+          type: string
+          format: uuid
+        direction:
+          enum:
+          - inbound
+          - outbound
+          type: string
+          x-spec-enum-id: a4b02dee00694c27
+        author_kind:
+          enum:
+          - customer
+          - member
+          - ai
+          type: string
+          x-spec-enum-id: 45e4eb8bddb29549
+        author_id:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          enum:
+          - text
+          - image
+          type: string
+          x-spec-enum-id: 8b949a4a95c0d603
+        body:
+          type: string
+        attachment_id:
+          type: string
+          format: uuid
+          nullable: true
+        attachment:
+          allOf:
+          - $ref: '#/components/schemas/Attachment'
+          nullable: true
+        draft_id:
+          type: string
+          format: uuid
+          nullable: true
+        reviewed_by:
+          type: string
+          format: uuid
+          nullable: true
+        client_id:
+          type: string
+          nullable: true
+        external_id:
+          type: string
+          nullable: true
+        status:
+          enum:
+          - queued
+          - sent
+          - delivered
+          - read
+          - failed
+          type: string
+          x-spec-enum-id: 2d774aae9f11ebd3
+        failure_reason:
+          enum:
+          - outcome_unknown
+          - channel_unavailable
+          - null
+          type: string
+          x-spec-enum-id: 6a63ebbf2e23210b
+          nullable: true
+      required:
+      - attachment
+      - attachment_id
+      - author_id
+      - author_kind
+      - body
+      - client_id
+      - conversation_id
+      - created_at
+      - direction
+      - draft_id
+      - external_id
+      - failure_reason
+      - id
+      - kind
+      - org_id
+      - reviewed_by
+      - revision
+      - status
+    MessageEvent:
+      type: object
+      properties:
+        sequence:
+          type: integer
+        type:
+          enum:
+          - message:new
+          - message:status
+          type: string
+          x-spec-enum-id: bd70cf25b6e71ff3
+        resource:
+          enum:
+          - messages
+          type: string
+          x-spec-enum-id: 50767ac571250fdb
+        row_id:
+          type: string
+          format: uuid
+        row:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          nullable: true
+      required:
+      - resource
+      - row
+      - row_id
+      - sequence
+      - type
+    ModeChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        conversation_id:
+          type: string
+          format: uuid
+        from_mode:
+          enum:
+          - training
+          - automation
+          - human
+          type: string
+          x-spec-enum-id: de3be9837f5fe4d6
+        to_mode:
+          enum:
+          - training
+          - automation
+          - human
+          type: string
+          x-spec-enum-id: de3be9837f5fe4d6
+        by_member:
+          type: string
+          format: uuid
+          nullable: true
+        reason:
+          enum:
+          - take_control
+          - manual
+          - no_answer
+          type: string
+          x-spec-enum-id: b9de629e2c99e76f
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - by_member
+      - conversation_id
+      - created_at
+      - from_mode
+      - id
+      - org_id
+      - reason
+      - revision
+      - to_mode
+    ModeChangeEvent:
+      type: object
+      properties:
+        sequence:
+          type: integer
+        type:
+          enum:
+          - mode:changed
+          type: string
+          x-spec-enum-id: e6566d72ec6b7f81
+        resource:
+          enum:
+          - mode_changes
+          type: string
+          x-spec-enum-id: 18e3e2d970fd2cda
+        row_id:
+          type: string
+          format: uuid
+        row:
+          allOf:
+          - $ref: '#/components/schemas/ModeChange'
+          nullable: true
+      required:
+      - resource
+      - row
+      - row_id
+      - sequence
+      - type
+    PaginatedConversationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Conversation'
+        next:
+          type: string
+          nullable: true
+    PaginatedCustomerList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Customer'
+        next:
+          type: string
+          nullable: true
+    PaginatedDraftList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Draft'
+        next:
+          type: string
+          nullable: true
+    PaginatedKnowledgeEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/KnowledgeEntry'
+        next:
+          type: string
+          nullable: true
+    PaginatedMemberList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        next:
+          type: string
+          nullable: true
+    PaginatedMessageList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        next:
+          type: string
+          nullable: true
+    PaginatedModeChangeList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ModeChange'
+        next:
+          type: string
+          nullable: true
+    PaginatedVisitorMessageList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitorMessage'
+        next:
+          type: string
+          nullable: true
+    PasswordSignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        device_name:
+          type: string
+          maxLength: 100
+        password:
+          type: string
+          minLength: 1
+          maxLength: 1024
+      required:
+      - email
+      - password
+    PatchedKnowledgeEntryFieldsRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 140
+        answer:
+          type: string
+          minLength: 1
+          maxLength: 4096
+        questions:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 1000
+          maxItems: 500
+    SendMessageRequest:
+      type: object
+      properties:
+        conversation_id:
+          type: string
+          format: uuid
+        client_id:
+          type: string
+          minLength: 1
+          maxLength: 64
+        body:
+          type: string
+          maxLength: 4096
+        attachment_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - client_id
+      - conversation_id
+    SendVisitorMessageRequest:
+      type: object
+      properties:
+        client_id:
+          type: string
+          minLength: 1
+          maxLength: 64
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4096
+      required:
+      - body
+      - client_id
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        user_id:
+          type: string
+          format: uuid
+        email:
+          type: string
+      required:
+      - email
+      - token
+      - user_id
+    SignInCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    TakeControlRequest:
+      type: object
+      properties:
+        from_member_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The colleague whose control to take.
+    VisitorMessage:
+      type: object
+      description: The part of a message that its visitor may read.
+      properties:
+        id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        direction:
+          enum:
+          - inbound
+          - outbound
+          type: string
+          x-spec-enum-id: a4b02dee00694c27
+        author_kind:
+          enum:
+          - customer
+          - member
+          - ai
+          type: string
+          x-spec-enum-id: 45e4eb8bddb29549
+        body:
+          type: string
+        client_id:
+          type: string
+          nullable: true
+        status:
+          enum:
+          - queued
+          - sent
+          - delivered
+          - read
+          - failed
+          type: string
+          x-spec-enum-id: 2d774aae9f11ebd3
+      required:
+      - author_kind
+      - body
+      - client_id
+      - created_at
+      - direction
+      - id
+      - revision
+      - status
+    VisitorSession:
+      type: object
+      properties:
+        token:
+          type: string
+      required:
+      - token
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer
+    visitorToken:
+      type: http
+      scheme: bearer

@@ -1,0 +1,33 @@
+from django.db import connection
+from rest_framework.test import APIClient
+
+from baton.accounts.services.session_tokens import create_session_token
+from baton.organizations.context import open_context
+
+
+class ApiClient(APIClient):
+    """Suspends the test's organization context, so that a view has to open its own."""
+
+    default_format = "json"
+
+    def request(self, **kwargs):
+        if not connection.in_atomic_block:
+            return super().request(**kwargs)
+        with open_context(org_id=None, actor=""):
+            return super().request(**kwargs)
+
+
+def create_token_client(token, org_id=None):
+    headers = {"Authorization": f"Bearer {token}"}
+    if org_id:
+        headers["X-Organization-Id"] = str(org_id)
+    return ApiClient(headers=headers)
+
+
+def create_member_client(member):
+    return create_token_client(create_session_token(user=member.user), member.org_id)
+
+
+def list_ids(response):
+    assert response.status_code == 200, response.json()
+    return [row["id"] for row in response.json()["results"]]

@@ -1,0 +1,27 @@
+"""One row for each API resource. `test_routes.py` fails on a resource that has no entry here."""
+
+from baton.assistant.tests.factories import KnowledgeEntryFactory
+from baton.conversations.tests.helpers import receive_text
+from tests import factories
+
+# Each function creates a row in the current organization, related to `conversation` if it can be.
+ROW_FACTORIES = {
+    "conversations": lambda conversation: factories.ConversationFactory(),
+    "customers": lambda conversation: factories.CustomerFactory(),
+    "drafts": lambda conversation: factories.AiDraftFactory(),
+    "events": receive_text,
+    "knowledge-entries": lambda conversation: KnowledgeEntryFactory(),
+    "members": lambda conversation: factories.MembershipFactory(),
+    "messages": lambda conversation: factories.MessageFactory(conversation=conversation),
+    "mode-changes": lambda conversation: factories.ModeChangeFactory(conversation=conversation),
+}
+
+# The resource to which each id in a query or a request body refers.
+RESOURCE_BY_FIELD = {
+    "assignee_id": "members",
+    "conversation_id": "conversations",
+    "customer_id": "customers",
+}
+
+# Values of other fields and query parameters, where the schema alone gives no useful one.
+FIELD_VALUES = {"after": 0}
