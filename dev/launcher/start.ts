@@ -1,0 +1,45 @@
+import getPort from 'get-port';
+
+import { buildLocalUrl, getDevConfiguration } from './configuration';
+import { findMissingPrerequisite } from './prerequisites';
+import { runManagementCommand } from './python';
+import { prepareDatabase, startStack } from './stack';
+
+const configuration = getDevConfiguration();
+const { ports } = configuration;
+
+const problem = findMissingPrerequisite() ?? (await findPortConflict());
+if (problem) {
+  console.error(problem);
+  process.exit(1);
+}
+
+try {
+  await prepareDatabase(configuration);
+  const testLogins = await runManagementCommand(configuration, 'seed');
+  const stack = await startStack(configuration, {
+    metro: `npm run --silent start --workspace @baton/mobile -- --port ${ports.metro} --no-interactive`,
+  });
+  console.log(`
+Baton is running. Ctrl-C stops it.
+
+  App preview  ${buildLocalUrl(ports.preview)}
+  Stand-in     ${buildLocalUrl(ports.standIn)}  (play a customer, read e-mails)
+  Server       ${buildLocalUrl(ports.server)}
+  Metro        ${buildLocalUrl(ports.metro)}
+
+${testLogins}`);
+  process.exitCode = (await stack.exited) ? 0 : 1;
+} catch {
+  // The process that failed has already written its error to standard error.
+  process.exitCode = 1;
+}
+
+async function findPortConflict(): Promise<string | null> {
+  for (const port of Object.values(ports)) {
+    if ((await getPort({ port, host: '127.0.0.1' })) !== port) {
+      return `Port ${port} is in use. Stop the program that uses it, or set DEV_PORT_OFFSET=100.`;
+    }
+  }
+  return null;
+}

@@ -1,0 +1,25 @@
+from baton.assistant.services.knowledge import create_knowledge_entry
+from baton.organizations.context import open_system_context
+from baton.organizations.models import Role
+from dev.sample_data.organizations import create_sample_organization
+from dev.sample_data.plant_conversations import (
+    seed_earlier_conversations,
+    seed_recent_conversations,
+)
+from dev.sample_data.plant_knowledge import PLANT_KNOWLEDGE
+
+
+def seed_plant_shop() -> None:
+    shop = create_sample_organization(
+        "Casa Verde Plants",
+        {
+            Role.ADMIN: ("olga@example.com", "Olga Ruiz"),
+            Role.SUPERVISOR: ("ana@example.com", "Ana Morales"),
+            Role.AGENT: ("dan@example.com", "Dan Kim"),
+        },
+    )
+    with open_system_context(shop.organization.id):
+        for fields in PLANT_KNOWLEDGE:
+            create_knowledge_entry(member=shop.members[Role.SUPERVISOR], **fields)
+        seed_earlier_conversations(shop)
+        seed_recent_conversations(shop)

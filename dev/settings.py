@@ -1,0 +1,6 @@
+"""For `manage.py` only: adds the sample data commands. The server runs on its own settings."""
+
+from baton.config.settings import *  # noqa: F403 (Django reads settings from module attributes)
+from baton.config.settings import INSTALLED_APPS
+
+INSTALLED_APPS.append("dev.sample_data")

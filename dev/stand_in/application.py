@@ -1,0 +1,20 @@
+"""Plays everything outside Baton, with its data in memory. Each outside party is one blueprint."""
+
+from flask import Flask, render_template
+
+from dev.sample_data import logins
+from dev.stand_in import design, mailbox, member_query, visitors
+
+
+def create_application() -> Flask:
+    application = Flask(__name__)
+    application.register_blueprint(design.blueprint)
+    application.register_blueprint(mailbox.blueprint)
+    application.register_blueprint(member_query.blueprint)
+    application.register_blueprint(visitors.blueprint)
+    application.add_url_rule("/", view_func=render_page)
+    return application
+
+
+def render_page() -> str:
+    return render_template("index.html", logins=logins)
