@@ -671,6 +671,11 @@ paths:
         required: true
       tags:
       - drafts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RejectDraftRequest'
       security:
       - tokenAuth: []
       responses:
@@ -1338,9 +1343,17 @@ components:
         handoff_reason:
           enum:
           - no_answer
+          - person_requested
+          - complaint
+          - unreadable_media
+          - repeated_answer
+          - unsupported_fact
+          - model_failed
+          - reply_limit
+          - channel_refused
           - null
           type: string
-          x-spec-enum-id: 38f9bd57ffdce3ba
+          x-spec-enum-id: 80c2b04391be4681
           nullable: true
         waiting_since:
           type: string
@@ -1566,6 +1579,22 @@ components:
             $ref: '#/components/schemas/DraftSource'
         is_fallback:
           type: boolean
+        unsupported_facts:
+          type: array
+          items:
+            type: string
+          description: Prices, numbers and links in `body` that none of its sources
+            contains.
+        rejection_reason:
+          enum:
+          - wrong_answer
+          - outdated
+          - wrong_tone
+          - no_reply_needed
+          - null
+          type: string
+          x-spec-enum-id: e99d9248aaf6856a
+          nullable: true
         reviewed_by:
           type: string
           format: uuid
@@ -1581,11 +1610,13 @@ components:
       - id
       - is_fallback
       - org_id
+      - rejection_reason
       - reviewed_at
       - reviewed_by
       - revision
       - sources
       - state
+      - unsupported_facts
     DraftEvent:
       type: object
       properties:
@@ -2093,8 +2124,16 @@ components:
           - take_control
           - manual
           - no_answer
+          - person_requested
+          - complaint
+          - unreadable_media
+          - repeated_answer
+          - unsupported_fact
+          - model_failed
+          - reply_limit
+          - channel_refused
           type: string
-          x-spec-enum-id: b9de629e2c99e76f
+          x-spec-enum-id: d916d030dd4f45f8
         at:
           type: string
           format: date-time
@@ -2277,6 +2316,19 @@ components:
             minLength: 1
             maxLength: 1000
           maxItems: 500
+    RejectDraftRequest:
+      type: object
+      properties:
+        reason:
+          enum:
+          - wrong_answer
+          - outdated
+          - wrong_tone
+          - no_reply_needed
+          - null
+          type: string
+          x-spec-enum-id: e99d9248aaf6856a
+          nullable: true
     SendMessageRequest:
       type: object
       properties:

@@ -62,6 +62,18 @@ class DraftState(models.TextChoices):
     EXPIRED = "expired"
 
 
+class GeneratorKind(models.TextChoices):
+    BUILT_IN = "built_in"
+    MODEL = "model"
+
+
+class RejectionReason(models.TextChoices):
+    WRONG_ANSWER = "wrong_answer"
+    OUTDATED = "outdated"
+    WRONG_TONE = "wrong_tone"
+    NO_REPLY_NEEDED = "no_reply_needed"
+
+
 class ModeChangeReason(models.TextChoices):
     """Why a member changed the mode."""
 
@@ -73,3 +85,11 @@ class HandoffReason(models.TextChoices):
     """Why the assistant changed the mode to human."""
 
     NO_ANSWER = "no_answer"
+    PERSON_REQUESTED = "person_requested"
+    COMPLAINT = "complaint"
+    UNREADABLE_MEDIA = "unreadable_media"
+    REPEATED_ANSWER = "repeated_answer"
+    UNSUPPORTED_FACT = "unsupported_fact"
+    MODEL_FAILED = "model_failed"
+    REPLY_LIMIT = "reply_limit"
+    CHANNEL_REFUSED = "channel_refused"

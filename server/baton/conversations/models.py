@@ -1,5 +1,6 @@
 """A conversation's row lock also guards its messages, drafts and mode changes."""
 
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -11,9 +12,11 @@ from baton.conversations.choices import (
     ConversationStatus,
     Direction,
     DraftState,
+    GeneratorKind,
     MessageKind,
     MessageStatus,
     Mode,
+    RejectionReason,
 )
 from baton.customers.models import Customer
 from baton.organizations.models import Membership, Record
@@ -111,6 +114,13 @@ class AiDraft(Record):
     sources = models.JSONField(default=list, help_text="[{id, title}] of knowledge entries")
     confidence = models.FloatField(default=0)
     is_fallback = models.BooleanField(default=False)
+    generator = models.CharField(
+        max_length=16, choices=GeneratorKind, default=GeneratorKind.BUILT_IN
+    )
+    unsupported_facts = ArrayField(
+        models.TextField(), default=list, help_text="Numbers and links that no source contains"
+    )
+    rejection_reason = models.CharField(max_length=16, choices=RejectionReason, null=True)
     reviewed_by = models.ForeignKey(
         Membership, models.RESTRICT, null=True, related_name="+", db_index=False
     )
@@ -124,7 +134,10 @@ class AiDraft(Record):
                 name="draft_unique_pending",
             )
         ]
-        indexes = [models.Index(fields=["org", "state", "created_at", "id"], name="draft_by_state")]
+        indexes = [
+            models.Index(fields=["org", "state", "created_at", "id"], name="draft_by_state"),
+            models.Index(fields=["org", "reviewed_at"], name="draft_by_review"),
+        ]
 
 
 class Message(Record):

@@ -15,6 +15,7 @@ from baton.conversations.choices import (
     MessageStatus,
     Mode,
     ModeChangeReason,
+    RejectionReason,
 )
 from baton.conversations.models import MAX_BODY_LENGTH, MAX_CLIENT_ID_LENGTH
 from baton.organizations.serializers import RecordSerializer
@@ -114,6 +115,11 @@ class DraftSerializer(RecordSerializer):
     state = serializers.ChoiceField(DraftState.values)
     sources = DraftSourceSerializer(many=True)
     is_fallback = serializers.BooleanField()
+    unsupported_facts = serializers.ListField(
+        child=serializers.CharField(),
+        help_text="Prices, numbers and links in `body` that none of its sources contains.",
+    )
+    rejection_reason = serializers.ChoiceField(RejectionReason.values, allow_null=True)
     reviewed_by = serializers.UUIDField(source="reviewed_by_id", allow_null=True)
     reviewed_at = serializers.DateTimeField(allow_null=True)
 
@@ -125,6 +131,10 @@ class DraftQuerySerializer(Serializer):
 
 class EditDraftSerializer(Serializer):
     body = serializers.CharField(max_length=MAX_BODY_LENGTH)
+
+
+class RejectDraftSerializer(Serializer):
+    reason = serializers.ChoiceField(RejectionReason.values, required=False, allow_null=True)
 
 
 class ModeChangeSerializer(RecordSerializer):

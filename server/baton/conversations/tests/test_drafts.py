@@ -54,6 +54,13 @@ def test_reject_sends_nothing(agent_client, conversation, draft):
     assert not conversation.messages.exists()
 
 
+@pytest.mark.parametrize("data", [None, {"reason": "outdated"}])
+def test_reject_stores_optional_reason(agent_client, draft, data):
+    rejected = agent_client.post(f"/drafts/{draft.id}/reject", data).json()
+
+    assert rejected["rejection_reason"] == (data and data["reason"])
+
+
 def test_expired_draft_cannot_be_approved(agent_client, conversation):
     expired = AiDraftFactory(conversation=conversation, state=DraftState.EXPIRED)
 

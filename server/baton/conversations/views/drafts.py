@@ -10,6 +10,7 @@ from baton.conversations.serializers import (
     DraftQuerySerializer,
     DraftSerializer,
     EditDraftSerializer,
+    RejectDraftSerializer,
 )
 from baton.conversations.services import drafts
 from baton.organizations.api import OrganizationViewSet
@@ -36,7 +37,8 @@ class DraftViewSet(OrganizationViewSet):
         data = EditDraftSerializer.parse_input(request.data)
         return self.render_row(drafts.edit_draft(draft_id=pk, reviewer=self.member, **data))
 
-    @extend_schema(request=None)
+    @extend_schema(request=RejectDraftSerializer)
     @action(detail=True, methods=["post"], url_path="reject")
     def reject_draft(self, request: Request, pk: UUID) -> Response:
-        return self.render_row(drafts.reject_draft(draft_id=pk, reviewer=self.member))
+        data = RejectDraftSerializer.parse_input(request.data)
+        return self.render_row(drafts.reject_draft(draft_id=pk, reviewer=self.member, **data))
