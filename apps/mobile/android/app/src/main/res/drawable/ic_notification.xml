@@ -1,0 +1,11 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="24"
+    android:viewportHeight="24">
+    <path
+        android:fillColor="#FFFFFF"
+        android:fillType="evenOdd"
+        android:pathData="M12,2a10,10 0 0 1 0,20H3.5A1.5,1.5 0 0 1 2,20.5V12A10,10 0 0 1 12,2ZM7.34,14.54l7.2,-7.2a1.5,1.5 0 0 1 2.12,2.12l-7.2,7.2a1.5,1.5 0 0 1 -2.12,-2.12Z" />
+</vector>
