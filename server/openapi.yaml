@@ -25,6 +25,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/confirm-password:
+    post:
+      operationId: auth_confirm_password_create
+      description: Check the caller's password without creating a session. The app
+        lock falls back to it.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/password:
     post:
       operationId: auth_password_create
@@ -2280,6 +2304,15 @@ components:
         next:
           type: string
           nullable: true
+    PasswordRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 1024
+      required:
+      - password
     PasswordSignInRequest:
       type: object
       properties:

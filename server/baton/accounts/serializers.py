@@ -15,8 +15,12 @@ class CodeSignInSerializer(SignInSerializer):
     code = serializers.RegexField(r"^[0-9]{6}$")
 
 
-class PasswordSignInSerializer(SignInSerializer):
+class PasswordSerializer(Serializer):
     password = serializers.CharField(max_length=1024, trim_whitespace=False)
+
+
+class PasswordSignInSerializer(SignInSerializer, PasswordSerializer):
+    pass
 
 
 class SessionSerializer(Serializer):

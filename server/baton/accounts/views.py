@@ -9,11 +9,12 @@ from baton.accounts.authentication import get_session_token
 from baton.accounts.models import User
 from baton.accounts.serializers import (
     CodeSignInSerializer,
+    PasswordSerializer,
     PasswordSignInSerializer,
     SessionSerializer,
     SignInCodeSerializer,
 )
-from baton.accounts.services.passwords import verify_password
+from baton.accounts.services.passwords import confirm_password, verify_password
 from baton.accounts.services.session_tokens import create_session_token, revoke_session_token
 from baton.accounts.services.sign_in_codes import request_sign_in_code, verify_sign_in_code
 from baton.common.rate_limits import get_client_address
@@ -49,6 +50,18 @@ class PasswordSignInView(PublicView):
             client_address=get_client_address(request),
         )
         return _start_session(user, data.get("device_name", ""))
+
+
+class PasswordConfirmationView(APIView):
+    @extend_schema(request=PasswordSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        """Check the caller's password without creating a session. The app lock falls back to it."""
+        confirm_password(
+            user=get_session_token(request).user,
+            password=PasswordSerializer.parse_input(request.data)["password"],
+            client_address=get_client_address(request),
+        )
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 class SignOutView(APIView):

@@ -1,6 +1,6 @@
 from django.contrib.auth import authenticate
 
-from baton.accounts.errors import InvalidCredentialsError
+from baton.accounts.errors import IncorrectPasswordError, InvalidCredentialsError
 from baton.accounts.models import User
 from baton.accounts.services.users import normalize_email
 from baton.common.rate_limits import consume_rate_limit, reset_rate_limit
@@ -16,3 +16,11 @@ def verify_password(*, email: str, password: str, client_address: str) -> User:
         raise InvalidCredentialsError("The email or password is incorrect.")
     reset_rate_limit(scope="password_per_email", key=email)
     return user
+
+
+def confirm_password(*, user: User, password: str, client_address: str) -> None:
+    """Check the password of a signed-in user, under the rate limits of password sign-in."""
+    try:
+        verify_password(email=user.email, password=password, client_address=client_address)
+    except InvalidCredentialsError as error:
+        raise IncorrectPasswordError("The password is incorrect.") from error

@@ -1,5 +1,6 @@
 import pytest
 
+from baton.accounts.services.session_tokens import create_session_token
 from tests.factories import UserFactory
 
 EMAIL = "ana@example.com"
@@ -42,3 +43,28 @@ def test_successful_sign_ins_do_not_throttle_the_email(anonymous_client):
         submit_password(anonymous_client, PASSWORD)
 
     assert submit_password(anonymous_client, PASSWORD).status_code == 200
+
+
+@pytest.fixture
+def confirm_password(anonymous_client, user):
+    headers = {"Authorization": f"Bearer {create_session_token(user=user, device_name='')}"}
+    return lambda password: anonymous_client.post(
+        "/auth/confirm-password", {"password": password}, headers=headers
+    )
+
+
+def test_confirmation_accepts_own_password(confirm_password):
+    assert confirm_password(PASSWORD).status_code == 204
+
+
+def test_confirmation_refuses_wrong_password_without_401(confirm_password):
+    response = confirm_password("wrong")
+
+    assert (response.status_code, response.json()["code"]) == (400, "incorrect_password")
+
+
+def test_confirmation_is_throttled_after_ten_failures(confirm_password):
+    for _ in range(10):
+        confirm_password("wrong")
+
+    assert confirm_password(PASSWORD).status_code == 429
