@@ -549,6 +549,110 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /device-tokens:
+    get:
+      operationId: device_tokens_list
+      description: List the caller's devices on which this organization is the active
+        one.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - device-tokens
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeviceTokenList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: device_tokens_create
+      description: Register this session's device for notifications from all the caller's
+        organizations.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - device-tokens
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegisterDeviceRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceToken'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /device-tokens/{id}:
+    delete:
+      operationId: device_tokens_destroy
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - device-tokens
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /drafts:
     get:
       operationId: drafts_list
@@ -1569,6 +1673,39 @@ components:
       - row_id
       - sequence
       - type
+    DeviceToken:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        user_id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        token:
+          type: string
+        platform:
+          enum:
+          - android
+          - ios
+          type: string
+          x-spec-enum-id: f16174730ad20249
+        language:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - id
+      - language
+      - org_id
+      - platform
+      - token
+      - user_id
     Draft:
       type: object
       properties:
@@ -2200,6 +2337,51 @@ components:
       - row_id
       - sequence
       - type
+    Notification:
+      type: object
+      properties:
+        subject_id:
+          type: string
+          format: uuid
+          description: Replaces any notification with the same value.
+        org_id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        kind:
+          enum:
+          - message
+          - draft
+          - handoff
+          - assignment
+          - task_due
+          type: string
+          x-spec-enum-id: a27f563792c3b2df
+        conversation_id:
+          type: string
+          format: uuid
+          nullable: true
+        customer_name:
+          type: string
+          nullable: true
+        text:
+          type: string
+        is_silent:
+          type: boolean
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - conversation_id
+      - created_at
+      - customer_name
+      - is_silent
+      - kind
+      - org_id
+      - sequence
+      - subject_id
+      - text
     PaginatedConversationList:
       type: object
       required:
@@ -2223,6 +2405,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Customer'
+        next:
+          type: string
+          nullable: true
+    PaginatedDeviceTokenList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceToken'
         next:
           type: string
           nullable: true
@@ -2349,6 +2544,30 @@ components:
             minLength: 1
             maxLength: 1000
           maxItems: 500
+    RegisterDeviceRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          description: The APNs device token on iOS, and a random identifier on Android.
+          maxLength: 512
+        platform:
+          enum:
+          - android
+          - ios
+          type: string
+          x-spec-enum-id: f16174730ad20249
+        language:
+          type: string
+          minLength: 1
+          default: en
+          description: The BCP 47 language of relayed notifications.
+          maxLength: 16
+          pattern: ^[a-z]{2,3}(-[A-Za-z0-9]+)*$
+      required:
+      - platform
+      - token
     RejectDraftRequest:
       type: object
       properties:
@@ -2420,6 +2639,17 @@ components:
           maxLength: 254
       required:
       - email
+    Subscription:
+      type: object
+      properties:
+        cursors:
+          type: object
+          additionalProperties:
+            type: integer
+          description: For each of the user's organizations, the sequence after which
+            delivery starts.
+      required:
+      - cursors
     TakeControlRequest:
       type: object
       properties:
@@ -2428,6 +2658,20 @@ components:
           format: uuid
           nullable: true
           description: The colleague whose control to take.
+    ThreadViewers:
+      type: object
+      properties:
+        conversation_id:
+          type: string
+          format: uuid
+        member_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - conversation_id
+      - member_ids
     VisitorMessage:
       type: object
       description: The part of a message that its visitor may read.

@@ -2,12 +2,14 @@
 
 from baton.assistant.tests.factories import KnowledgeEntryFactory
 from baton.conversations.tests.helpers import receive_text
+from baton.notifications.tests.factories import DeviceTokenFactory
 from tests import factories
 
 # Each function creates a row in the current organization, related to `conversation` if it can be.
 ROW_FACTORIES = {
     "conversations": lambda conversation: factories.ConversationFactory(),
     "customers": lambda conversation: factories.CustomerFactory(),
+    "device-tokens": lambda conversation: DeviceTokenFactory(),
     "drafts": lambda conversation: factories.AiDraftFactory(),
     "events": receive_text,
     "knowledge-entries": lambda conversation: KnowledgeEntryFactory(),

@@ -65,6 +65,7 @@ INSTALLED_APPS = [
     "baton.attachments",
     "baton.customers",
     "baton.conversations",
+    "baton.notifications",
     "baton.assistant",
     "baton.webchat",
     "baton.realtime",
@@ -141,6 +142,8 @@ _task_intervals_in_seconds = {
     "baton.common.tasks.delete_expired_rate_counters": 3600,
     "baton.conversations.tasks.enqueue_overdue_deliveries": 5,
     "baton.events.tasks.delete_expired_events": 3600,
+    "baton.notifications.tasks.delete_expired_rows": 3600,
+    "baton.notifications.tasks.enqueue_overdue_notifications": 5,
 }
 CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": interval, "options": {"expires": interval}}
@@ -172,11 +175,14 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     # Enums stay inline, so that two fields named "status" or "kind" need no global names.
-    "POSTPROCESSING_HOOKS": [],
+    "POSTPROCESSING_HOOKS": ["baton.realtime.schema.add_socket_payloads"],
 }
 
 # Baton
 
 CHANNEL_BACKENDS = {"web": "baton.webchat.backend.WebchatBackend"}
 DRAFT_GENERATOR = "baton.assistant.generators.knowledge.KnowledgeDraftGenerator"
+PUSH_RELAY_URL: str = env.str("PUSH_RELAY_URL", default="").rstrip("/")
+PUSH_RELAY_TOKEN: str = env.str("PUSH_RELAY_TOKEN", default="")
+PUSH_IOS_BUNDLE_ID: str = env.str("PUSH_IOS_BUNDLE_ID", default="app.baton.inbox")
 SOCKET_RECHECK_SECONDS: float = env.float("SOCKET_RECHECK_SECONDS", default=10)

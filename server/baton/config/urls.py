@@ -7,6 +7,7 @@ urlpatterns = [
     path("", include("baton.assistant.urls")),
     path("", include("baton.common.urls")),
     path("", include("baton.customers.urls")),
+    path("", include("baton.notifications.urls")),
     path("", include("baton.organizations.urls")),
     path("", include("baton.webchat.urls")),
 ]

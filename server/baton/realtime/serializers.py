@@ -50,3 +50,22 @@ class TokenHandshakeSerializer(Serializer):
 
 class MemberHandshakeSerializer(TokenHandshakeSerializer):
     org_id = serializers.UUIDField()
+
+
+class NotificationHandshakeSerializer(TokenHandshakeSerializer):
+    cursors = serializers.DictField(child=serializers.IntegerField(min_value=0), default=dict)
+
+
+class SubscriptionSerializer(Serializer):
+    cursors = serializers.DictField(
+        child=serializers.IntegerField(),
+        help_text="For each of the user's organizations, the sequence after which delivery starts.",
+    )
+
+
+class ThreadSerializer(Serializer):
+    conversation_id = serializers.UUIDField()
+
+
+class ThreadViewersSerializer(ThreadSerializer):
+    member_ids = serializers.ListField(child=serializers.UUIDField())
