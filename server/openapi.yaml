@@ -3,6 +3,86 @@ info:
   title: Baton API
   version: 0.1.0
 paths:
+  /attachments:
+    post:
+      operationId: attachments_create
+      description: |-
+        Upload a photo, to be sent within 24 hours.
+
+        It is stored upright, at most 1,600 px a side, and without metadata.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attachments/{id}:
+    get:
+      operationId: attachments_retrieve
+      description: Download the file, or the single byte range that a `Range` header
+        names.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/code:
     post:
       operationId: auth_code_create
@@ -1380,7 +1460,15 @@ components:
         height:
           type: integer
           nullable: true
+        filename:
+          type: string
+          nullable: true
+        duration_ms:
+          type: integer
+          nullable: true
       required:
+      - duration_ms
+      - filename
       - height
       - id
       - mime
@@ -2544,6 +2632,15 @@ components:
             minLength: 1
             maxLength: 1000
           maxItems: 500
+    PhotoUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: A JPEG of at most 5 MB.
+      required:
+      - file
     RegisterDeviceRequest:
       type: object
       properties:

@@ -1,12 +1,16 @@
 """One row for each API resource. `test_routes.py` fails on a resource that has no entry here."""
 
 from baton.assistant.tests.factories import KnowledgeEntryFactory
+from baton.attachments.tests.factories import create_attachment
 from baton.conversations.tests.helpers import receive_text
 from baton.notifications.tests.factories import DeviceTokenFactory
 from tests import factories
 
 # Each function creates a row in the current organization, related to `conversation` if it can be.
 ROW_FACTORIES = {
+    "attachments": lambda conversation: (
+        factories.MessageFactory(attachment=create_attachment()).attachment
+    ),
     "conversations": lambda conversation: factories.ConversationFactory(),
     "customers": lambda conversation: factories.CustomerFactory(),
     "device-tokens": lambda conversation: DeviceTokenFactory(),

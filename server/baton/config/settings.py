@@ -140,6 +140,7 @@ _task_intervals_in_seconds = {
     "baton.accounts.tasks.delete_expired_credentials": 3600,
     "baton.assistant.tasks.enqueue_overdue_replies": 5,
     "baton.common.tasks.delete_expired_rate_counters": 3600,
+    "baton.conversations.tasks.delete_unsent_attachments": 60,
     "baton.conversations.tasks.enqueue_overdue_deliveries": 5,
     "baton.events.tasks.delete_expired_events": 3600,
     "baton.notifications.tasks.delete_expired_rows": 3600,

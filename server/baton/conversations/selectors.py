@@ -2,8 +2,9 @@ from itertools import takewhile
 from uuid import UUID
 
 from django.db import connection
-from django.db.models import Count, F, Q, QuerySet
+from django.db.models import Count, Exists, F, Q, QuerySet
 
+from baton.attachments.models import Attachment
 from baton.conversations.choices import ChannelKind, ConversationStatus, Direction, InboxFilter
 from baton.conversations.models import IS_OPEN, AiDraft, Conversation, Message, ModeChange
 from baton.organizations.models import Membership
@@ -65,6 +66,12 @@ def require_conversation(*, conversation_id: UUID) -> None:
 
 def list_messages() -> QuerySet[Message]:
     return Message.objects.select_related("attachment")
+
+
+def get_readable_attachment(*, attachment_id: UUID, member: Membership) -> Attachment:
+    """Every member reads the file of a message. Only its uploader reads an unsent upload."""
+    is_sent = Exists(Message.objects.filter(attachment_id=attachment_id))
+    return Attachment.objects.get(Q(is_sent) | Q(uploader=member), id=attachment_id)
 
 
 def list_drafts() -> QuerySet[AiDraft]:

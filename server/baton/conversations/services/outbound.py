@@ -5,13 +5,13 @@ from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.utils import timezone
 
-from baton.attachments.models import Attachment
 from baton.conversations.backends import RemoteChannelBackend, get_channel_backend
 from baton.conversations.choices import AuthorKind, Direction, MessageKind, MessageStatus, Mode
 from baton.conversations.errors import ClientIdConflictError, HumanModeRequiredError
 from baton.conversations.events import MessageEvent
 from baton.conversations.models import Conversation, Message
 from baton.conversations.selectors import lock_conversation
+from baton.conversations.services.attachments import lock_unsent_upload
 from baton.conversations.services.delivery import enqueue_delivery
 from baton.conversations.services.statuses import lock_message
 from baton.conversations.services.updates import (
@@ -54,7 +54,11 @@ def send_member_message(
         client_id=client_id,
         body=body,
         kind=MessageKind.IMAGE if attachment_id else MessageKind.TEXT,
-        attachment=Attachment.objects.get(id=attachment_id) if attachment_id else None,
+        attachment=(
+            lock_unsent_upload(attachment_id=attachment_id, uploader=member)
+            if attachment_id
+            else None
+        ),
     )
 
 
