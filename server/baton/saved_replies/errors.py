@@ -1,0 +1,5 @@
+from baton.common.errors import ConflictError
+
+
+class ShortcutExistsError(ConflictError):
+    code = "shortcut_exists"
