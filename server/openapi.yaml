@@ -1351,6 +1351,213 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /saved-replies:
+    get:
+      operationId: saved_replies_list
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - saved-replies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSavedReplyList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: saved_replies_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-replies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SavedReplyFieldsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedReply'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /saved-replies/{id}:
+    get:
+      operationId: saved_replies_retrieve
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-replies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedReply'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: saved_replies_partial_update
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-replies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSavedReplyFieldsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedReply'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: saved_replies_destroy
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-replies
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /search:
+    get:
+      operationId: search_list
+      description: |-
+        Find up to 50 conversations by customer name, phone or message text.
+
+        Case, accents and phone punctuation are ignored. Two characters match the start of a word.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 2
+          maxLength: 200
+        required: true
+      tags:
+      - search
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /webchat/messages:
     get:
       operationId: webchat_messages_list
@@ -1951,6 +2158,7 @@ components:
       - $ref: '#/components/schemas/MemberEvent'
       - $ref: '#/components/schemas/MessageEvent'
       - $ref: '#/components/schemas/ModeChangeEvent'
+      - $ref: '#/components/schemas/SavedReplyEvent'
       discriminator:
         propertyName: resource
         mapping:
@@ -1960,6 +2168,7 @@ components:
           members: '#/components/schemas/MemberEvent'
           messages: '#/components/schemas/MessageEvent'
           mode_changes: '#/components/schemas/ModeChangeEvent'
+          saved_replies: '#/components/schemas/SavedReplyEvent'
     EventPage:
       type: object
       properties:
@@ -2574,6 +2783,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedSavedReplyList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedReply'
+        next:
+          type: string
+          nullable: true
     PaginatedVisitorMessageList:
       type: object
       required:
@@ -2632,6 +2854,19 @@ components:
             minLength: 1
             maxLength: 1000
           maxItems: 500
+    PatchedSavedReplyFieldsRequest:
+      type: object
+      properties:
+        shortcut:
+          type: string
+          minLength: 1
+          maxLength: 40
+          pattern: ^[^\s/]+$
+        body:
+          type: string
+          minLength: 1
+          description: The app replaces {name} and {first_name} with the customer's.
+          maxLength: 4096
     PhotoUploadRequest:
       type: object
       properties:
@@ -2678,6 +2913,121 @@ components:
           type: string
           x-spec-enum-id: e99d9248aaf6856a
           nullable: true
+    SavedReply:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        shortcut:
+          type: string
+          maxLength: 40
+          pattern: ^[^\s/]+$
+        body:
+          type: string
+          description: The app replaces {name} and {first_name} with the customer's.
+          maxLength: 4096
+      required:
+      - body
+      - created_at
+      - id
+      - org_id
+      - revision
+      - shortcut
+    SavedReplyEvent:
+      type: object
+      properties:
+        sequence:
+          type: integer
+        type:
+          enum:
+          - saved_reply:new
+          - saved_reply:updated
+          - saved_reply:deleted
+          type: string
+          x-spec-enum-id: 82881211976efd41
+        resource:
+          enum:
+          - saved_replies
+          type: string
+          x-spec-enum-id: fe263e202b729bb6
+        row_id:
+          type: string
+          format: uuid
+        row:
+          allOf:
+          - $ref: '#/components/schemas/SavedReply'
+          nullable: true
+      required:
+      - resource
+      - row
+      - row_id
+      - sequence
+      - type
+    SavedReplyFieldsRequest:
+      type: object
+      properties:
+        shortcut:
+          type: string
+          minLength: 1
+          maxLength: 40
+          pattern: ^[^\s/]+$
+        body:
+          type: string
+          minLength: 1
+          description: The app replaces {name} and {first_name} with the customer's.
+          maxLength: 4096
+      required:
+      - body
+      - shortcut
+    SearchPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchResult'
+        next:
+          type: string
+          nullable: true
+          description: 'Always null: there is one page.'
+      required:
+      - next
+      - results
+    SearchResult:
+      type: object
+      properties:
+        conversation:
+          $ref: '#/components/schemas/Conversation'
+        is_customer_match:
+          type: boolean
+          description: The name or the phone matched.
+        message_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The newest message that matched.
+        message_created_at:
+          type: string
+          format: date-time
+          nullable: true
+        snippet:
+          type: string
+          nullable: true
+      required:
+      - conversation
+      - is_customer_match
+      - message_created_at
+      - message_id
+      - snippet
     SendMessageRequest:
       type: object
       properties:

@@ -4,6 +4,7 @@ from baton.assistant.tests.factories import KnowledgeEntryFactory
 from baton.attachments.tests.factories import create_attachment
 from baton.conversations.tests.helpers import receive_text
 from baton.notifications.tests.factories import DeviceTokenFactory
+from baton.saved_replies.tests.factories import SavedReplyFactory
 from tests import factories
 
 # Each function creates a row in the current organization, related to `conversation` if it can be.
@@ -20,6 +21,8 @@ ROW_FACTORIES = {
     "members": lambda conversation: factories.MembershipFactory(),
     "messages": lambda conversation: factories.MessageFactory(conversation=conversation),
     "mode-changes": lambda conversation: factories.ModeChangeFactory(conversation=conversation),
+    "saved-replies": lambda conversation: SavedReplyFactory(),
+    "search": lambda conversation: factories.MessageFactory(body="Customer").conversation,
 }
 
 # The resource to which each id in a query or a request body refers.

@@ -67,6 +67,8 @@ INSTALLED_APPS = [
     "baton.conversations",
     "baton.notifications",
     "baton.assistant",
+    "baton.saved_replies",
+    "baton.search",
     "baton.webchat",
     "baton.realtime",
 ]

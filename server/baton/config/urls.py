@@ -9,6 +9,8 @@ urlpatterns = [
     path("", include("baton.customers.urls")),
     path("", include("baton.notifications.urls")),
     path("", include("baton.organizations.urls")),
+    path("", include("baton.saved_replies.urls")),
+    path("", include("baton.search.urls")),
     path("", include("baton.webchat.urls")),
 ]
 

@@ -27,6 +27,9 @@ from baton.customers.serializers import CustomerSerializer
 from baton.events.member_events import MemberEvent
 from baton.organizations.selectors import list_members
 from baton.organizations.serializers import MemberSerializer
+from baton.saved_replies.events import SavedReplyEvent
+from baton.saved_replies.selectors import list_saved_replies
+from baton.saved_replies.serializers import SavedReplySerializer
 
 
 @dataclass(frozen=True)
@@ -44,6 +47,7 @@ RESOURCES = [
     EventResource("members", MemberEvent, list_members, MemberSerializer),
     EventResource("messages", MessageEvent, list_messages, MessageSerializer),
     EventResource("mode_changes", ModeEvent, list_mode_changes, ModeChangeSerializer),
+    EventResource("saved_replies", SavedReplyEvent, list_saved_replies, SavedReplySerializer),
 ]
 
 RESOURCE_BY_EVENT_TYPE = {
