@@ -1,0 +1,240 @@
+from datetime import timedelta
+from unittest.mock import patch
+from uuid import uuid4
+
+import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+from django.utils import timezone
+
+from baton.conversations.choices import AuthorKind, HandoffReason, Mode
+from baton.conversations.services.drafts import create_pending_draft
+from baton.conversations.services.modes import hand_off_conversation
+from baton.conversations.services.outbound import create_outbound_message
+from baton.conversations.tests.helpers import post_action, receive_text
+from baton.notifications import tasks
+from baton.notifications.models import Notification
+from baton.notifications.services.conversation_rules import enqueue_event_processing
+from baton.notifications.services.presence import save_presence
+from baton.notifications.tests.helpers import list_notifications, notify_task_due
+from tests.factories import ConversationFactory, CustomerFactory, MembershipFactory
+
+
+def list_kinds(member):
+    return [notification.kind for notification in list_notifications(member)]
+
+
+def open_thread(member, conversation):
+    save_presence(process_id=uuid4(), viewers={str(conversation.id): [str(member.id)]})
+
+
+def create_draft(conversation):
+    create_pending_draft(conversation, question="Hello", body="Hi!")
+
+
+def send_ai_reply(conversation):
+    create_outbound_message(conversation, author_kind=AuthorKind.AI, body="Hi!")
+
+
+@pytest.fixture
+def assign_member(supervisor_client, conversation, django_capture_on_commit_callbacks):
+    def post_assignment(member):
+        with django_capture_on_commit_callbacks(execute=True):
+            post_action(supervisor_client, conversation, "assign", assignee_id=member.id)
+
+    return post_assignment
+
+
+def test_unassigned_message_notifies_team(conversation, agent, supervisor):
+    receive_text(conversation)
+
+    assert list_kinds(agent) == list_kinds(supervisor) == ["message"]
+
+
+def test_assigned_message_notifies_only_assignee(agent, colleague):
+    receive_text(ConversationFactory(assignee=agent))
+
+    assert (list_kinds(agent), list_kinds(colleague)) == (["message"], [])
+
+
+def test_message_for_deactivated_assignee_notifies_team(agent):
+    receive_text(ConversationFactory(assignee=MembershipFactory(active=False)))
+
+    assert list_kinds(agent) == ["message"]
+
+
+def test_deactivation_withholds_saved_notification(conversation, agent):
+    receive_text(conversation)
+    tasks.process_events(agent.org_id)
+
+    agent.save_changes(active=False)
+
+    assert list_kinds(agent) == []
+
+
+def test_member_with_thread_open_is_skipped(conversation, agent, colleague):
+    open_thread(agent, conversation)
+
+    receive_text(conversation)
+
+    assert (list_kinds(agent), list_kinds(colleague)) == ([], ["message"])
+
+
+def test_viewer_of_dead_process_is_notified(conversation, agent, time_machine):
+    open_thread(agent, conversation)
+    time_machine.move_to(timezone.now() + timedelta(seconds=31))
+
+    receive_text(conversation)
+
+    assert list_kinds(agent) == ["message"]
+
+
+def test_new_message_replaces_notification(conversation, agent):
+    receive_text(conversation, "First")
+    tasks.process_events(agent.org_id)
+
+    receive_text(conversation, "Second")
+
+    assert [(item.text, item.sequence) for item in list_notifications(agent)] == [("Second", 2)]
+
+
+def test_repeated_delivery_notifies_once(conversation, agent):
+    for _ in range(3):
+        receive_text(conversation, external_id="same")
+        tasks.process_events(agent.org_id)
+
+    assert [item.sequence for item in list_notifications(agent)] == [1]
+
+
+def test_draft_silently_updates_message_notification(conversation, agent):
+    receive_text(conversation)
+    tasks.process_events(agent.org_id)
+
+    create_draft(conversation)
+
+    assert [(item.kind, item.is_silent) for item in list_notifications(agent)] == [("draft", True)]
+
+
+def test_draft_sounds_if_its_message_did_not(agent):
+    conversation = ConversationFactory(mode=Mode.AUTOMATION)
+    receive_text(conversation)
+    tasks.process_events(agent.org_id)
+
+    create_draft(conversation)
+
+    assert [(item.kind, item.is_silent) for item in list_notifications(agent)] == [("draft", False)]
+
+
+def test_message_that_automation_is_answering_is_skipped(agent):
+    receive_text(ConversationFactory(mode=Mode.AUTOMATION))
+
+    assert list_kinds(agent) == []
+
+
+def test_message_that_automation_answered_is_skipped(agent):
+    conversation = ConversationFactory(mode=Mode.AUTOMATION)
+    receive_text(conversation)
+
+    send_ai_reply(conversation)
+
+    assert list_kinds(agent) == []
+
+
+def test_handoff_notifies_team(agent):
+    conversation = ConversationFactory(mode=Mode.AUTOMATION)
+    receive_text(conversation)
+    tasks.process_events(agent.org_id)
+
+    send_ai_reply(conversation)
+    hand_off_conversation(conversation, reason=HandoffReason.NO_ANSWER)
+
+    assert list_kinds(agent) == ["handoff"]
+
+
+def test_answered_message_is_not_delivered_late(conversation, agent):
+    receive_text(conversation)
+    tasks.process_events(agent.org_id)
+
+    send_ai_reply(conversation)
+
+    assert list_kinds(agent) == []
+
+
+def test_assignment_notifies_assignee(assign_member, agent, colleague):
+    assign_member(agent)
+
+    assert (list_kinds(agent), list_kinds(colleague)) == (["assignment"], [])
+
+
+def test_self_assignment_notifies_nobody(assign_member, supervisor):
+    assign_member(supervisor)
+
+    assert list_kinds(supervisor) == []
+
+
+def test_assignee_with_thread_open_is_skipped(assign_member, conversation, agent):
+    open_thread(agent, conversation)
+
+    assign_member(agent)
+
+    assert list_kinds(agent) == []
+
+
+def test_delivery_is_limited_to_newest_notifications(agent):
+    for index in range(25):
+        notify_task_due(agent, str(index))
+
+    assert [int(item.text) for item in list_notifications(agent)] == list(range(5, 25))
+
+
+def test_deleting_customer_deletes_notification(agent):
+    customer = CustomerFactory()
+    notify_task_due(agent, customer_id=customer.id)
+
+    customer.delete()
+
+    assert not Notification.objects.exists()
+
+
+def test_notification_is_deleted_after_one_day(agent, time_machine):
+    notify_task_due(agent)
+    time_machine.move_to(timezone.now() + timedelta(hours=25))
+
+    tasks.delete_expired_rows()
+
+    assert not Notification.objects.exists()
+
+
+def test_scheduler_enqueues_unprocessed_events_once(conversation):
+    receive_text(conversation)
+
+    with patch.object(tasks.process_events, "delay", side_effect=tasks.process_events) as delay:
+        tasks.enqueue_overdue_notifications()
+        tasks.enqueue_overdue_notifications()
+
+    delay.assert_called_once_with(conversation.org_id)
+
+
+def test_burst_of_events_enqueues_one_task(
+    organization, django_capture_on_commit_callbacks, time_machine
+):
+    time_machine.move_to(timezone.now(), tick=False)
+
+    with django_capture_on_commit_callbacks() as callbacks:
+        for _ in range(10):
+            enqueue_event_processing(org_id=organization.id)
+
+    assert len(callbacks) == 1
+
+
+def test_query_count_is_independent_of_batch_size(agent):
+    def count_queries(conversation_count):
+        for conversation in ConversationFactory.create_batch(conversation_count):
+            receive_text(conversation)
+        with CaptureQueriesContext(connection) as queries:
+            tasks.process_events(agent.org_id)
+        return len(queries)
+
+    tasks.process_events(agent.org_id)
+
+    assert count_queries(1) == count_queries(10)
