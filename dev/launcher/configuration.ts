@@ -59,6 +59,7 @@ export function buildEnvironment(configuration: StackConfiguration): Record<stri
     EMAIL_URL: `smtp://127.0.0.1:${ports.smtp}`,
     CORS_ALLOWED_ORIGINS: `${buildLocalUrl(ports.preview)},http://127.0.0.1:${ports.preview}`,
     MEDIA_ROOT: path.join(getDataDirectory(configuration), 'media'),
+    PUSH_RELAY_URL: `${buildLocalUrl(ports.standIn)}/push`,
     STAND_IN_PORT: String(ports.standIn),
     STAND_IN_SMTP_PORT: String(ports.smtp),
     PREVIEW_PORT: String(ports.preview),

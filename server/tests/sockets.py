@@ -2,6 +2,7 @@
 
 import socket
 import threading
+from contextlib import contextmanager
 
 import pytest
 import socketio
@@ -38,9 +39,8 @@ class SocketClient:
         self.refusal = error["message"]
 
 
-@pytest.fixture
-def socket_url(settings):
-    settings.SOCKET_RECHECK_SECONDS = 0.5
+@contextmanager
+def serve_sockets():
     application = create_socket_application(http_application=None)
     server = uvicorn.Server(uvicorn.Config(application, log_config=None, loop="asyncio"))
     with socket.create_server(("127.0.0.1", 0)) as listener:
@@ -50,6 +50,13 @@ def socket_url(settings):
         yield f"http://127.0.0.1:{listener.getsockname()[1]}"
         server.should_exit = True
         thread.join()
+
+
+@pytest.fixture
+def socket_url(settings):
+    settings.SOCKET_RECHECK_SECONDS = 0.5
+    with serve_sockets() as url:
+        yield url
 
 
 @pytest.fixture

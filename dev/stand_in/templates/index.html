@@ -16,6 +16,7 @@
     <main>
       {% include "visitor.html" %}
       {% include "mailbox.html" %}
+      {% include "push_relay.html" %}
       {% include "member_query.html" %}
     </main>
   </body>
