@@ -66,11 +66,9 @@ class NotificationNamespace:
 
         subscription = SubscriptionSerializer(subscriber).data
         await self._server.emit("subscribed", subscription, to=socket_id, namespace=NAMESPACE)
-        # The client may have left during the queries, and no disconnect event would follow.
-        if self._server.manager.is_connected(socket_id, NAMESPACE):
-            self._subscribers[socket_id] = subscriber
-            for org_id in subscriber.cursors:
-                self.poll_organization(org_id)
+        self._subscribers[socket_id] = subscriber
+        for org_id in subscriber.cursors:
+            self.poll_organization(org_id)
 
     def _handle_disconnect(self, socket_id: str, reason: object = None) -> None:
         self._subscribers.pop(socket_id, None)

@@ -17,6 +17,7 @@ from baton.notifications.models import Notification
 from baton.notifications.services.conversation_rules import enqueue_event_processing
 from baton.notifications.services.presence import save_presence
 from baton.notifications.tests.helpers import list_notifications, notify_task_due
+from baton.organizations.context import open_system_context
 from tests.factories import ConversationFactory, CustomerFactory, MembershipFactory
 
 
@@ -29,7 +30,8 @@ def open_thread(member, conversation):
 
 
 def create_draft(conversation):
-    create_pending_draft(conversation, question="Hello", body="Hi!")
+    with open_system_context(conversation.org_id):
+        create_pending_draft(conversation, question="Hello", body="Hi!")
 
 
 def send_ai_reply(conversation):
@@ -146,7 +148,8 @@ def test_handoff_notifies_team(agent):
     tasks.process_events(agent.org_id)
 
     send_ai_reply(conversation)
-    hand_off_conversation(conversation, reason=HandoffReason.NO_ANSWER)
+    with open_system_context(conversation.org_id):
+        hand_off_conversation(conversation, reason=HandoffReason.NO_ANSWER)
 
     assert list_kinds(agent) == ["handoff"]
 
