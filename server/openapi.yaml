@@ -3,6 +3,182 @@ info:
   title: Baton API
   version: 0.1.0
 paths:
+  /assistant/pause:
+    post:
+      operationId: assistant_pause_create
+      description: Make every reply wait for review, in every conversation.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assistant
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantSettings'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assistant/readiness:
+    get:
+      operationId: assistant_readiness_retrieve
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: day_count
+        schema:
+          type: integer
+          maximum: 90
+          minimum: 1
+          default: 30
+      tags:
+      - assistant
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Readiness'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assistant/readiness/summary:
+    get:
+      operationId: assistant_readiness_summary_retrieve
+      description: Summarize the last 100 reviews. Drafts of the fallback reply are
+        not counted.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assistant
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReadinessSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assistant/resume:
+    post:
+      operationId: assistant_resume_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assistant
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantSettings'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assistant/settings:
+    get:
+      operationId: assistant_settings_retrieve
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assistant
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantSettings'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: assistant_settings_partial_update
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assistant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAssistantSettingsFieldsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantSettings'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /attachments:
     post:
       operationId: attachments_create
@@ -1133,6 +1309,278 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /knowledge-proposals:
+    get:
+      operationId: knowledge_proposals_list
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: state
+        schema:
+          enum:
+          - pending
+          - accepted
+          - dismissed
+          type: string
+          x-spec-enum-id: d502add94121ad31
+          minLength: 1
+      tags:
+      - knowledge-proposals
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedKnowledgeProposalList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: knowledge_proposals_create
+      description: Propose an entry from an edited or rejected draft. `answer` defaults
+        to the sent text.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - knowledge-proposals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProposeAnswerRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/KnowledgeProposal'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /knowledge-proposals/{id}/accept:
+    post:
+      operationId: knowledge_proposals_accept_create
+      description: Create the entry, optionally with a rewritten title or answer.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - knowledge-proposals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProposalTextRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/KnowledgeProposal'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /knowledge-proposals/{id}/dismiss:
+    post:
+      operationId: knowledge_proposals_dismiss_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - knowledge-proposals
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/KnowledgeProposal'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /learned-examples:
+    get:
+      operationId: learned_examples_list
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - positive
+          - negative
+          - unanswerable
+          type: string
+          x-spec-enum-id: e6bcda40397ea3a8
+          minLength: 1
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - learned-examples
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLearnedExampleList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: learned_examples_create
+      description: Name the entry that answers the question of an edited or rejected
+        draft.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - learned-examples
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CorrectDraftSourceRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LearnedExample'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /learned-examples/{id}:
+    delete:
+      operationId: learned_examples_destroy
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - learned-examples
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/memberships:
     get:
       operationId: me_memberships_retrieve
@@ -1344,6 +1792,74 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedModeChangeList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /review-queue:
+    get:
+      operationId: review_queue_list
+      description: List the pending drafts that the caller may review, longest wait
+        first.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - review-queue
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReviewItemList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /review-queue/count:
+    get:
+      operationId: review_queue_count_retrieve
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - review-queue
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewQueueCount'
           description: ''
         4XX:
           description: The request was refused.
@@ -1651,6 +2167,86 @@ components:
           nullable: true
       required:
       - assignee_id
+    AssistantSettings:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        instructions:
+          type: string
+          maxLength: 2000
+        fallback_reply:
+          type: string
+          maxLength: 4096
+        reply_limit:
+          type: integer
+          maximum: 100
+          minimum: 1
+          description: Automatic replies per conversation in 24 hours.
+        is_automation_paused:
+          type: boolean
+        model_failure:
+          enum:
+          - unreachable
+          - refused
+          - invalid_output
+          - null
+          type: string
+          x-spec-enum-id: 237ad3f0fcfbaef0
+          nullable: true
+          description: Why the latest model call failed.
+        model_failing_since:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - created_at
+      - fallback_reply
+      - id
+      - instructions
+      - is_automation_paused
+      - model_failing_since
+      - model_failure
+      - org_id
+      - reply_limit
+      - revision
+    AssistantSettingsEvent:
+      type: object
+      properties:
+        sequence:
+          type: integer
+        type:
+          enum:
+          - assistant:updated
+          type: string
+          x-spec-enum-id: ab7a44e69cbcb478
+        resource:
+          enum:
+          - assistant_settings
+          type: string
+          x-spec-enum-id: c488362c8f018738
+        row_id:
+          type: string
+          format: uuid
+        row:
+          allOf:
+          - $ref: '#/components/schemas/AssistantSettings'
+          nullable: true
+      required:
+      - resource
+      - row
+      - row_id
+      - sequence
+      - type
     Attachment:
       type: object
       properties:
@@ -1681,6 +2277,26 @@ components:
       - mime
       - size_bytes
       - width
+    Calibration:
+      type: object
+      properties:
+        threshold:
+          type: number
+          format: double
+          nullable: true
+          description: Null while only near-exact matches are sent without review.
+        review_count:
+          type: integer
+        confident_count:
+          type: integer
+          description: Reviewed drafts at or over `threshold`.
+        confident_approved_count:
+          type: integer
+      required:
+      - confident_approved_count
+      - confident_count
+      - review_count
+      - threshold
     ChangeModeRequest:
       type: object
       properties:
@@ -1879,6 +2495,18 @@ components:
       - row_id
       - sequence
       - type
+    CorrectDraftSourceRequest:
+      type: object
+      properties:
+        draft_id:
+          type: string
+          format: uuid
+        entry_id:
+          type: string
+          format: uuid
+      required:
+      - draft_id
+      - entry_id
     CreateVisitorRequest:
       type: object
       properties:
@@ -1968,6 +2596,26 @@ components:
       - row_id
       - sequence
       - type
+    DayCounts:
+      type: object
+      properties:
+        approved:
+          type: integer
+        edited:
+          type: integer
+        rejected:
+          type: integer
+        total:
+          type: integer
+        date:
+          type: string
+          format: date
+      required:
+      - approved
+      - date
+      - edited
+      - rejected
+      - total
     DeviceToken:
       type: object
       properties:
@@ -2123,6 +2771,43 @@ components:
           maxLength: 4096
       required:
       - body
+    EntryCounts:
+      type: object
+      properties:
+        approved:
+          type: integer
+        edited:
+          type: integer
+        rejected:
+          type: integer
+        total:
+          type: integer
+        approval_lower_bound:
+          type: number
+          format: double
+          description: With 95% confidence, at least this share is approved as written.
+            From 0 to 1.
+        verdict:
+          enum:
+          - too_few_reviews
+          - keep_training
+          - ready
+          type: string
+          x-spec-enum-id: 16a85164b985dd4b
+        entry_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+      required:
+      - approval_lower_bound
+      - approved
+      - edited
+      - entry_id
+      - rejected
+      - title
+      - total
+      - verdict
     Error:
       type: object
       properties:
@@ -2152,6 +2837,7 @@ components:
       - message
     Event:
       oneOf:
+      - $ref: '#/components/schemas/AssistantSettingsEvent'
       - $ref: '#/components/schemas/ConversationEvent'
       - $ref: '#/components/schemas/CustomerEvent'
       - $ref: '#/components/schemas/DraftEvent'
@@ -2162,6 +2848,7 @@ components:
       discriminator:
         propertyName: resource
         mapping:
+          assistant_settings: '#/components/schemas/AssistantSettingsEvent'
           conversations: '#/components/schemas/ConversationEvent'
           customers: '#/components/schemas/CustomerEvent'
           drafts: '#/components/schemas/DraftEvent'
@@ -2251,6 +2938,107 @@ components:
       - answer
       - questions
       - title
+    KnowledgeProposal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        draft_id:
+          type: string
+          format: uuid
+        question:
+          type: string
+        title:
+          type: string
+        answer:
+          type: string
+        state:
+          enum:
+          - pending
+          - accepted
+          - dismissed
+          type: string
+          x-spec-enum-id: d502add94121ad31
+        proposed_by:
+          type: string
+          format: uuid
+        decided_by:
+          type: string
+          format: uuid
+          nullable: true
+        entry_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - answer
+      - created_at
+      - decided_by
+      - draft_id
+      - entry_id
+      - id
+      - org_id
+      - proposed_by
+      - question
+      - revision
+      - state
+      - title
+    LearnedExample:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        draft_id:
+          type: string
+          format: uuid
+        customer_id:
+          type: string
+          format: uuid
+        entry_id:
+          type: string
+          format: uuid
+          nullable: true
+        entry_title:
+          type: string
+          nullable: true
+        kind:
+          enum:
+          - positive
+          - negative
+          - unanswerable
+          type: string
+          x-spec-enum-id: e6bcda40397ea3a8
+        text:
+          type: string
+      required:
+      - created_at
+      - customer_id
+      - draft_id
+      - entry_id
+      - entry_title
+      - id
+      - kind
+      - org_id
+      - revision
+      - text
     Member:
       type: object
       properties:
@@ -2744,6 +3532,32 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedKnowledgeProposalList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/KnowledgeProposal'
+        next:
+          type: string
+          nullable: true
+    PaginatedLearnedExampleList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LearnedExample'
+        next:
+          type: string
+          nullable: true
     PaginatedMemberList:
       type: object
       required:
@@ -2780,6 +3594,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ModeChange'
+        next:
+          type: string
+          nullable: true
+    PaginatedReviewItemList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewItem'
         next:
           type: string
           nullable: true
@@ -2836,6 +3663,21 @@ components:
       required:
       - email
       - password
+    PatchedAssistantSettingsFieldsRequest:
+      type: object
+      properties:
+        instructions:
+          type: string
+          maxLength: 2000
+        fallback_reply:
+          type: string
+          minLength: 1
+          maxLength: 4096
+        reply_limit:
+          type: integer
+          maximum: 100
+          minimum: 1
+          description: Automatic replies per conversation in 24 hours.
     PatchedKnowledgeEntryFieldsRequest:
       type: object
       properties:
@@ -2876,6 +3718,95 @@ components:
           description: A JPEG of at most 5 MB.
       required:
       - file
+    ProposalTextRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 140
+        answer:
+          type: string
+          minLength: 1
+          maxLength: 4096
+    ProposeAnswerRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 140
+        answer:
+          type: string
+          minLength: 1
+          maxLength: 4096
+        draft_id:
+          type: string
+          format: uuid
+      required:
+      - draft_id
+    Readiness:
+      type: object
+      properties:
+        recent:
+          $ref: '#/components/schemas/ReadinessSummary'
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayCounts'
+          description: Every day of the period, oldest first.
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryCounts'
+          description: Most reviewed first.
+        rejection_reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/RejectionCount'
+        unanswered_questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnansweredQuestion'
+        calibration:
+          $ref: '#/components/schemas/Calibration'
+      required:
+      - calibration
+      - days
+      - entries
+      - recent
+      - rejection_reasons
+      - unanswered_questions
+    ReadinessSummary:
+      type: object
+      properties:
+        approved:
+          type: integer
+        edited:
+          type: integer
+        rejected:
+          type: integer
+        total:
+          type: integer
+        approval_lower_bound:
+          type: number
+          format: double
+          description: With 95% confidence, at least this share is approved as written.
+            From 0 to 1.
+        verdict:
+          enum:
+          - too_few_reviews
+          - keep_training
+          - ready
+          type: string
+          x-spec-enum-id: 16a85164b985dd4b
+      required:
+      - approval_lower_bound
+      - approved
+      - edited
+      - rejected
+      - total
+      - verdict
     RegisterDeviceRequest:
       type: object
       properties:
@@ -2913,6 +3844,47 @@ components:
           type: string
           x-spec-enum-id: e99d9248aaf6856a
           nullable: true
+    RejectionCount:
+      type: object
+      properties:
+        reason:
+          enum:
+          - wrong_answer
+          - outdated
+          - wrong_tone
+          - no_reply_needed
+          - null
+          type: string
+          x-spec-enum-id: e99d9248aaf6856a
+          nullable: true
+        count:
+          type: integer
+      required:
+      - count
+      - reason
+    ReviewItem:
+      type: object
+      properties:
+        draft:
+          $ref: '#/components/schemas/Draft'
+        conversation:
+          $ref: '#/components/schemas/Conversation'
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+          description: The customer's last unanswered messages, newest first.
+      required:
+      - conversation
+      - draft
+      - messages
+    ReviewQueueCount:
+      type: object
+      properties:
+        count:
+          type: integer
+      required:
+      - count
     SavedReply:
       type: object
       properties:
@@ -3119,6 +4091,20 @@ components:
       required:
       - conversation_id
       - member_ids
+    UnansweredQuestion:
+      type: object
+      properties:
+        question:
+          type: string
+        conversation_count:
+          type: integer
+        last_asked_at:
+          type: string
+          format: date-time
+      required:
+      - conversation_count
+      - last_asked_at
+      - question
     VisitorMessage:
       type: object
       description: The part of a message that its visitor may read.

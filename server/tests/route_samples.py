@@ -1,6 +1,10 @@
 """One row for each API resource. `test_routes.py` fails on a resource that has no entry here."""
 
-from baton.assistant.tests.factories import KnowledgeEntryFactory
+from baton.assistant.tests.factories import (
+    KnowledgeEntryFactory,
+    KnowledgeProposalFactory,
+    LearnedExampleFactory,
+)
 from baton.attachments.tests.factories import create_attachment
 from baton.conversations.tests.helpers import receive_text
 from baton.notifications.tests.factories import DeviceTokenFactory
@@ -18,9 +22,12 @@ ROW_FACTORIES = {
     "drafts": lambda conversation: factories.AiDraftFactory(),
     "events": receive_text,
     "knowledge-entries": lambda conversation: KnowledgeEntryFactory(),
+    "knowledge-proposals": lambda conversation: KnowledgeProposalFactory(),
+    "learned-examples": lambda conversation: LearnedExampleFactory(),
     "members": lambda conversation: factories.MembershipFactory(),
     "messages": lambda conversation: factories.MessageFactory(conversation=conversation),
     "mode-changes": lambda conversation: factories.ModeChangeFactory(conversation=conversation),
+    "review-queue": lambda conversation: factories.AiDraftFactory(),
     "saved-replies": lambda conversation: SavedReplyFactory(),
     "search": lambda conversation: factories.MessageFactory(body="Customer").conversation,
 }
@@ -30,6 +37,8 @@ RESOURCE_BY_FIELD = {
     "assignee_id": "members",
     "conversation_id": "conversations",
     "customer_id": "customers",
+    "draft_id": "drafts",
+    "entry_id": "knowledge-entries",
 }
 
 # Values of other fields and query parameters, where the schema alone gives no useful one.

@@ -2,9 +2,11 @@ from typing import Any
 
 from django.dispatch import receiver
 
+from baton.assistant.services.learning import learn_from_review
 from baton.assistant.services.replies import enqueue_reply
-from baton.conversations.models import Conversation, Message, ModeChange
-from baton.conversations.signals import message_received, mode_changed
+from baton.conversations.models import AiDraft, Conversation, Message, ModeChange
+from baton.conversations.signals import draft_reviewed, message_received, mode_changed
+from baton.organizations.context import open_system_context
 
 
 @receiver(message_received)
@@ -15,6 +17,12 @@ def handle_message_received(message: Message, **kwargs: Any) -> None:
 @receiver(mode_changed)
 def handle_mode_changed(mode_change: ModeChange, **kwargs: Any) -> None:
     _enqueue_scheduled_reply(mode_change.conversation)
+
+
+@receiver(draft_reviewed)
+def handle_draft_reviewed(draft: AiDraft, **kwargs: Any) -> None:
+    with open_system_context(draft.org_id):
+        learn_from_review(draft=draft)
 
 
 def _enqueue_scheduled_reply(conversation: Conversation) -> None:

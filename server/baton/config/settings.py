@@ -140,6 +140,7 @@ CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 _task_intervals_in_seconds = {
     "baton.accounts.tasks.enqueue_overdue_sign_in_codes": 15,
     "baton.accounts.tasks.delete_expired_credentials": 3600,
+    "baton.assistant.tasks.delete_expired_unanswered_questions": 3600,
     "baton.assistant.tasks.enqueue_overdue_replies": 5,
     "baton.common.tasks.delete_expired_rate_counters": 3600,
     "baton.conversations.tasks.delete_unsent_attachments": 60,
@@ -180,6 +181,17 @@ SPECTACULAR_SETTINGS = {
     # Enums stay inline, so that two fields named "status" or "kind" need no global names.
     "POSTPROCESSING_HOOKS": ["baton.realtime.schema.add_socket_payloads"],
 }
+
+# Language model
+
+AI_BASE_URL: str = env.str("AI_BASE_URL", default="").rstrip("/")
+AI_MODEL: str = env.str("AI_MODEL", default="")
+AI_API_KEY: str = env.str("AI_API_KEY", default="")
+AI_TIMEOUT_SECONDS: float = env.float("AI_TIMEOUT_SECONDS", default=30)
+if bool(AI_BASE_URL) != bool(AI_MODEL):
+    raise ImproperlyConfigured("AI_BASE_URL and AI_MODEL must be set together.")
+if AI_BASE_URL and urlsplit(AI_BASE_URL).scheme not in {"http", "https"}:
+    raise ImproperlyConfigured("AI_BASE_URL must start with http:// or https://.")
 
 # Baton
 

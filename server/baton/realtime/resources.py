@@ -7,6 +7,9 @@ from typing import Any
 
 from django.db.models import QuerySet
 
+from baton.assistant.events import AssistantEvent
+from baton.assistant.selectors.settings import list_assistant_settings
+from baton.assistant.serializers.settings import AssistantSettingsSerializer
 from baton.common.serializers import Serializer
 from baton.conversations.events import ConversationEvent, DraftEvent, MessageEvent, ModeEvent
 from baton.conversations.selectors import (
@@ -41,6 +44,9 @@ class EventResource:
 
 
 RESOURCES = [
+    EventResource(
+        "assistant_settings", AssistantEvent, list_assistant_settings, AssistantSettingsSerializer
+    ),
     EventResource("conversations", ConversationEvent, list_conversations, ConversationSerializer),
     EventResource("customers", CustomerEvent, list_customers, CustomerSerializer),
     EventResource("drafts", DraftEvent, list_drafts, DraftSerializer),

@@ -2,8 +2,10 @@ from typing import TypedDict, Unpack
 from uuid import UUID
 
 from django.db import transaction
+from django.utils import timezone
 
 from baton.assistant.models import KnowledgeEntry
+from baton.assistant.services.unanswered_questions import resolve_unanswered_questions
 from baton.organizations.models import Membership
 from baton.organizations.permissions import Permission, require_permission
 
@@ -17,7 +19,9 @@ class EntryFields(TypedDict, total=False):
 @transaction.atomic
 def create_knowledge_entry(*, member: Membership, **fields: Unpack[EntryFields]) -> KnowledgeEntry:
     require_permission(member, Permission.MANAGE_KNOWLEDGE)
-    return KnowledgeEntry.objects.create(org_id=member.org_id, **fields)
+    entry = KnowledgeEntry.objects.create(org_id=member.org_id, **fields)
+    resolve_unanswered_questions(entry.questions)
+    return entry
 
 
 @transaction.atomic
@@ -25,7 +29,8 @@ def update_knowledge_entry(
     *, entry_id: UUID, member: Membership, **changes: Unpack[EntryFields]
 ) -> KnowledgeEntry:
     entry = _lock_entry(entry_id, member)
-    entry.save_changes(**changes)
+    entry.save_changes(updated_at=timezone.now(), **changes)
+    resolve_unanswered_questions(entry.questions)
     return entry
 
 

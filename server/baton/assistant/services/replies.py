@@ -12,7 +12,8 @@ from baton.assistant.generators.base import (
     GeneratedDraft,
     get_draft_generator,
 )
-from baton.assistant.selectors import get_assistant_settings, list_knowledge_entries
+from baton.assistant.selectors.knowledge import list_knowledge_entries
+from baton.assistant.selectors.settings import get_assistant_settings
 from baton.common.after_commit import enqueue_task
 from baton.conversations.choices import AuthorKind, HandoffReason, Mode
 from baton.conversations.models import Conversation

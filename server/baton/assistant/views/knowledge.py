@@ -5,8 +5,11 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from baton.assistant.selectors import get_knowledge_entry, list_knowledge_entries
-from baton.assistant.serializers import KnowledgeEntryFieldsSerializer, KnowledgeEntrySerializer
+from baton.assistant.selectors.knowledge import get_knowledge_entry, list_knowledge_entries
+from baton.assistant.serializers.knowledge import (
+    KnowledgeEntryFieldsSerializer,
+    KnowledgeEntrySerializer,
+)
 from baton.assistant.services import knowledge
 from baton.organizations.api import OrganizationViewSet
 

@@ -1,0 +1,5 @@
+from enum import StrEnum
+
+
+class AssistantEvent(StrEnum):
+    UPDATED = "assistant:updated"

@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from django.db.models import F, QuerySet
+
+from baton.assistant.models import KnowledgeEntry, KnowledgeProposal, LearnedExample
+
+
+def list_knowledge_entries() -> QuerySet[KnowledgeEntry]:
+    return KnowledgeEntry.objects.all()
+
+
+def get_knowledge_entry(*, entry_id: UUID) -> KnowledgeEntry:
+    return KnowledgeEntry.objects.get(id=entry_id)
+
+
+def list_learned_examples() -> QuerySet[LearnedExample]:
+    """Return examples with the annotations that LearnedExampleSerializer reads."""
+    return LearnedExample.objects.annotate(
+        entry_title=F("entry__title"), customer_id=F("draft__conversation__customer_id")
+    )
+
+
+def list_proposals() -> QuerySet[KnowledgeProposal]:
+    return KnowledgeProposal.objects.select_related("draft", "proposed_by")
