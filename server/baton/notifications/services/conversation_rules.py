@@ -3,6 +3,7 @@
 The event log is the queue, so receiving a message costs no query here, and a burst is one batch.
 """
 
+from collections import defaultdict
 from datetime import timedelta
 from uuid import UUID
 
@@ -22,7 +23,7 @@ from baton.notifications.selectors import group_viewers_by_conversation
 from baton.notifications.services.notifications import lock_cursor, save_notifications
 from baton.organizations.selectors import list_members
 
-BATCH_WINDOW_SECONDS = 0.5
+BATCH_WINDOW_SECONDS = 1
 # Longer than the window, so that the task starts after the window's last commit.
 BATCH_DELAY = timedelta(seconds=BATCH_WINDOW_SECONDS + 0.1)
 MAX_BATCH_EVENT_COUNT = 5000
@@ -59,21 +60,19 @@ def notify_assignee(*, conversation: Conversation, assigned_by_id: UUID) -> None
 
 
 def _find_affected_conversation_ids(after: int, until: int) -> set[UUID]:
-    rows_by_event_type = {
-        MessageEvent.NEW: Message.objects.filter(direction=Direction.INBOUND),
-        DraftEvent.PENDING: AiDraft.objects.all(),
-        ModeEvent.CHANGED: ModeChange.objects.filter(by_member=None),
+    row_ids: defaultdict[str, list[UUID]] = defaultdict(list)
+    events = Event.objects.filter(sequence__gt=after, sequence__lte=until)
+    for event_type, row_id in events.values_list("type", "row_id"):
+        row_ids[event_type].append(row_id)
+
+    messages = Message.objects.filter(id__in=row_ids[MessageEvent.NEW], direction=Direction.INBOUND)
+    drafts = AiDraft.objects.filter(id__in=row_ids[DraftEvent.PENDING])
+    handoffs = ModeChange.objects.filter(id__in=row_ids[ModeEvent.CHANGED], by_member=None)
+    return {
+        *messages.values_list("conversation_id", flat=True),
+        *drafts.values_list("conversation_id", flat=True),
+        *handoffs.values_list("conversation_id", flat=True),
     }
-    events = Event.objects.filter(
-        sequence__gt=after, sequence__lte=until, type__in=rows_by_event_type
-    )
-    conversation_ids: set[UUID] = set()
-    for event_type, rows in rows_by_event_type.items():
-        row_ids = [event.row_id for event in events if event.type == event_type]
-        conversation_ids.update(
-            rows.filter(id__in=row_ids).values_list("conversation_id", flat=True)
-        )
-    return conversation_ids
 
 
 def _build_notifications(conversation_ids: set[UUID]) -> list[Notification]:
