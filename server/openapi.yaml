@@ -2309,6 +2309,23 @@ components:
           x-spec-enum-id: de3be9837f5fe4d6
       required:
       - mode
+    ChosenOption:
+      type: object
+      description: The option's title, or the form's answers, are in the message's
+        `body`.
+      properties:
+        type:
+          enum:
+          - button
+          - list
+          - form
+          type: string
+          x-spec-enum-id: 18be42ffc46134cf
+        description:
+          type: string
+      required:
+      - description
+      - type
     CodeSignInRequest:
       type: object
       properties:
@@ -2327,6 +2344,26 @@ components:
       required:
       - code
       - email
+    ContactCard:
+      type: object
+      properties:
+        name:
+          type: string
+        company:
+          type: string
+        phones:
+          type: array
+          items:
+            type: string
+        emails:
+          type: array
+          items:
+            type: string
+      required:
+      - company
+      - emails
+      - name
+      - phones
     Conversation:
       type: object
       properties:
@@ -2411,8 +2448,21 @@ components:
           enum:
           - text
           - image
+          - voice
+          - audio
+          - video
+          - document
+          - sticker
+          - location
+          - contacts
+          - choice
+          - order
+          - template
+          - number_change
+          - deleted
+          - unsupported
           type: string
-          x-spec-enum-id: 8b949a4a95c0d603
+          x-spec-enum-id: 69f70b2f702ae0bf
         last_message_author_kind:
           enum:
           - customer
@@ -2424,6 +2474,17 @@ components:
           type: string
           format: uuid
           nullable: true
+        last_message_duration_ms:
+          type: integer
+          nullable: true
+        last_message_failed:
+          type: boolean
+        reply_window_expires_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: After this time only a template can be sent. Null if the channel
+            has no window.
       required:
       - assignee_id
       - channel_id
@@ -2439,10 +2500,13 @@ components:
       - last_message_at
       - last_message_author_id
       - last_message_author_kind
+      - last_message_duration_ms
+      - last_message_failed
       - last_message_kind
       - last_message_preview
       - mode
       - org_id
+      - reply_window_expires_at
       - revision
       - status
       - unread_count
@@ -3039,6 +3103,24 @@ components:
       - org_id
       - revision
       - text
+    Location:
+      type: object
+      properties:
+        latitude:
+          type: number
+          format: double
+        longitude:
+          type: number
+          format: double
+        name:
+          type: string
+        address:
+          type: string
+      required:
+      - address
+      - latitude
+      - longitude
+      - name
     Member:
       type: object
       properties:
@@ -3239,10 +3321,48 @@ components:
           enum:
           - text
           - image
+          - voice
+          - audio
+          - video
+          - document
+          - sticker
+          - location
+          - contacts
+          - choice
+          - order
+          - template
+          - number_change
+          - deleted
+          - unsupported
           type: string
-          x-spec-enum-id: 8b949a4a95c0d603
+          x-spec-enum-id: 69f70b2f702ae0bf
         body:
           type: string
+          description: The text, the caption, or `content` as plain text.
+        content:
+          $ref: '#/components/schemas/MessageContent'
+        quoted_message:
+          allOf:
+          - $ref: '#/components/schemas/QuotedMessage'
+          nullable: true
+        reactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reaction'
+        edited_at:
+          type: string
+          format: date-time
+          nullable: true
+        media_state:
+          enum:
+          - pending
+          - ready
+          - failed
+          - null
+          type: string
+          x-spec-enum-id: 342c752786d558ec
+          nullable: true
+          description: Null unless the file needs a download.
         attachment_id:
           type: string
           format: uuid
@@ -3278,10 +3398,30 @@ components:
           enum:
           - outcome_unknown
           - channel_unavailable
+          - rate_limited
+          - window_closed
+          - credentials_invalid
+          - account_restricted
+          - billing_required
+          - number_not_registered
+          - recipient_unreachable
+          - recipient_blocked
+          - recipient_not_allowed
+          - phone_required
+          - marketing_withheld
+          - marketing_opted_out
+          - media_refused
+          - template_values_invalid
+          - template_unavailable
+          - message_refused
           - null
           type: string
-          x-spec-enum-id: 6a63ebbf2e23210b
+          x-spec-enum-id: 5da6c1dd44769f40
           nullable: true
+        failure_detail:
+          type: string
+          nullable: true
+          description: The provider's own code and explanation, in English.
       required:
       - attachment
       - attachment_id
@@ -3289,18 +3429,60 @@ components:
       - author_kind
       - body
       - client_id
+      - content
       - conversation_id
       - created_at
       - direction
       - draft_id
+      - edited_at
       - external_id
+      - failure_detail
       - failure_reason
       - id
       - kind
+      - media_state
       - org_id
+      - quoted_message
+      - reactions
       - reviewed_by
       - revision
       - status
+    MessageContent:
+      type: object
+      description: A message has the key that its `kind` names, if there is one. Absent
+        text is empty.
+      properties:
+        location:
+          $ref: '#/components/schemas/Location'
+        contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactCard'
+        choice:
+          $ref: '#/components/schemas/ChosenOption'
+        order:
+          $ref: '#/components/schemas/Order'
+        template:
+          $ref: '#/components/schemas/SentTemplate'
+        number_change:
+          $ref: '#/components/schemas/NumberChange'
+        unsupported:
+          $ref: '#/components/schemas/UnsupportedContent'
+        filename:
+          type: string
+          description: Known before the download ends.
+        referral:
+          allOf:
+          - $ref: '#/components/schemas/Referral'
+          description: The ad that the chat came from.
+        product_id:
+          type: string
+          description: The product asked about.
+        is_forwarded:
+          type: boolean
+        is_from_business_app:
+          type: boolean
+          description: Sent from the WhatsApp Business app, so `author_id` is null.
     MessageEvent:
       type: object
       properties:
@@ -3310,8 +3492,9 @@ components:
           enum:
           - message:new
           - message:status
+          - message:updated
           type: string
-          x-spec-enum-id: bd70cf25b6e71ff3
+          x-spec-enum-id: d43d72b7b28fd258
         resource:
           enum:
           - messages
@@ -3467,6 +3650,49 @@ components:
       - sequence
       - subject_id
       - text
+    NumberChange:
+      type: object
+      properties:
+        previous_phone:
+          type: string
+          nullable: true
+        phone:
+          type: string
+          nullable: true
+      required:
+      - phone
+      - previous_phone
+    Order:
+      type: object
+      properties:
+        note:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderItem'
+      required:
+      - items
+      - note
+    OrderItem:
+      type: object
+      properties:
+        product_id:
+          type: string
+          description: WhatsApp sends no product name.
+        quantity:
+          type: integer
+        unit_price:
+          type: number
+          format: double
+          description: In major units of `currency`.
+        currency:
+          type: string
+      required:
+      - currency
+      - product_id
+      - quantity
+      - unit_price
     PaginatedConversationList:
       type: object
       required:
@@ -3745,6 +3971,65 @@ components:
           format: uuid
       required:
       - draft_id
+    QuotedMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        author_kind:
+          enum:
+          - customer
+          - member
+          - ai
+          type: string
+          x-spec-enum-id: 45e4eb8bddb29549
+        author_id:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          enum:
+          - text
+          - image
+          - voice
+          - audio
+          - video
+          - document
+          - sticker
+          - location
+          - contacts
+          - choice
+          - order
+          - template
+          - number_change
+          - deleted
+          - unsupported
+          type: string
+          x-spec-enum-id: 69f70b2f702ae0bf
+        preview:
+          type: string
+      required:
+      - author_id
+      - author_kind
+      - id
+      - kind
+      - preview
+    Reaction:
+      type: object
+      properties:
+        direction:
+          enum:
+          - inbound
+          - outbound
+          type: string
+          x-spec-enum-id: a4b02dee00694c27
+          description: '`inbound` is the customer''s.'
+        emoji:
+          type: string
+      required:
+      - direction
+      - emoji
     Readiness:
       type: object
       properties:
@@ -3807,6 +4092,28 @@ components:
       - rejected
       - total
       - verdict
+    Referral:
+      type: object
+      properties:
+        type:
+          enum:
+          - ad
+          - post
+          type: string
+          x-spec-enum-id: 3669539a467e7bd2
+        headline:
+          type: string
+        body:
+          type: string
+        url:
+          type: string
+          nullable: true
+          description: Always http or https.
+      required:
+      - body
+      - headline
+      - type
+      - url
     RegisterDeviceRequest:
       type: object
       properties:
@@ -4034,6 +4341,21 @@ components:
       required:
       - body
       - client_id
+    SentTemplate:
+      type: object
+      properties:
+        name:
+          type: string
+        language:
+          type: string
+        buttons:
+          type: array
+          items:
+            type: string
+      required:
+      - buttons
+      - language
+      - name
     Session:
       type: object
       properties:
@@ -4105,6 +4427,14 @@ components:
       - conversation_count
       - last_asked_at
       - question
+    UnsupportedContent:
+      type: object
+      properties:
+        type:
+          type: string
+          description: The channel's name for it, such as `poll_creation`.
+      required:
+      - type
     VisitorMessage:
       type: object
       description: The part of a message that its visitor may read.

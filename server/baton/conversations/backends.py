@@ -19,6 +19,7 @@ class SendAccepted:
 @dataclass(frozen=True)
 class SendRefused:
     reason: FailureReason
+    detail: str | None = None
 
 
 @dataclass(frozen=True)
@@ -49,6 +50,9 @@ class RemoteChannelBackend(ChannelBackend, ABC):
     @abstractmethod
     def send_message(self, message: Message) -> SendOutcome:
         """Make one attempt. Called with no transaction and no organization context open."""
+
+    def handle_acceptance(self, message: Message, external_id: str) -> None:
+        """Called in a new transaction, once the message's `external_id` is committed."""
 
 
 def get_channel_backend(kind: str) -> ChannelBackend:

@@ -39,6 +39,27 @@ class AuthorKind(models.TextChoices):
 class MessageKind(models.TextChoices):
     TEXT = "text"
     IMAGE = "image"
+    VOICE = "voice"
+    AUDIO = "audio"
+    VIDEO = "video"
+    DOCUMENT = "document"
+    STICKER = "sticker"
+    LOCATION = "location"
+    CONTACTS = "contacts"
+    CHOICE = "choice"
+    ORDER = "order"
+    TEMPLATE = "template"
+    NUMBER_CHANGE = "number_change"
+    DELETED = "deleted"
+    UNSUPPORTED = "unsupported"
+
+
+class MediaState(models.TextChoices):
+    """The progress of a file that a worker downloads from the channel's provider."""
+
+    PENDING = "pending"
+    READY = "ready"
+    FAILED = "failed"
 
 
 class MessageStatus(models.TextChoices):
@@ -52,6 +73,22 @@ class MessageStatus(models.TextChoices):
 class FailureReason(models.TextChoices):
     OUTCOME_UNKNOWN = "outcome_unknown"
     CHANNEL_UNAVAILABLE = "channel_unavailable"
+    RATE_LIMITED = "rate_limited"
+    WINDOW_CLOSED = "window_closed"
+    CREDENTIALS_INVALID = "credentials_invalid"
+    ACCOUNT_RESTRICTED = "account_restricted"
+    BILLING_REQUIRED = "billing_required"
+    NUMBER_NOT_REGISTERED = "number_not_registered"
+    RECIPIENT_UNREACHABLE = "recipient_unreachable"
+    RECIPIENT_BLOCKED = "recipient_blocked"
+    RECIPIENT_NOT_ALLOWED = "recipient_not_allowed"
+    PHONE_REQUIRED = "phone_required"
+    MARKETING_WITHHELD = "marketing_withheld"
+    MARKETING_OPTED_OUT = "marketing_opted_out"
+    MEDIA_REFUSED = "media_refused"
+    TEMPLATE_VALUES_INVALID = "template_values_invalid"
+    TEMPLATE_UNAVAILABLE = "template_unavailable"
+    MESSAGE_REFUSED = "message_refused"
 
 
 class DraftState(models.TextChoices):

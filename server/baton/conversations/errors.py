@@ -23,3 +23,7 @@ class HumanModeRequiredError(ConflictError):
 
 class ClientIdConflictError(ConflictError):
     code = "client_id_conflict"
+
+
+class ReplyWindowClosedError(ConflictError):
+    code = "window_closed"

@@ -9,6 +9,7 @@ class ConversationEvent(StrEnum):
 class MessageEvent(StrEnum):
     NEW = "message:new"
     STATUS = "message:status"
+    UPDATED = "message:updated"
 
 
 class DraftEvent(StrEnum):

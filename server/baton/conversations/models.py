@@ -24,6 +24,8 @@ from baton.organizations.models import Membership, Record
 MAX_BODY_LENGTH = 4096
 MAX_CLIENT_ID_LENGTH = 64
 MAX_PREVIEW_LENGTH = 160
+# Marks an echo: a reply that the business sent outside Baton.
+ECHO_CONTENT_KEY = "is_from_business_app"
 
 IS_OPEN = Q(status=ConversationStatus.OPEN)
 
@@ -68,6 +70,8 @@ class Conversation(Record):
         max_length=16, choices=AuthorKind, default=AuthorKind.CUSTOMER
     )
     last_message_author_id = models.UUIDField(null=True)
+    last_message_duration_ms = models.PositiveIntegerField(null=True)
+    last_message_failed = models.BooleanField(default=False, db_default=False)
 
     draft_due_at = models.DateTimeField(null=True)
     # The latest time to which further messages can postpone draft_due_at.
@@ -154,6 +158,13 @@ class Message(Record):
     )
     kind = models.CharField(max_length=16, default=MessageKind.TEXT, help_text="A MessageKind")
     body = models.TextField(blank=True)
+    content = models.JSONField(default=dict, db_default={}, help_text="MessageContentSerializer")
+    reactions = models.JSONField(default=dict, db_default={}, help_text="{direction: {emoji, at}}")
+    quoted_message = models.ForeignKey(
+        "self", models.SET_NULL, null=True, related_name="+", db_index=False
+    )
+    edited_at = models.DateTimeField(null=True)
+    media_state = models.CharField(max_length=16, null=True, help_text="A MediaState")
     attachment = models.ForeignKey(Attachment, models.RESTRICT, null=True, related_name="messages")
     draft = models.OneToOneField(AiDraft, models.SET_NULL, null=True, related_name="message")
     # Copied from the draft, so that the thread query reads no drafts.
@@ -165,6 +176,7 @@ class Message(Record):
 
     status = models.CharField(max_length=16, choices=MessageStatus)
     failure_reason = models.CharField(max_length=32, null=True, help_text="A FailureReason")
+    failure_detail = models.TextField(null=True, help_text="The provider's own explanation")
     send_due_at = models.DateTimeField(null=True)
     send_started_at = models.DateTimeField(null=True)
     send_attempt_count = models.PositiveIntegerField(default=0)
@@ -187,6 +199,25 @@ class Message(Record):
                 condition=Q(send_due_at__isnull=False),
                 name="message_send_due",
             ),
+            models.Index(
+                fields=["quoted_message"],
+                condition=Q(quoted_message__isnull=False),
+                name="message_by_quotation",
+            ),
+        ]
+
+    @property
+    def preview(self) -> str:
+        text = self.body or self.content.get("filename", "")
+        return " ".join(text.split())[:MAX_PREVIEW_LENGTH]
+
+    @property
+    def visible_reactions(self) -> list[dict[str, str]]:
+        """`reactions` also holds removals, so that a late webhook cannot restore a reaction."""
+        return [
+            {"direction": direction, "emoji": reaction["emoji"]}
+            for direction, reaction in self.reactions.items()
+            if reaction["emoji"]
         ]
 
 

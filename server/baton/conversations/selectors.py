@@ -1,15 +1,30 @@
 from itertools import takewhile
+from operator import attrgetter
 from uuid import UUID
 
 from django.db import connection
 from django.db.models import Count, Exists, F, Q, QuerySet
 
 from baton.attachments.models import Attachment
-from baton.conversations.choices import ChannelKind, ConversationStatus, Direction, InboxFilter
-from baton.conversations.models import IS_OPEN, AiDraft, Conversation, Message, ModeChange
+from baton.conversations.choices import (
+    ChannelKind,
+    ConversationStatus,
+    Direction,
+    InboxFilter,
+    MessageKind,
+)
+from baton.conversations.models import (
+    ECHO_CONTENT_KEY,
+    IS_OPEN,
+    AiDraft,
+    Conversation,
+    Message,
+    ModeChange,
+)
 from baton.organizations.models import Membership
 
 MAX_UNANSWERED_MESSAGE_COUNT = 20
+KINDS_WITHOUT_QUESTION = [MessageKind.DELETED, MessageKind.NUMBER_CHANGE]
 
 
 def find_channel_org_id(*, kind: ChannelKind, external_id: str) -> UUID | None:
@@ -65,7 +80,7 @@ def require_conversation(*, conversation_id: UUID) -> None:
 
 
 def list_messages() -> QuerySet[Message]:
-    return Message.objects.select_related("attachment")
+    return Message.objects.select_related("attachment", "quoted_message")
 
 
 def get_readable_attachment(*, attachment_id: UUID, member: Membership) -> Attachment:
@@ -84,12 +99,21 @@ def list_mode_changes() -> QuerySet[ModeChange]:
 
 def list_unanswered_messages(*, conversation_id: UUID) -> list[Message]:
     """Return the customer messages that arrived after the last reply, in the order sent."""
-    by_arrival = Message.objects.filter(conversation_id=conversation_id).order_by("-id")
-    unanswered = takewhile(
-        lambda message: message.direction == Direction.INBOUND,
+    by_arrival = (
+        Message.objects.filter(conversation_id=conversation_id)
+        .exclude(direction=Direction.INBOUND, kind__in=KINDS_WITHOUT_QUESTION)
+        .order_by("-id")
+    )
+    since_last_reply = takewhile(
+        lambda message: (
+            message.direction == Direction.INBOUND or ECHO_CONTENT_KEY in message.content
+        ),
         by_arrival[:MAX_UNANSWERED_MESSAGE_COUNT],
     )
-    return sorted(unanswered, key=lambda message: (message.created_at, message.id))
+    # An echo can arrive late, so it answers only the messages that were sent before it.
+    newest_first = sorted(since_last_reply, key=attrgetter("created_at", "id"), reverse=True)
+    unanswered = takewhile(lambda message: message.direction == Direction.INBOUND, newest_first)
+    return list(unanswered)[::-1]
 
 
 def _build_filter_conditions(member: Membership) -> dict[InboxFilter, Q]:

@@ -1,3 +1,5 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from baton.attachments.serializers import AttachmentSerializer
@@ -11,14 +13,26 @@ from baton.conversations.choices import (
     FailureReason,
     HandoffReason,
     InboxFilter,
+    MediaState,
     MessageKind,
     MessageStatus,
     Mode,
     ModeChangeReason,
     RejectionReason,
 )
+from baton.conversations.content_serializers import (
+    MessageContentSerializer,
+    QuotedMessageSerializer,
+    ReactionSerializer,
+)
 from baton.conversations.models import MAX_BODY_LENGTH, MAX_CLIENT_ID_LENGTH
+from baton.conversations.reply_window import get_reply_window_expiry
 from baton.organizations.serializers import RecordSerializer
+
+
+class ReplyWindowExpiryField(serializers.DateTimeField):
+    def get_attribute(self, instance: Any) -> Any:
+        return get_reply_window_expiry(instance, instance.channel_kind)
 
 
 class ConversationSerializer(RecordSerializer):
@@ -40,6 +54,12 @@ class ConversationSerializer(RecordSerializer):
     last_message_kind = serializers.ChoiceField(MessageKind.values)
     last_message_author_kind = serializers.ChoiceField(AuthorKind.values)
     last_message_author_id = serializers.UUIDField(allow_null=True)
+    last_message_duration_ms = serializers.IntegerField(allow_null=True)
+    last_message_failed = serializers.BooleanField()
+    reply_window_expires_at = ReplyWindowExpiryField(
+        allow_null=True,
+        help_text="After this time only a template can be sent. Null if the channel has no window.",
+    )
 
 
 class CountsQuerySerializer(Serializer):
@@ -86,7 +106,14 @@ class MessageSerializer(RecordSerializer):
     author_kind = serializers.ChoiceField(AuthorKind.values)
     author_id = serializers.UUIDField(allow_null=True)
     kind = serializers.ChoiceField(MessageKind.values)
-    body = serializers.CharField()
+    body = serializers.CharField(help_text="The text, the caption, or `content` as plain text.")
+    content = MessageContentSerializer()
+    quoted_message = QuotedMessageSerializer(allow_null=True)
+    reactions = ReactionSerializer(many=True, source="visible_reactions")
+    edited_at = serializers.DateTimeField(allow_null=True)
+    media_state = serializers.ChoiceField(
+        MediaState.values, allow_null=True, help_text="Null unless the file needs a download."
+    )
     attachment_id = serializers.UUIDField(allow_null=True)
     attachment = AttachmentSerializer(allow_null=True)
     draft_id = serializers.UUIDField(allow_null=True)
@@ -95,6 +122,9 @@ class MessageSerializer(RecordSerializer):
     external_id = serializers.CharField(allow_null=True)
     status = serializers.ChoiceField(MessageStatus.values)
     failure_reason = serializers.ChoiceField(FailureReason.values, allow_null=True)
+    failure_detail = serializers.CharField(
+        allow_null=True, help_text="The provider's own code and explanation, in English."
+    )
 
 
 class SendMessageSerializer(Serializer):

@@ -21,6 +21,7 @@ from baton.conversations.backends import (
     get_channel_backend,
 )
 from baton.conversations.choices import FailureReason, MessageStatus
+from baton.conversations.errors import ReplyWindowClosedError
 from baton.conversations.models import Conversation, Message
 from baton.conversations.selectors import list_messages, lock_conversation
 from baton.conversations.services.statuses import advance_message_status, lock_message
@@ -46,9 +47,21 @@ def deliver_queued_messages(*, org_id: UUID, conversation_id: UUID) -> None:
         if message is None:
             return
         backend = cast(RemoteChannelBackend, get_channel_backend(message.channel.kind))
-        outcome = backend.send_message(message)
+        outcome = _attempt_delivery(backend, message)
         with open_system_context(org_id):
             _record_outcome(message.id, outcome)
+        if isinstance(outcome, SendAccepted):
+            with open_system_context(org_id):
+                backend.handle_acceptance(message, outcome.external_id)
+
+
+def _attempt_delivery(backend: RemoteChannelBackend, message: Message) -> SendOutcome:
+    """Validate again, because the reply window can close while a message is queued."""
+    try:
+        backend.validate_message(message)
+    except ReplyWindowClosedError:
+        return SendRefused(FailureReason.WINDOW_CLOSED)
+    return backend.send_message(message)
 
 
 def _claim_next_message(conversation_id: UUID) -> Message | None:
@@ -81,9 +94,12 @@ def _record_outcome(message_id: UUID, outcome: SendOutcome) -> None:
             advance_message_status(
                 message_id=message_id, status=MessageStatus.SENT, external_id=external_id
             )
-        case SendRefused(reason):
+        case SendRefused(reason, detail):
             advance_message_status(
-                message_id=message_id, status=MessageStatus.FAILED, failure_reason=reason
+                message_id=message_id,
+                status=MessageStatus.FAILED,
+                failure_reason=reason,
+                failure_detail=detail,
             )
         case SendDeferred(delay):
             _defer_message(message_id, timezone.now() + delay)

@@ -1,9 +1,10 @@
-from dataclasses import dataclass
-from datetime import datetime
+from dataclasses import dataclass, field, replace
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Min
 from django.utils import timezone
 
 from baton.common.after_commit import send_signal
@@ -11,13 +12,15 @@ from baton.conversations.choices import (
     AuthorKind,
     ConversationStatus,
     Direction,
+    MediaState,
     MessageKind,
     MessageStatus,
     Mode,
 )
 from baton.conversations.events import ConversationEvent, MessageEvent
-from baton.conversations.models import Channel, Conversation, Message
+from baton.conversations.models import ECHO_CONTENT_KEY, Channel, Conversation, Message
 from baton.conversations.services.updates import (
+    NO_DRAFT_SCHEDULE,
     build_draft_schedule,
     build_preview,
     expire_pending_draft,
@@ -27,46 +30,77 @@ from baton.conversations.signals import message_received
 from baton.customers.selectors import lock_customer
 from baton.events.services import record_event
 
+PROVIDER_CLOCK_RESOLUTION = timedelta(seconds=1)
+
 
 @dataclass(frozen=True, kw_only=True)
 class InboundMessage:
-    """A customer's message, in the shape to which every channel converts its own payload."""
+    """A message that a channel reports, in the shape to which each converts its own payload."""
 
     external_id: str
     body: str
     kind: MessageKind = MessageKind.TEXT
+    content: dict[str, Any] = field(default_factory=dict)
+    """In the shape of MessageContentSerializer."""
+    attachment_id: UUID | None = None
+    media_state: MediaState | None = None
+    quoted_message_id: UUID | None = None
     client_id: str | None = None
     sent_at: datetime | None = None
     """Defaults to the time of arrival."""
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def receive_message(*, channel: Channel, customer_id: UUID, inbound: InboundMessage) -> Message:
-    """Store `inbound` once per `external_id`. A repeat returns the stored message."""
-    # The customer's lock serializes concurrent deliveries, also before a conversation exists.
-    lock_customer(customer_id=customer_id)
-    duplicate = Message.objects.filter(channel=channel, external_id=inbound.external_id).first()
-    if duplicate is not None:
+    """Store a customer's message once per `external_id`. A repeat returns the stored message."""
+    if duplicate := _lock_customer_and_find_duplicate(channel, customer_id, inbound):
         return duplicate
 
     conversation = lock_or_create_open_conversation(channel=channel, customer_id=customer_id)
-    message = Message.objects.create(
-        org_id=channel.org_id,
-        conversation=conversation,
-        channel=channel,
-        direction=Direction.INBOUND,
-        author_kind=AuthorKind.CUSTOMER,
-        kind=inbound.kind,
-        body=inbound.body,
-        client_id=inbound.client_id,
-        external_id=inbound.external_id,
-        status=MessageStatus.DELIVERED,
-        created_at=inbound.sent_at or timezone.now(),
+    message = _create_message(conversation, inbound, Direction.INBOUND)
+    changes = _build_preview_changes(message)
+    if message.kind == MessageKind.NUMBER_CHANGE:
+        # The provider wrote this notice: it needs no reply, and opens no reply window.
+        update_conversation(conversation, **changes)
+        return message
+
+    sent_at = message.created_at
+    changes["unread_count"] = conversation.unread_count + 1
+    changes["last_customer_message_at"] = max(
+        sent_at, conversation.last_customer_message_at or sent_at
     )
-    record_event(MessageEvent.NEW, message.id)
-    expire_pending_draft(conversation)
-    update_conversation(conversation, **_build_conversation_changes(conversation, message))
+    if not _is_answered_by_echo(message):
+        expire_pending_draft(conversation)
+        changes["waiting_since"] = min(sent_at, conversation.waiting_since or sent_at)
+        if conversation.mode != Mode.HUMAN:
+            changes |= build_draft_schedule(conversation)
+    update_conversation(conversation, **changes)
     send_signal(message_received, message=message)
+    return message
+
+
+@transaction.atomic(savepoint=False)
+def receive_echo(*, channel: Channel, customer_id: UUID, inbound: InboundMessage) -> Message:
+    """Store a reply that the business sent outside Baton, once per `external_id`."""
+    if duplicate := _lock_customer_and_find_duplicate(channel, customer_id, inbound):
+        return duplicate
+
+    conversation = lock_or_create_open_conversation(channel=channel, customer_id=customer_id)
+    echo = replace(inbound, content=inbound.content | {ECHO_CONTENT_KEY: True})
+    message = _create_message(conversation, echo, Direction.OUTBOUND)
+    changes = _build_preview_changes(message)
+    if conversation.waiting_since and conversation.waiting_since <= message.created_at:
+        changes |= (
+            conversation.messages.filter(
+                direction=Direction.INBOUND, created_at__gt=message.created_at
+            )
+            .exclude(kind=MessageKind.NUMBER_CHANGE)
+            .aggregate(waiting_since=Min("created_at"))
+        )
+        if changes["waiting_since"] is None:
+            expire_pending_draft(conversation)
+            changes |= {"handoff_reason": None, **NO_DRAFT_SCHEDULE}
+    update_conversation(conversation, **changes)
     return message
 
 
@@ -78,20 +112,70 @@ def lock_or_create_open_conversation(*, channel: Channel, customer_id: UUID) -> 
         status=ConversationStatus.OPEN,
         defaults={"mode": channel.default_mode},
     )
+    conversation.channel = channel
     if is_new:
         record_event(ConversationEvent.NEW, conversation.id)
     return conversation
 
 
-def _build_conversation_changes(conversation: Conversation, message: Message) -> dict[str, Any]:
-    sent_at = message.created_at
-    changes: dict[str, Any] = {
-        "unread_count": conversation.unread_count + 1,
-        "last_customer_message_at": max(sent_at, conversation.last_customer_message_at or sent_at),
-        "waiting_since": min(sent_at, conversation.waiting_since or sent_at),
-    }
-    if conversation.last_message_id is None or sent_at >= conversation.last_message_at:
-        changes |= build_preview(message)
-    if conversation.mode != Mode.HUMAN:
-        changes |= build_draft_schedule(conversation)
-    return changes
+def _lock_customer_and_find_duplicate(
+    channel: Channel, customer_id: UUID, inbound: InboundMessage
+) -> Message | None:
+    # The customer's lock serializes concurrent deliveries, also before a conversation exists.
+    lock_customer(customer_id=customer_id)
+    return Message.objects.filter(channel=channel, external_id=inbound.external_id).first()
+
+
+def _create_message(
+    conversation: Conversation, inbound: InboundMessage, direction: Direction
+) -> Message:
+    is_inbound = direction == Direction.INBOUND
+    message = Message.objects.create(
+        org_id=conversation.org_id,
+        conversation=conversation,
+        channel=conversation.channel,
+        direction=direction,
+        author_kind=AuthorKind.CUSTOMER if is_inbound else AuthorKind.MEMBER,
+        kind=inbound.kind,
+        body=inbound.body,
+        content=inbound.content,
+        attachment_id=inbound.attachment_id,
+        media_state=inbound.media_state,
+        quoted_message_id=inbound.quoted_message_id,
+        client_id=inbound.client_id,
+        external_id=inbound.external_id,
+        status=MessageStatus.DELIVERED if is_inbound else MessageStatus.SENT,
+        created_at=_resolve_sent_at(conversation, inbound.sent_at),
+    )
+    record_event(MessageEvent.NEW, message.id)
+    return message
+
+
+def _resolve_sent_at(conversation: Conversation, sent_at: datetime | None) -> datetime:
+    """A provider truncates its timestamps, so within one second the order of arrival decides."""
+    now = timezone.now()
+    if sent_at is None or sent_at > now:
+        return now
+    last_message_at = conversation.last_message_at
+    is_same_second = sent_at <= last_message_at < sent_at + PROVIDER_CLOCK_RESOLUTION
+    return last_message_at if conversation.last_message_id and is_same_second else sent_at
+
+
+def _is_newest(message: Message) -> bool:
+    conversation = message.conversation
+    return (
+        conversation.last_message_id is None or message.created_at >= conversation.last_message_at
+    )
+
+
+def _build_preview_changes(message: Message) -> dict[str, Any]:
+    return build_preview(message) if _is_newest(message) else {}
+
+
+def _is_answered_by_echo(message: Message) -> bool:
+    """An echo's author saw every earlier message, including one whose webhook arrives late."""
+    if _is_newest(message):
+        return False
+    return message.conversation.messages.filter(
+        created_at__gt=message.created_at, content__has_key=ECHO_CONTENT_KEY
+    ).exists()

@@ -17,6 +17,7 @@ from baton.conversations.services.statuses import lock_message
 from baton.conversations.services.updates import (
     NO_DRAFT_SCHEDULE,
     build_preview,
+    record_status_change,
     require_open_status,
     update_conversation,
 )
@@ -94,9 +95,13 @@ def retry_message(*, message_id: UUID) -> Message:
     require_open_status(message.conversation)
     get_channel_backend(message.conversation.channel.kind).validate_message(message)
     message.save_changes(
-        failure_reason=None, send_started_at=None, **_schedule_delivery(message.conversation)
+        failure_reason=None,
+        failure_detail=None,
+        external_id=None,
+        send_started_at=None,
+        **_schedule_delivery(message.conversation),
     )
-    record_event(MessageEvent.STATUS, message.id)
+    record_status_change(message)
     return message
 
 

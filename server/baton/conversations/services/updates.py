@@ -5,10 +5,10 @@ from typing import Any
 
 from django.utils import timezone
 
-from baton.conversations.choices import ConversationStatus, DraftState
+from baton.conversations.choices import ConversationStatus, DraftState, MessageStatus
 from baton.conversations.errors import ConversationClosedError
-from baton.conversations.events import ConversationEvent, DraftEvent
-from baton.conversations.models import MAX_PREVIEW_LENGTH, Conversation, Message
+from baton.conversations.events import ConversationEvent, DraftEvent, MessageEvent
+from baton.conversations.models import Conversation, Message
 from baton.events.services import record_event
 
 DRAFT_DEBOUNCE_DELAY = timedelta(seconds=2)
@@ -51,8 +51,22 @@ def build_preview(message: Message) -> dict[str, Any]:
     return {
         "last_message_id": message.id,
         "last_message_at": message.created_at,
-        "last_message_preview": " ".join(message.body.split())[:MAX_PREVIEW_LENGTH],
+        "last_message_preview": message.preview,
         "last_message_kind": message.kind,
         "last_message_author_kind": message.author_kind,
         "last_message_author_id": message.author_id,
+        "last_message_duration_ms": message.attachment.duration_ms if message.attachment else None,
+        "last_message_failed": message.status == MessageStatus.FAILED,
     }
+
+
+def record_status_change(message: Message) -> None:
+    """Record the event. Only a failure shows in the inbox, so other statuses leave that row."""
+    record_event(MessageEvent.STATUS, message.id)
+    conversation = message.conversation
+    has_failed = message.status == MessageStatus.FAILED
+    if (
+        conversation.last_message_id == message.id
+        and conversation.last_message_failed != has_failed
+    ):
+        update_conversation(conversation, last_message_failed=has_failed)

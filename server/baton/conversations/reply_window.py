@@ -1,0 +1,24 @@
+"""The period after a customer's message in which a channel accepts free-form replies."""
+
+from datetime import datetime, timedelta
+
+from django.utils import timezone
+
+from baton.conversations.choices import ChannelKind
+from baton.conversations.models import Conversation
+
+REPLY_WINDOWS: dict[str, timedelta] = {ChannelKind.WHATSAPP: timedelta(hours=24)}
+
+
+def get_reply_window_expiry(conversation: Conversation, channel_kind: str) -> datetime | None:
+    """Return None if `channel_kind` has no window, and a past time if the customer never wrote."""
+    if channel_kind not in REPLY_WINDOWS:
+        return None
+    if conversation.last_customer_message_at is None:
+        return conversation.created_at - REPLY_WINDOWS[channel_kind]
+    return conversation.last_customer_message_at + REPLY_WINDOWS[channel_kind]
+
+
+def is_reply_window_open(conversation: Conversation) -> bool:
+    expiry = get_reply_window_expiry(conversation, conversation.channel.kind)
+    return expiry is None or timezone.now() <= expiry
