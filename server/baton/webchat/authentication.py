@@ -6,6 +6,7 @@ from rest_framework.authentication import TokenAuthentication
 from rest_framework.exceptions import AuthenticationFailed, NotAuthenticated
 from rest_framework.request import Request
 
+from baton.common.rate_limits import consume_rate_limit
 from baton.organizations.api import ContextViewSet
 from baton.organizations.context import open_system_context
 from baton.webchat.models import Visitor
@@ -41,4 +42,9 @@ class VisitorViewSet(ContextViewSet):
         if not isinstance(request.auth, Visitor):
             raise NotAuthenticated
         self.visitor = request.auth
+        # Counted before the request's transaction opens, so that a refused request counts too.
+        consume_rate_limit(scope=self.get_rate_limit_scope(), key=str(self.visitor.id))
         self.enter_context(open_system_context(self.visitor.org_id))
+
+    def get_rate_limit_scope(self) -> str:
+        return "request_per_visitor"

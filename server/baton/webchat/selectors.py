@@ -1,12 +1,37 @@
+from dataclasses import dataclass
 from uuid import UUID
 
 from django.db.models import QuerySet
 
 from baton.common.identifiers import hash_token
-from baton.conversations.models import Message
-from baton.conversations.selectors import list_messages
+from baton.conversations.choices import ChannelKind
+from baton.conversations.models import Channel, Message
+from baton.conversations.selectors import find_channel_org_id, list_messages
 from baton.organizations.context import open_system_context
-from baton.webchat.models import Visitor
+from baton.webchat.models import Visitor, WidgetSettings
+
+
+@dataclass(frozen=True)
+class Widget:
+    channel: Channel
+    settings: WidgetSettings
+
+
+def get_widget(*, widget_key: str) -> Widget:
+    """Raises Channel.DoesNotExist for an unknown `widget_key`. Needs no context."""
+    org_id = find_channel_org_id(kind=ChannelKind.WEB, external_id=widget_key)
+    if org_id is None:
+        raise Channel.DoesNotExist
+    with open_system_context(org_id):
+        channels = Channel.objects.select_related("org")
+        channel = channels.get(kind=ChannelKind.WEB, external_id=widget_key)
+        return Widget(channel, get_widget_settings(channel=channel))
+
+
+def get_widget_settings(*, channel: Channel) -> WidgetSettings:
+    """Return the stored settings, or unsaved defaults that allow no site."""
+    stored = WidgetSettings.objects.filter(channel=channel).first()
+    return stored or WidgetSettings(org_id=channel.org_id, channel=channel)
 
 
 def find_visitor(*, token: str) -> Visitor | None:

@@ -1,9 +1,15 @@
 from django.urls import path
 
 from baton.organizations.api import create_router
-from baton.webchat.views import CreateVisitorView, VisitorMessageViewSet
+from baton.webchat.pages import render_chat_page
+from baton.webchat.views import CreateVisitorView, VisitorMessageViewSet, WidgetView
 
 router = create_router()
 router.register("webchat/messages", VisitorMessageViewSet, basename="visitor-message")
 
-urlpatterns = [path("webchat/visitors", CreateVisitorView.as_view()), *router.urls]
+urlpatterns = [
+    path("webchat/visitors", CreateVisitorView.as_view()),
+    path("webchat/widgets/<slug:widget_key>", WidgetView.as_view()),
+    path("webchat/widgets/<slug:widget_key>/chat", render_chat_page, name="webchat-chat-page"),
+    *router.urls,
+]

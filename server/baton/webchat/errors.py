@@ -1,0 +1,5 @@
+from baton.common.errors import ForbiddenError
+
+
+class SiteNotAllowedError(ForbiddenError):
+    code = "site_not_allowed"
