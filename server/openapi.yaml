@@ -2132,6 +2132,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /webchat/messages/{id}/receipt:
+    post:
+      operationId: webchat_messages_receipt_create
+      description: Mark this reply and every earlier one as delivered or read.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - webchat
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitorReceiptRequest'
+        required: true
+      security:
+      - visitorToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /webchat/visitors:
     post:
       operationId: webchat_visitors_create
@@ -2149,6 +2179,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/VisitorSession'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /webchat/widgets/{widget_key}:
+    get:
+      operationId: webchat_widgets_retrieve
+      description: Return the widget's appearance, if the requesting site is allowed
+        to show it.
+      parameters:
+      - in: path
+        name: widget_key
+        schema:
+          type: string
+        required: true
+      tags:
+      - webchat
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Widget'
           description: ''
         4XX:
           description: The request was refused.
@@ -4474,14 +4530,35 @@ components:
           - failed
           type: string
           x-spec-enum-id: 2d774aae9f11ebd3
+        attachment:
+          allOf:
+          - $ref: '#/components/schemas/Attachment'
+          nullable: true
+        is_automatic:
+          type: boolean
+          description: Whether the AI sent the message without a member's review.
+          readOnly: true
       required:
+      - attachment
       - author_kind
       - body
       - client_id
       - created_at
       - direction
       - id
+      - is_automatic
       - revision
+      - status
+    VisitorReceiptRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - delivered
+          - read
+          type: string
+          x-spec-enum-id: df29e7f53bfc8253
+      required:
       - status
     VisitorSession:
       type: object
@@ -4490,6 +4567,24 @@ components:
           type: string
       required:
       - token
+    Widget:
+      type: object
+      properties:
+        key:
+          type: string
+        organization_name:
+          type: string
+        greeting:
+          type: string
+          description: Blank for the default.
+        color:
+          type: string
+          description: '#rrggbb, or blank.'
+      required:
+      - color
+      - greeting
+      - key
+      - organization_name
   securitySchemes:
     tokenAuth:
       type: http

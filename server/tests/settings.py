@@ -19,3 +19,6 @@ from baton.config.settings import *  # noqa: E402, F403 (it reads the environmen
 
 DATABASES["default"]["TEST"] = {"NAME": RUN_NAME}  # noqa: F405 (from the star import)
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+# Tests do not run collectstatic, so there is no directory and no manifest.
+STATIC_ROOT = ""
+STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}  # noqa: F405 (from the star import)

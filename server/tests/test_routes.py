@@ -16,7 +16,14 @@ from tests.route_samples import FIELD_VALUES, RESOURCE_BY_FIELD, ROW_FACTORIES
 
 SCHEMA = yaml.safe_load((settings.BASE_DIR / "openapi.yaml").read_text())
 VALUE_BY_TYPE = {"string": "Customer", "array": [], "boolean": True, "integer": 1}
-PUBLIC_PATHS = {"/auth/code", "/auth/password", "/auth/verify", "/health", "/webchat/visitors"}
+PUBLIC_PATHS = {
+    "/auth/code",
+    "/auth/password",
+    "/auth/verify",
+    "/health",
+    "/webchat/visitors",
+    "/webchat/widgets/{widget_key}",
+}
 
 
 @dataclass

@@ -47,6 +47,7 @@ RATE_LIMITS: dict[str, str] = {
     "sign_in_per_address": env.str("RATE_SIGN_IN_PER_ADDRESS", default="100/900"),
     "visitor_per_address": env.str("RATE_VISITOR_PER_ADDRESS", default="30/3600"),
     "message_per_visitor": env.str("RATE_MESSAGE_PER_VISITOR", default="30/60"),
+    "request_per_visitor": env.str("RATE_REQUEST_PER_VISITOR", default="300/60"),
 }
 
 # Django
@@ -74,6 +75,7 @@ INSTALLED_APPS = [
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
     "corsheaders.middleware.CorsMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
@@ -84,7 +86,11 @@ TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP
 LANGUAGE_CODE = "en"
 TIME_ZONE = "UTC"
 STATIC_URL = "/static/"
-STATIC_ROOT = BASE_DIR / "staticfiles"
+STATIC_ROOT = env.str("STATIC_ROOT", default=str(BASE_DIR / "staticfiles"))
+STORAGES = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
+    "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
+}
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
 LOGGING = {
     "version": 1,

@@ -8,7 +8,7 @@ from django.conf import settings
 from django.utils.module_loading import import_string
 
 from baton.conversations.choices import FailureReason
-from baton.conversations.models import Message
+from baton.conversations.models import Conversation, Message
 
 
 @dataclass(frozen=True)
@@ -42,6 +42,9 @@ class ChannelBackend:
 
     def validate_message(self, message: Message) -> None:
         """Raise ServiceError or ValidationError if the channel cannot send `message` now."""
+
+    def mark_messages_read(self, conversation: Conversation) -> None:
+        """Tell the customer that a member read their messages. The caller holds the row lock."""
 
 
 class RemoteChannelBackend(ChannelBackend, ABC):

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from django.db import IntegrityError, transaction
 
+from baton.conversations.backends import get_channel_backend
 from baton.conversations.choices import ConversationStatus
 from baton.conversations.errors import OpenConversationExistsError
 from baton.conversations.selectors import lock_conversation
@@ -18,6 +19,7 @@ def mark_conversation_read(*, conversation_id: UUID) -> None:
     conversation = lock_conversation(conversation_id=conversation_id)
     if conversation.unread_count:
         update_conversation(conversation, unread_count=0)
+        get_channel_backend(conversation.channel.kind).mark_messages_read(conversation)
 
 
 @transaction.atomic
