@@ -755,6 +755,13 @@ paths:
         description: Number of results to return per page.
         schema:
           type: integer
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description: Part of a name, phone or e-mail.
       tags:
       - customers
       security:
@@ -765,6 +772,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedCustomerList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: customers_create
+      description: A phone that another customer has gets 409 `customer_exists`.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerFieldsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Customer'
           description: ''
         4XX:
           description: The request was refused.
@@ -798,6 +838,71 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Customer'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: customers_partial_update
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCustomerChangesRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Customer'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /customers/tags:
+    get:
+      operationId: customers_tags_retrieve
+      description: List the organization's 200 most used tags, most used first.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagList'
           description: ''
         4XX:
           description: The request was refused.
@@ -1464,6 +1569,297 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /leads:
+    get:
+      operationId: leads_list
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: customer_id
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description: Part of a name, phone or e-mail.
+      - in: query
+        name: stage
+        schema:
+          enum:
+          - new
+          - contacted
+          - qualified
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 23f0d755414918ad
+          minLength: 1
+      tags:
+      - leads
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeadList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: leads_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeadFieldsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lead'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /leads/{id}:
+    get:
+      operationId: leads_retrieve
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lead'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: leads_partial_update
+      description: A won or lost lead gets 409 `lead_closed`.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLeadFieldsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lead'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: leads_destroy
+      description: A won or lost lead gets 409 `lead_closed`.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /leads/{id}/convert:
+    post:
+      operationId: leads_convert_create
+      description: Link the customer who has the lead's phone, or a new one. Idempotent.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lead'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /leads/{id}/reopen:
+    post:
+      operationId: leads_reopen_create
+      description: Return a won or lost lead to its last open stage.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lead'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /leads/summary:
+    get:
+      operationId: leads_summary_retrieve
+      description: Count the leads in each stage, and total their values.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeadSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /learned-examples:
     get:
       operationId: learned_examples_list
@@ -1799,6 +2195,148 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /notes:
+    get:
+      operationId: notes_list
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: customer_id
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - notes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNoteList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: notes_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteFieldsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notes/{id}:
+    get:
+      operationId: notes_retrieve
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: notes_destroy
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /review-queue:
     get:
       operationId: review_queue_list
@@ -2068,6 +2606,189 @@ paths:
               schema:
                 $ref: '#/components/schemas/SearchPage'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tasks:
+    get:
+      operationId: tasks_list
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: assignee_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: customer_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: done
+        schema:
+          type: boolean
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTaskList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: tasks_create
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskFieldsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tasks/{id}:
+    get:
+      operationId: tasks_retrieve
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: tasks_partial_update
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTaskFieldsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: tasks_destroy
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -2716,6 +3437,36 @@ components:
       - row_id
       - sequence
       - type
+    CustomerFieldsRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          description: As typed in the organization's country, or with + and a country
+            code.
+          maxLength: 40
+        email:
+          nullable: true
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 20
+      required:
+      - name
     DayCounts:
       type: object
       properties:
@@ -2961,10 +3712,13 @@ components:
       - $ref: '#/components/schemas/ConversationEvent'
       - $ref: '#/components/schemas/CustomerEvent'
       - $ref: '#/components/schemas/DraftEvent'
+      - $ref: '#/components/schemas/LeadEvent'
       - $ref: '#/components/schemas/MemberEvent'
       - $ref: '#/components/schemas/MessageEvent'
       - $ref: '#/components/schemas/ModeChangeEvent'
+      - $ref: '#/components/schemas/NoteEvent'
       - $ref: '#/components/schemas/SavedReplyEvent'
+      - $ref: '#/components/schemas/TaskEvent'
       discriminator:
         propertyName: resource
         mapping:
@@ -2972,10 +3726,13 @@ components:
           conversations: '#/components/schemas/ConversationEvent'
           customers: '#/components/schemas/CustomerEvent'
           drafts: '#/components/schemas/DraftEvent'
+          leads: '#/components/schemas/LeadEvent'
           members: '#/components/schemas/MemberEvent'
           messages: '#/components/schemas/MessageEvent'
           mode_changes: '#/components/schemas/ModeChangeEvent'
+          notes: '#/components/schemas/NoteEvent'
           saved_replies: '#/components/schemas/SavedReplyEvent'
+          tasks: '#/components/schemas/TaskEvent'
     EventPage:
       type: object
       properties:
@@ -3112,6 +3869,192 @@ components:
       - revision
       - state
       - title
+    Lead:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        name:
+          type: string
+        phone:
+          type: string
+          nullable: true
+          description: E.164
+        email:
+          type: string
+          nullable: true
+        value_cents:
+          type: integer
+          nullable: true
+        stage:
+          enum:
+          - new
+          - contacted
+          - qualified
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 23f0d755414918ad
+        source:
+          enum:
+          - whatsapp
+          - web
+          - manual
+          type: string
+          x-spec-enum-id: f709a9def8cccd76
+        owner_id:
+          type: string
+          format: uuid
+        customer_id:
+          type: string
+          format: uuid
+          nullable: true
+        customer_name:
+          type: string
+          nullable: true
+        closed_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: When it was won or lost.
+      required:
+      - closed_at
+      - created_at
+      - customer_id
+      - customer_name
+      - email
+      - id
+      - name
+      - org_id
+      - owner_id
+      - phone
+      - revision
+      - source
+      - stage
+      - value_cents
+    LeadEvent:
+      type: object
+      properties:
+        sequence:
+          type: integer
+        type:
+          enum:
+          - lead:new
+          - lead:updated
+          - lead:deleted
+          type: string
+          x-spec-enum-id: 24820a34a824ccb8
+        resource:
+          enum:
+          - leads
+          type: string
+          x-spec-enum-id: 44aa4b10d080d80b
+        row_id:
+          type: string
+          format: uuid
+        row:
+          allOf:
+          - $ref: '#/components/schemas/Lead'
+          nullable: true
+      required:
+      - resource
+      - row
+      - row_id
+      - sequence
+      - type
+    LeadFieldsRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          description: As typed in the organization's country, or with + and a country
+            code.
+          maxLength: 40
+        email:
+          nullable: true
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        source:
+          enum:
+          - whatsapp
+          - web
+          - manual
+          type: string
+          x-spec-enum-id: f709a9def8cccd76
+        stage:
+          enum:
+          - new
+          - contacted
+          - qualified
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 23f0d755414918ad
+        value_cents:
+          type: integer
+          maximum: 99999999999999
+          minimum: 0
+          format: int64
+          nullable: true
+        value:
+          type: string
+          description: An amount as typed in the organization's country, in place
+            of `value_cents`.
+          maxLength: 40
+        owner_id:
+          type: string
+          format: uuid
+          description: Defaults to the caller.
+        customer_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - name
+    LeadSummary:
+      type: object
+      properties:
+        new:
+          type: integer
+        contacted:
+          type: integer
+        qualified:
+          type: integer
+        won:
+          type: integer
+        lost:
+          type: integer
+        open_value_cents:
+          type: integer
+        won_this_month_cents:
+          type: integer
+          description: In the organization's time zone.
+      required:
+      - contacted
+      - lost
+      - new
+      - open_value_cents
+      - qualified
+      - won
+      - won_this_month_cents
     LearnedExample:
       type: object
       properties:
@@ -3661,6 +4604,87 @@ components:
       - row_id
       - sequence
       - type
+    Note:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        customer_id:
+          type: string
+          format: uuid
+        conversation_id:
+          type: string
+          format: uuid
+          nullable: true
+        author_id:
+          type: string
+          format: uuid
+        body:
+          type: string
+      required:
+      - author_id
+      - body
+      - conversation_id
+      - created_at
+      - customer_id
+      - id
+      - org_id
+      - revision
+    NoteEvent:
+      type: object
+      properties:
+        sequence:
+          type: integer
+        type:
+          enum:
+          - note:new
+          - note:deleted
+          type: string
+          x-spec-enum-id: a5f45f1250b468a8
+        resource:
+          enum:
+          - notes
+          type: string
+          x-spec-enum-id: e8ee07b5605b5371
+        row_id:
+          type: string
+          format: uuid
+        row:
+          allOf:
+          - $ref: '#/components/schemas/Note'
+          nullable: true
+      required:
+      - resource
+      - row
+      - row_id
+      - sequence
+      - type
+    NoteFieldsRequest:
+      type: object
+      properties:
+        customer_id:
+          type: string
+          format: uuid
+        conversation_id:
+          type: string
+          format: uuid
+          nullable: true
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - body
+      - customer_id
     Notification:
       type: object
       properties:
@@ -3827,6 +4851,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedLeadList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lead'
+        next:
+          type: string
+          nullable: true
     PaginatedLearnedExampleList:
       type: object
       required:
@@ -3879,6 +4916,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedNoteList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Note'
+        next:
+          type: string
+          nullable: true
     PaginatedReviewItemList:
       type: object
       required:
@@ -3902,6 +4952,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SavedReply'
+        next:
+          type: string
+          nullable: true
+    PaginatedTaskList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
         next:
           type: string
           nullable: true
@@ -3960,6 +5023,27 @@ components:
           maximum: 100
           minimum: 1
           description: Automatic replies per conversation in 24 hours.
+    PatchedCustomerChangesRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        email:
+          nullable: true
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 20
     PatchedKnowledgeEntryFieldsRequest:
       type: object
       properties:
@@ -3978,6 +5062,62 @@ components:
             minLength: 1
             maxLength: 1000
           maxItems: 500
+    PatchedLeadFieldsRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          description: As typed in the organization's country, or with + and a country
+            code.
+          maxLength: 40
+        email:
+          nullable: true
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        source:
+          enum:
+          - whatsapp
+          - web
+          - manual
+          type: string
+          x-spec-enum-id: f709a9def8cccd76
+        stage:
+          enum:
+          - new
+          - contacted
+          - qualified
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 23f0d755414918ad
+        value_cents:
+          type: integer
+          maximum: 99999999999999
+          minimum: 0
+          format: int64
+          nullable: true
+        value:
+          type: string
+          description: An amount as typed in the organization's country, in place
+            of `value_cents`.
+          maxLength: 40
+        owner_id:
+          type: string
+          format: uuid
+          description: Defaults to the caller.
+        customer_id:
+          type: string
+          format: uuid
+          nullable: true
     PatchedSavedReplyFieldsRequest:
       type: object
       properties:
@@ -3991,6 +5131,27 @@ components:
           minLength: 1
           description: The app replaces {name} and {first_name} with the customer's.
           maxLength: 4096
+    PatchedTaskFieldsRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 140
+        due_at:
+          type: string
+          format: date-time
+          nullable: true
+        assignee_id:
+          type: string
+          format: uuid
+          description: Defaults to the caller.
+        customer_id:
+          type: string
+          format: uuid
+          nullable: true
+        done:
+          type: boolean
     PhotoUploadRequest:
       type: object
       properties:
@@ -4447,6 +5608,15 @@ components:
             delivery starts.
       required:
       - cursors
+    TagList:
+      type: object
+      properties:
+        tags:
+          type: array
+          items:
+            type: string
+      required:
+      - tags
     TakeControlRequest:
       type: object
       properties:
@@ -4455,6 +5625,106 @@ components:
           format: uuid
           nullable: true
           description: The colleague whose control to take.
+    Task:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        org_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        customer_id:
+          type: string
+          format: uuid
+          nullable: true
+        customer_name:
+          type: string
+          nullable: true
+        title:
+          type: string
+        due_at:
+          type: string
+          format: date-time
+          nullable: true
+        assignee_id:
+          type: string
+          format: uuid
+        done:
+          type: boolean
+        created_by:
+          type: string
+          format: uuid
+      required:
+      - assignee_id
+      - created_at
+      - created_by
+      - customer_id
+      - customer_name
+      - done
+      - due_at
+      - id
+      - org_id
+      - revision
+      - title
+    TaskEvent:
+      type: object
+      properties:
+        sequence:
+          type: integer
+        type:
+          enum:
+          - task:new
+          - task:updated
+          - task:deleted
+          type: string
+          x-spec-enum-id: a75b61c8331702fe
+        resource:
+          enum:
+          - tasks
+          type: string
+          x-spec-enum-id: 600f2df2a062d88d
+        row_id:
+          type: string
+          format: uuid
+        row:
+          allOf:
+          - $ref: '#/components/schemas/Task'
+          nullable: true
+      required:
+      - resource
+      - row
+      - row_id
+      - sequence
+      - type
+    TaskFieldsRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 140
+        due_at:
+          type: string
+          format: date-time
+          nullable: true
+        assignee_id:
+          type: string
+          format: uuid
+          description: Defaults to the caller.
+        customer_id:
+          type: string
+          format: uuid
+          nullable: true
+        done:
+          type: boolean
+      required:
+      - title
     ThreadViewers:
       type: object
       properties:

@@ -31,3 +31,8 @@ def create_member_client(member):
 def list_ids(response):
     assert response.status_code == 200, response.json()
     return [row["id"] for row in response.json()["results"]]
+
+
+def list_event_rows(client, event_type):
+    events = client.get("/events", {"after": 0}).json()["results"]
+    return [event["row"] for event in events if event["type"] == event_type]

@@ -7,6 +7,9 @@ from baton.assistant.tests.factories import (
 )
 from baton.attachments.tests.factories import create_attachment
 from baton.conversations.tests.helpers import receive_text
+from baton.customer_tasks.tests.factories import TaskFactory
+from baton.leads.tests.factories import LeadFactory
+from baton.notes.tests.factories import NoteFactory
 from baton.notifications.tests.factories import DeviceTokenFactory
 from baton.saved_replies.tests.factories import SavedReplyFactory
 from tests import factories
@@ -24,12 +27,15 @@ ROW_FACTORIES = {
     "knowledge-entries": lambda conversation: KnowledgeEntryFactory(),
     "knowledge-proposals": lambda conversation: KnowledgeProposalFactory(),
     "learned-examples": lambda conversation: LearnedExampleFactory(),
+    "leads": lambda conversation: LeadFactory(),
     "members": lambda conversation: factories.MembershipFactory(),
     "messages": lambda conversation: factories.MessageFactory(conversation=conversation),
     "mode-changes": lambda conversation: factories.ModeChangeFactory(conversation=conversation),
+    "notes": lambda conversation: NoteFactory(),
     "review-queue": lambda conversation: factories.AiDraftFactory(),
     "saved-replies": lambda conversation: SavedReplyFactory(),
     "search": lambda conversation: factories.MessageFactory(body="Customer").conversation,
+    "tasks": lambda conversation: TaskFactory(),
 }
 
 # The resource to which each id in a query or a request body refers.

@@ -5,14 +5,10 @@ from django.db.models.functions import StrIndex
 from django.db.models.lookups import GreaterThan
 
 
-def build_match_condition(query: str, *field_names: str) -> Q:
-    """Match rows where any of `field_names` contains `query`. The condition uses no index.
+def build_match_condition(query: str, field_name: str) -> Q:
+    """Match rows where `field_name`, which stores normalize_search_text's result, contains `query`.
 
-    A query of one or two characters matches the start of a word.
+    A query of one or two characters matches the start of a word. The condition uses no index.
     """
     pattern = Func(Value(query), function="build_search_pattern", output_field=TextField())
-    condition = Q()
-    for field_name in field_names:
-        text = Func(field_name, function="normalize_search_text", output_field=TextField())
-        condition |= Q(GreaterThan(StrIndex(text, pattern), 0))
-    return condition
+    return Q(GreaterThan(StrIndex(field_name, pattern), 0))

@@ -1,9 +1,23 @@
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
+from django.db.models.functions import Concat
 
 from baton.organizations.models import Record
 
 MAX_NAME_LENGTH = 200
+MAX_TAG_LENGTH = 40
+MAX_TAG_COUNT = 20
+
+
+def build_contact_search_field() -> models.GeneratedField:
+    """Store the normalized `name`, `phone` and `email`, so that a search normalizes no rows."""
+    separator = models.Value(" | ")
+    text = Concat("name", separator, "phone", separator, "email", output_field=models.TextField())
+    return models.GeneratedField(
+        expression=models.Func(text, function="normalize_search_text"),
+        output_field=models.TextField(),
+        db_persist=True,
+    )
 
 
 class Customer(Record):
@@ -14,7 +28,8 @@ class Customer(Record):
     wa_user_id = models.CharField(max_length=135, null=True)
     # A customer with this id typed their own phone and e-mail: never match on those values.
     web_visitor_id = models.CharField(max_length=36, null=True)
-    tags = ArrayField(models.CharField(max_length=40), default=list)
+    tags = ArrayField(models.CharField(max_length=MAX_TAG_LENGTH), default=list)
+    search_text = build_contact_search_field()
 
     class Meta:
         constraints = [

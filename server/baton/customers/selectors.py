@@ -1,13 +1,29 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import CharField, Count, Func, QuerySet
 
+from baton.common.text_matching import build_match_condition
 from baton.customers.models import Customer
 from baton.customers.phones import list_equivalent_phones
 
+MAX_FREQUENT_TAG_COUNT = 200
 
-def list_customers() -> QuerySet[Customer]:
+
+def list_customers(*, query: str = "") -> QuerySet[Customer]:
+    if query:
+        return Customer.objects.filter(build_match_condition(query, "search_text"))
     return Customer.objects.all()
+
+
+def list_frequent_tags() -> list[str]:
+    tags = Customer.objects.annotate(tag=Func("tags", function="unnest", output_field=CharField()))
+    by_frequency = tags.values("tag").annotate(row_count=Count("*")).order_by("-row_count", "tag")
+    return [row["tag"] for row in by_frequency[:MAX_FREQUENT_TAG_COUNT]]
+
+
+def require_customer(*, customer_id: UUID) -> None:
+    if not Customer.objects.filter(id=customer_id).exists():
+        raise Customer.DoesNotExist
 
 
 def get_customer(*, customer_id: UUID) -> Customer:

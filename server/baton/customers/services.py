@@ -1,13 +1,17 @@
 from typing import TypedDict, Unpack
 from uuid import UUID
 
-from django.db import transaction
+from django.core.exceptions import ValidationError
+from django.db import connection, transaction
 
+from baton.customers.errors import CustomerExistsError
 from baton.customers.events import CustomerEvent
 from baton.customers.models import Customer
-from baton.customers.selectors import lock_customer
+from baton.customers.phones import list_equivalent_phones, parse_phone
+from baton.customers.selectors import find_customer_by_phone, lock_customer
 from baton.events.services import record_event
 from baton.organizations.context import get_current_org_id
+from baton.organizations.selectors import get_current_organization
 
 
 class CustomerFields(TypedDict, total=False):
@@ -33,3 +37,34 @@ def update_customer(*, customer_id: UUID, **changes: Unpack[CustomerFields]) -> 
     customer.save_changes(**changes)
     record_event(CustomerEvent.UPDATED, customer.id)
     return customer
+
+
+@transaction.atomic
+def register_customer(**fields: Unpack[CustomerFields]) -> Customer:
+    """Create a customer from a typed `phone`. Raises CustomerExistsError if one has that phone."""
+    typed_phone, country = fields.get("phone"), get_current_organization().country
+    try:
+        fields["phone"] = parse_phone(typed_phone, country=country) if typed_phone else None
+    except ValidationError as error:
+        raise ValidationError({"phone": error}) from error
+    customer, is_created = find_or_create_customer(**fields)
+    if not is_created:
+        raise CustomerExistsError(f"Customer {customer.id} has the same phone.")
+    return customer
+
+
+@transaction.atomic
+def find_or_create_customer(**fields: Unpack[CustomerFields]) -> tuple[Customer, bool]:
+    """Return the customer who has the E.164 `phone`, or a new one, and whether it is new."""
+    if phone := fields.get("phone"):
+        lock_phone(phone=phone)
+        if customer := find_customer_by_phone(phone=phone):
+            return customer, False
+    return create_customer(**fields), True
+
+
+def lock_phone(*, phone: str) -> None:
+    """Serialize, until commit, the transactions that may create a customer with `phone`."""
+    key = f"phone:{get_current_org_id()}:{min(list_equivalent_phones(phone))}"
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [key])

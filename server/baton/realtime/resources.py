@@ -24,10 +24,19 @@ from baton.conversations.serializers import (
     MessageSerializer,
     ModeChangeSerializer,
 )
+from baton.customer_tasks.events import TaskEvent
+from baton.customer_tasks.selectors import list_tasks
+from baton.customer_tasks.serializers import TaskSerializer
 from baton.customers.events import CustomerEvent
 from baton.customers.selectors import list_customers
 from baton.customers.serializers import CustomerSerializer
 from baton.events.member_events import MemberEvent
+from baton.leads.events import LeadEvent
+from baton.leads.selectors import list_leads
+from baton.leads.serializers import LeadSerializer
+from baton.notes.events import NoteEvent
+from baton.notes.selectors import list_notes
+from baton.notes.serializers import NoteSerializer
 from baton.organizations.selectors import list_members
 from baton.organizations.serializers import MemberSerializer
 from baton.saved_replies.events import SavedReplyEvent
@@ -50,10 +59,13 @@ RESOURCES = [
     EventResource("conversations", ConversationEvent, list_conversations, ConversationSerializer),
     EventResource("customers", CustomerEvent, list_customers, CustomerSerializer),
     EventResource("drafts", DraftEvent, list_drafts, DraftSerializer),
+    EventResource("leads", LeadEvent, list_leads, LeadSerializer),
     EventResource("members", MemberEvent, list_members, MemberSerializer),
     EventResource("messages", MessageEvent, list_messages, MessageSerializer),
     EventResource("mode_changes", ModeEvent, list_mode_changes, ModeChangeSerializer),
+    EventResource("notes", NoteEvent, list_notes, NoteSerializer),
     EventResource("saved_replies", SavedReplyEvent, list_saved_replies, SavedReplySerializer),
+    EventResource("tasks", TaskEvent, list_tasks, TaskSerializer),
 ]
 
 RESOURCE_BY_EVENT_TYPE = {

@@ -63,4 +63,4 @@ def test_match_condition_checks_each_field(organization, query):
     customer = CustomerFactory(name="Lucía", phone="+525555500142")
     CustomerFactory(name="Olga")
 
-    assert Customer.objects.get(build_match_condition(query, "name", "phone")) == customer
+    assert Customer.objects.get(build_match_condition(query, "search_text")) == customer

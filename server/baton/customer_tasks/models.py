@@ -1,0 +1,28 @@
+from django.db import models
+
+from baton.customers.models import Customer
+from baton.organizations.models import Membership, Record
+
+MAX_TITLE_LENGTH = 140
+
+
+class Task(Record):
+    customer = models.ForeignKey(Customer, models.CASCADE, null=True, related_name="+")
+    title = models.CharField(max_length=MAX_TITLE_LENGTH)
+    due_at = models.DateTimeField(null=True)
+    assignee = models.ForeignKey(Membership, models.RESTRICT, related_name="+", db_index=False)
+    done = models.BooleanField(default=False)
+    created_by = models.ForeignKey(Membership, models.RESTRICT, related_name="+", db_index=False)
+    # Equals `due_at` until that time has been handled, and is null afterwards.
+    notification_due_at = models.DateTimeField(null=True)
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["org", "created_at", "id"], name="task_by_creation"),
+            models.Index(fields=["assignee", "done", "created_at", "id"], name="task_by_assignee"),
+            models.Index(
+                fields=["notification_due_at"],
+                condition=models.Q(notification_due_at__isnull=False),
+                name="task_notification_due",
+            ),
+        ]

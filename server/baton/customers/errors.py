@@ -1,0 +1,5 @@
+from baton.common.errors import ConflictError
+
+
+class CustomerExistsError(ConflictError):
+    code = "customer_exists"

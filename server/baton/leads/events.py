@@ -1,0 +1,7 @@
+from enum import StrEnum
+
+
+class LeadEvent(StrEnum):
+    NEW = "lead:new"
+    UPDATED = "lead:updated"
+    DELETED = "lead:deleted"
