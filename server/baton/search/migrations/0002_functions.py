@@ -1,6 +1,5 @@
 from pathlib import Path
 
-from django.contrib.postgres.operations import BtreeGinExtension
 from django.db import migrations
 
 from baton.organizations.isolation import IsolateModel
@@ -18,7 +17,6 @@ class Migration(migrations.Migration):
     operations = [
         IsolateModel("CustomerDocument"),
         IsolateModel("MessageDocument"),
-        BtreeGinExtension(),
         migrations.RunSQL([(SQL_DIRECTORY / "0002_documents.sql").read_text("utf-8")]),
         migrations.RunSQL([(SQL_DIRECTORY / "0002_queries.sql").read_text("utf-8")]),
     ]

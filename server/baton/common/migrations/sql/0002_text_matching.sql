@@ -17,9 +17,9 @@ $$;
 
 -- Returns every substring of 3 characters, or of 2 from U+2E80 (CJK scripts and emoji). Unlike the
 -- trigrams of pg_trgm, these include spaces and punctuation, so the index also serves a phrase of
--- common words and a query such as "???". The cost keeps the planner from calling it for each row.
+-- common words and a query such as "???".
 CREATE FUNCTION list_ngrams(value text) RETURNS text[]
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE COST 10000 AS $$
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE AS $$
     SELECT ARRAY(
         SELECT ngram
         FROM string_to_array(value, NULL) AS characters,

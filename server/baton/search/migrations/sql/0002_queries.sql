@@ -32,8 +32,9 @@ BEGIN
     END IF;
     customer_ids := ARRAY(
         SELECT customer_id FROM search_customerdocument
-        WHERE org_id = current_org_id
-            AND list_ngrams(search_text) COLLATE "C" @> ngrams
+        WHERE hash_ngrams(list_ngrams(search_text), org_id, 0)
+                @> hash_ngrams(ngrams, current_org_id, 0)
+            AND org_id = current_org_id
             AND strpos(search_text, pattern) > 0
         LIMIT max_sorted_count
     );
@@ -81,8 +82,10 @@ BEGIN
         FROM (
             SELECT DISTINCT ON (conversation_id) conversation_id, message_id, sent_at
             FROM search_messagedocument
-            WHERE period = current_period AND org_id = current_org_id
-                AND list_ngrams(search_text) COLLATE "C" @> ngrams
+            WHERE hash_ngrams(list_ngrams(search_text), org_id, period)
+                    @> hash_ngrams(ngrams, current_org_id, current_period)
+                -- With "=", the planner could choose the B-tree index, and hash every row.
+                AND (org_id, period) IS NOT DISTINCT FROM (current_org_id, current_period)
                 AND strpos(search_text, pattern) > 0
                 AND conversation_id <> ALL (conversation_ids)
             ORDER BY conversation_id, sent_at DESC, message_id DESC
