@@ -2049,6 +2049,12 @@ paths:
           format: uuid
         required: true
       - in: query
+        name: after_id
+        schema:
+          type: string
+          format: uuid
+        description: The messages newer than this one, oldest first.
+      - in: query
         name: conversation_id
         schema:
           type: string
@@ -2066,6 +2072,12 @@ paths:
         description: Number of results to return per page.
         schema:
           type: integer
+      - in: query
+        name: until_id
+        schema:
+          type: string
+          format: uuid
+        description: This message and the older ones.
       tags:
       - messages
       security:

@@ -89,6 +89,23 @@ def get_readable_attachment(*, attachment_id: UUID, member: Membership) -> Attac
     return Attachment.objects.get(Q(is_sent) | Q(uploader=member), id=attachment_id)
 
 
+def filter_messages(
+    *, conversation_id: UUID, until_id: UUID | None = None, after_id: UUID | None = None
+) -> QuerySet[Message]:
+    """Return a thread's messages, newest first, or oldest first with `after_id`."""
+    thread = list_messages().filter(conversation_id=conversation_id)
+    messages = thread
+    if until_id is not None:
+        sent_at = thread.get(id=until_id).created_at
+        messages = messages.filter(created_at__lte=sent_at)
+        messages = messages.exclude(created_at=sent_at, id__gt=until_id)
+    if after_id is not None:
+        sent_at = thread.get(id=after_id).created_at
+        messages = messages.filter(created_at__gte=sent_at).order_by("created_at", "id")
+        messages = messages.exclude(created_at=sent_at, id__lte=after_id)
+    return messages
+
+
 def list_drafts() -> QuerySet[AiDraft]:
     return AiDraft.objects.all()
 

@@ -100,6 +100,13 @@ class ThreadQuerySerializer(Serializer):
     conversation_id = serializers.UUIDField()
 
 
+class MessageQuerySerializer(ThreadQuerySerializer):
+    until_id = serializers.UUIDField(required=False, help_text="This message and the older ones.")
+    after_id = serializers.UUIDField(
+        required=False, help_text="The messages newer than this one, oldest first."
+    )
+
+
 class MessageSerializer(RecordSerializer):
     conversation_id = serializers.UUIDField()
     direction = serializers.ChoiceField(Direction.values)

@@ -6,11 +6,11 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from baton.conversations.selectors import list_messages, require_conversation
+from baton.conversations.selectors import filter_messages, require_conversation
 from baton.conversations.serializers import (
+    MessageQuerySerializer,
     MessageSerializer,
     SendMessageSerializer,
-    ThreadQuerySerializer,
 )
 from baton.conversations.services import outbound
 from baton.organizations.api import OrganizationViewSet
@@ -19,11 +19,11 @@ from baton.organizations.api import OrganizationViewSet
 class MessageViewSet(OrganizationViewSet):
     serializer_class = MessageSerializer
 
-    @extend_schema(parameters=[ThreadQuerySerializer])
+    @extend_schema(parameters=[MessageQuerySerializer])
     def list(self, request: Request) -> Response:
-        query = ThreadQuerySerializer.parse_input(request.query_params)
-        require_conversation(**query)
-        return self.render_page(list_messages().filter(**query))
+        query = MessageQuerySerializer.parse_input(request.query_params)
+        require_conversation(conversation_id=query["conversation_id"])
+        return self.render_page(filter_messages(**query))
 
     @extend_schema(request=SendMessageSerializer)
     def create(self, request: Request) -> Response:
