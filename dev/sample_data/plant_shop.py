@@ -6,6 +6,7 @@ from dev.sample_data.plant_conversations import (
     seed_earlier_conversations,
     seed_recent_conversations,
 )
+from dev.sample_data.plant_customers import seed_customer_records
 from dev.sample_data.plant_knowledge import PLANT_KNOWLEDGE
 
 
@@ -23,3 +24,4 @@ def seed_plant_shop() -> None:
             create_knowledge_entry(member=shop.members[Role.SUPERVISOR], **fields)
         seed_earlier_conversations(shop)
         seed_recent_conversations(shop)
+        seed_customer_records(shop)
