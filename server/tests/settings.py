@@ -13,6 +13,7 @@ os.environ.update(
     PUBLIC_URL="http://localhost:8000",
     REDIS_PREFIX=RUN_NAME,
     SECRET_KEY="test-" * 10,
+    WHATSAPP_GRAPH_URL="http://127.0.0.1:9/graph",
 )
 
 from baton.config.settings import *  # noqa: E402, F403 (it reads the environment set above)

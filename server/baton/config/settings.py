@@ -74,6 +74,7 @@ INSTALLED_APPS = [
     "baton.saved_replies",
     "baton.search",
     "baton.webchat",
+    "baton.whatsapp",
     "baton.realtime",
 ]
 MIDDLEWARE = [
@@ -139,7 +140,7 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_QUEUES: dict[str, dict[str, str]] = {
-    name: {"exchange": name, "routing_key": name} for name in ("default", "drafts")
+    name: {"exchange": name, "routing_key": name} for name in ("default", "drafts", "media")
 }
 # The prefork pool would close the database pool around every task.
 CELERY_WORKER_POOL = "threads"
@@ -158,6 +159,8 @@ _task_intervals_in_seconds = {
     "baton.events.tasks.delete_expired_events": 3600,
     "baton.notifications.tasks.delete_expired_rows": 3600,
     "baton.notifications.tasks.enqueue_overdue_notifications": 5,
+    "baton.whatsapp.tasks.delete_expired_updates": 3600,
+    "baton.whatsapp.tasks.enqueue_overdue_work": 5,
 }
 CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": interval, "options": {"expires": interval}}
@@ -205,9 +208,15 @@ if AI_BASE_URL and urlsplit(AI_BASE_URL).scheme not in {"http", "https"}:
 
 # Baton
 
-CHANNEL_BACKENDS = {"web": "baton.webchat.backend.WebchatBackend"}
+CHANNEL_BACKENDS = {
+    "web": "baton.webchat.backend.WebchatBackend",
+    "whatsapp": "baton.whatsapp.backend.CloudApiBackend",
+}
 DRAFT_GENERATOR = "baton.assistant.generators.knowledge.KnowledgeDraftGenerator"
 PUSH_RELAY_URL: str = env.str("PUSH_RELAY_URL", default="").rstrip("/")
 PUSH_RELAY_TOKEN: str = env.str("PUSH_RELAY_TOKEN", default="")
 PUSH_IOS_BUNDLE_ID: str = env.str("PUSH_IOS_BUNDLE_ID", default="app.baton.inbox")
 SOCKET_RECHECK_SECONDS: float = env.float("SOCKET_RECHECK_SECONDS", default=10)
+WHATSAPP_GRAPH_URL: str = env.str(
+    "WHATSAPP_GRAPH_URL", default="https://graph.facebook.com/v26.0"
+).rstrip("/")

@@ -1,6 +1,7 @@
 from django.urls import include, path
 
 urlpatterns = [
+    path("", include("baton.whatsapp.urls")),
     path("", include("baton.conversations.urls")),
     path("", include("baton.realtime.urls")),
     path("", include("baton.accounts.urls")),

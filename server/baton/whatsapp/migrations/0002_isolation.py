@@ -1,0 +1,36 @@
+from django.db import migrations
+
+from baton.organizations.isolation import IsolateModel
+
+# A webhook names a number or an account, and no organization. PL/pgSQL caches the query's plan.
+FIND_CHANNELS_SQL = """
+CREATE FUNCTION find_whatsapp_channels(phone_number_id text, account_id text)
+RETURNS TABLE (found_org_id uuid, found_channel_id uuid)
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    RETURN QUERY
+    SELECT number.org_id, number.channel_id
+    FROM whatsapp_businessnumber number
+    JOIN conversations_channel channel ON channel.id = number.channel_id
+    WHERE channel.kind = 'whatsapp' AND channel.external_id = phone_number_id
+    UNION ALL
+    SELECT org_id, channel_id FROM whatsapp_businessnumber WHERE waba_id = account_id;
+END
+$$;
+
+REVOKE ALL ON FUNCTION find_whatsapp_channels FROM PUBLIC;
+"""
+
+
+class Migration(migrations.Migration):
+    dependencies = [("whatsapp", "0001_initial")]
+
+    operations = [
+        IsolateModel("BusinessNumber"),
+        IsolateModel("CustomerAlias"),
+        IsolateModel("MediaDownload"),
+        IsolateModel("MessageTemplate"),
+        IsolateModel("PendingUpdate"),
+        IsolateModel("ReadReceipt"),
+        migrations.RunSQL([FIND_CHANNELS_SQL]),
+    ]

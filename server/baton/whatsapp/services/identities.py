@@ -1,0 +1,110 @@
+"""Maps the ids by which WhatsApp names a person to one customer."""
+
+from dataclasses import dataclass
+from datetime import datetime
+
+from django.db.models import Q
+
+from baton.customers.models import MAX_NAME_LENGTH, Customer
+from baton.customers.phones import convert_wa_id_to_phone
+from baton.customers.selectors import find_customer_by_phone
+from baton.customers.services import CustomerFields, create_customer, update_customer
+from baton.whatsapp.models import CustomerAlias
+
+
+@dataclass(frozen=True)
+class Identity:
+    """A person with a username may have no `wa_id`."""
+
+    wa_id: str | None
+    user_id: str | None
+    name: str = ""
+
+    @property
+    def phone(self) -> str | None:
+        return convert_wa_id_to_phone(self.wa_id) if self.wa_id else None
+
+    @property
+    def lock_keys(self) -> list[str]:
+        """Equal for the spellings of one phone number."""
+        return [key for key in (self.phone or self.wa_id, self.user_id) if key]
+
+
+def resolve_customer(identity: Identity, *, at: datetime) -> Customer:
+    """Return the customer who had `identity` at `at`. The caller has locked its `lock_keys`."""
+    owners = _list_owners(identity)
+    customer = owners[0] if owners else _find_by_alias(identity, at) or _adopt_by_phone(identity)
+    if customer is None:
+        return create_customer(name=identity.name[:MAX_NAME_LENGTH], **_build_id_fields(identity))
+
+    changes: CustomerFields = {}
+    if len(owners) <= 1:
+        missing_ids = Identity(
+            wa_id=None if customer.wa_id else identity.wa_id,
+            user_id=None if customer.wa_user_id else identity.user_id,
+        )
+        changes = _build_id_fields(missing_ids)
+    if identity.name and not customer.name:
+        changes["name"] = identity.name[:MAX_NAME_LENGTH]
+    if identity.user_id and customer.wa_user_id not in (None, identity.user_id):
+        # A person has a different user id in each of the business's portfolios.
+        _save_alias(customer, identity.user_id, retired_at=None)
+    return update_customer(customer_id=customer.id, **changes) if changes else customer
+
+
+def change_identity(customer: Customer, new_identity: Identity, *, at: datetime) -> None:
+    """Give `customer` their new ids, unless another customer has already written from them."""
+    if any(owner != customer for owner in _list_owners(new_identity)):
+        return
+    if new_identity.wa_id and customer.wa_id:
+        _save_alias(customer, customer.wa_id, retired_at=at)
+    if new_identity.user_id and customer.wa_user_id:
+        _save_alias(customer, customer.wa_user_id, retired_at=None)
+    update_customer(customer_id=customer.id, **_build_id_fields(new_identity))
+
+
+def _list_owners(identity: Identity) -> list[Customer]:
+    """Return the customers whose row has one of the ids, the owner of `user_id` first."""
+    condition = Q()
+    if identity.wa_id:
+        condition |= Q(wa_id=identity.wa_id)
+    if identity.user_id:
+        condition |= Q(wa_user_id=identity.user_id)
+    owners = Customer.objects.filter(condition)
+    return sorted(owners, key=lambda customer: customer.wa_user_id != identity.user_id)
+
+
+def _find_by_alias(identity: Identity, at: datetime) -> Customer | None:
+    alias = (
+        CustomerAlias.objects.filter(identifier__in=[identity.wa_id, identity.user_id])
+        .exclude(retired_at__lt=at)
+        .select_related("customer")
+        .order_by("retired_at")
+        .first()
+    )
+    return alias.customer if alias else None
+
+
+def _adopt_by_phone(identity: Identity) -> Customer | None:
+    """Give `wa_id` to a customer who is known by phone, such as a converted lead."""
+    customer = find_customer_by_phone(phone=identity.phone) if identity.phone else None
+    if customer is None:
+        return None
+    if customer.wa_id and convert_wa_id_to_phone(customer.wa_id) != identity.phone:
+        return None
+    return update_customer(customer_id=customer.id, wa_id=identity.wa_id)
+
+
+def _build_id_fields(identity: Identity) -> CustomerFields:
+    fields: CustomerFields = {}
+    if identity.wa_id:
+        fields |= {"wa_id": identity.wa_id, "phone": identity.phone}
+    if identity.user_id:
+        fields["wa_user_id"] = identity.user_id
+    return fields
+
+
+def _save_alias(customer: Customer, identifier: str, *, retired_at: datetime | None) -> None:
+    CustomerAlias.objects.get_or_create(
+        org_id=customer.org_id, customer=customer, identifier=identifier, retired_at=retired_at
+    )
