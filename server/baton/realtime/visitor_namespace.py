@@ -8,6 +8,7 @@ from socketio.exceptions import ConnectionRefusedError as HandshakeError
 from baton.conversations.choices import ChannelKind
 from baton.conversations.models import Conversation
 from baton.conversations.selectors import list_messages
+from baton.customers.events import CustomerEvent
 from baton.realtime.database import run_in_organization, run_in_thread
 from baton.realtime.event_reader import EventReader
 from baton.realtime.handshake import AUTHENTICATION_FAILED, parse_handshake
@@ -27,7 +28,7 @@ class VisitorNamespace:
         self._org_ids: dict[str, str] = {}
         server.on("connect", self._handle_connect, namespace=NAMESPACE)
         server.on("disconnect", self._handle_disconnect, namespace=NAMESPACE)
-        event_reader.handlers.append(self._emit_events)
+        event_reader.handlers += [self._emit_events, self._disconnect_erased_customers]
 
     async def _handle_connect(self, socket_id: str, environ: object, auth: object = None) -> None:
         credentials = parse_handshake(TokenHandshakeSerializer, auth)
@@ -36,7 +37,8 @@ class VisitorNamespace:
             raise HandshakeError(AUTHENTICATION_FAILED)
         await self._event_reader.add_socket(str(visitor.org_id), socket_id)
         self._org_ids[socket_id] = str(visitor.org_id)
-        await self._server.enter_room(socket_id, _get_room(visitor), namespace=NAMESPACE)
+        for room in (_get_room(visitor), str(visitor.customer_id)):
+            await self._server.enter_room(socket_id, room, namespace=NAMESPACE)
 
     def _handle_disconnect(self, socket_id: str, reason: object = None) -> None:
         if org_id := self._org_ids.pop(socket_id, None):
@@ -52,6 +54,13 @@ class VisitorNamespace:
             if event["row_id"] in messages:
                 room, row = messages[event["row_id"]]
                 await self._server.emit(event["type"], {"row": row}, room=room, namespace=NAMESPACE)
+
+    async def _disconnect_erased_customers(self, org_id: str, payloads: list[EventPayload]) -> None:
+        for payload in payloads:
+            if payload["type"] == CustomerEvent.DELETED:
+                participants = self._server.manager.get_participants(NAMESPACE, payload["row_id"])
+                for socket_id, _ in list(participants):
+                    await self._server.disconnect(socket_id, namespace=NAMESPACE)
 
 
 def _load_visitor_messages(message_ids: set[str]) -> dict[str, tuple[str, dict[str, Any]]]:

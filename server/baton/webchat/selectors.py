@@ -3,6 +3,7 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 
+from baton.attachments.models import Attachment
 from baton.common.identifiers import hash_token
 from baton.conversations.choices import ChannelKind
 from baton.conversations.models import Channel, Message
@@ -50,3 +51,9 @@ def list_visitor_messages(*, visitor: Visitor) -> QuerySet[Message]:
     return list_messages().filter(
         conversation__customer_id=visitor.customer_id, conversation__channel_id=visitor.channel_id
     )
+
+
+def get_visitor_attachment(*, visitor: Visitor, attachment_id: UUID) -> Attachment:
+    if not list_visitor_messages(visitor=visitor).filter(attachment_id=attachment_id).exists():
+        raise Attachment.DoesNotExist
+    return Attachment.objects.get(id=attachment_id)

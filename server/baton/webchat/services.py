@@ -1,6 +1,7 @@
 import secrets
 from uuid import UUID
 
+from django.core.exceptions import ValidationError
 from django.db import transaction
 
 from baton.common.identifiers import generate_id, generate_token, hash_token
@@ -8,10 +9,12 @@ from baton.common.rate_limits import consume_rate_limit
 from baton.conversations.choices import ChannelKind
 from baton.conversations.models import Channel, Message
 from baton.conversations.services.inbound import InboundMessage, receive_message
-from baton.customers.services import create_customer
+from baton.customers.phones import parse_phone
+from baton.customers.services import CustomerFields, create_customer, update_customer
 from baton.organizations.context import open_system_context
 from baton.organizations.models import Membership
 from baton.organizations.permissions import Permission, require_permission
+from baton.organizations.selectors import get_current_organization
 from baton.webchat.models import Visitor, WidgetSettings
 from baton.webchat.selectors import get_widget, get_widget_settings
 from baton.webchat.sites import normalize_site, require_allowed_origin
@@ -66,6 +69,24 @@ def create_visitor(
 
 
 @transaction.atomic
+def update_visitor_profile(
+    *, visitor: Visitor, name: str | None = None, email: str | None = None, phone: str | None = None
+) -> None:
+    """Write the given fields to the visitor's own customer. A blank value clears its field.
+
+    The values are unverified, so they never link the visitor to another customer.
+    """
+    changes = CustomerFields()
+    if name is not None:
+        changes["name"] = name
+    if email is not None:
+        changes["email"] = email or None
+    if phone is not None:
+        changes["phone"] = _parse_phone_field(phone) if phone else None
+    update_customer(customer_id=visitor.customer_id, **changes)
+
+
+@transaction.atomic
 def receive_visitor_message(*, visitor: Visitor, client_id: str, body: str) -> Message:
     inbound = InboundMessage(
         external_id=f"{visitor.id}:{client_id}", client_id=client_id, body=body
@@ -73,3 +94,10 @@ def receive_visitor_message(*, visitor: Visitor, client_id: str, body: str) -> M
     return receive_message(
         channel=visitor.channel, customer_id=visitor.customer_id, inbound=inbound
     )
+
+
+def _parse_phone_field(text: str) -> str:
+    try:
+        return parse_phone(text, country=get_current_organization().country)
+    except ValidationError as error:
+        raise ValidationError({"phone": error}) from error

@@ -1,25 +1,29 @@
 from http import HTTPStatus
 from uuid import UUID
 
+from django.http import HttpResponseBase
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from baton.attachments.api import FileContentNegotiation
+from baton.attachments.responses import build_file_response
 from baton.common.rate_limits import get_client_address
 from baton.common.views import PublicView
 from baton.webchat.authentication import VisitorViewSet
 from baton.webchat.receipts import record_visitor_receipt
-from baton.webchat.selectors import get_widget, list_visitor_messages
+from baton.webchat.selectors import get_visitor_attachment, get_widget, list_visitor_messages
 from baton.webchat.serializers import (
     CreateVisitorSerializer,
     SendVisitorMessageSerializer,
     VisitorMessageSerializer,
+    VisitorProfileSerializer,
     VisitorReceiptSerializer,
     VisitorSessionSerializer,
     WidgetSerializer,
 )
-from baton.webchat.services import create_visitor, receive_visitor_message
+from baton.webchat.services import create_visitor, receive_visitor_message, update_visitor_profile
 from baton.webchat.sites import require_allowed_origin
 
 
@@ -71,6 +75,26 @@ class VisitorMessageViewSet(VisitorViewSet):
         data = VisitorReceiptSerializer.parse_input(request.data)
         record_visitor_receipt(visitor=self.visitor, message_id=pk, **data)
         return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class VisitorProfileViewSet(VisitorViewSet):
+    # There is no GET: members edit the same fields, and their edits are internal.
+
+    @extend_schema(request=VisitorProfileSerializer, responses={204: None})
+    def partial_update(self, request: Request) -> Response:
+        data = VisitorProfileSerializer.parse_input(request.data)
+        update_visitor_profile(visitor=self.visitor, **data)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class VisitorAttachmentViewSet(VisitorViewSet):
+    content_negotiation_class = FileContentNegotiation
+
+    @extend_schema(responses={(200, "*/*"): bytes, (206, "*/*"): bytes})
+    def retrieve(self, request: Request, pk: UUID) -> HttpResponseBase:
+        """Download a file that belongs to one of the visitor's messages."""
+        attachment = get_visitor_attachment(visitor=self.visitor, attachment_id=pk)
+        return build_file_response(request, attachment)
 
 
 def _get_cross_site_origin(request: Request) -> str | None:
