@@ -2807,6 +2807,42 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /webchat/attachments/{id}:
+    get:
+      operationId: webchat_attachments_retrieve
+      description: Download a file that belongs to one of the visitor's messages.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - webchat
+      security:
+      - visitorToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /webchat/messages:
     get:
       operationId: webchat_messages_list
@@ -2884,6 +2920,27 @@ paths:
             schema:
               $ref: '#/components/schemas/VisitorReceiptRequest'
         required: true
+      security:
+      - visitorToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /webchat/profile:
+    patch:
+      operationId: webchat_profile_partial_update
+      tags:
+      - webchat
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedVisitorProfileRequest'
       security:
       - visitorToken: []
       responses:
@@ -5164,6 +5221,23 @@ components:
           nullable: true
         done:
           type: boolean
+    PatchedVisitorProfileRequest:
+      type: object
+      description: A blank value clears its field.
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
     PhotoUploadRequest:
       type: object
       properties:

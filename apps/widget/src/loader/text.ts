@@ -1,0 +1,6 @@
+import { launcher as en } from '../i18n/en';
+import { launcher as es } from '../i18n/es';
+import { language } from '../i18n/language';
+import { launcher as ptBR } from '../i18n/ptBR';
+
+export const text = { en, es, 'pt-BR': ptBR }[language];
