@@ -1,0 +1,15 @@
+import account from './en/account.json';
+import common from './en/common.json';
+import errors from './en/errors.json';
+import inbox from './en/inbox.json';
+import settings from './en/settings.json';
+import thread from './en/thread.json';
+
+export const en = {
+  account,
+  common,
+  errors,
+  inbox,
+  settings,
+  thread,
+};

@@ -1,0 +1,52 @@
+import type { Conversation } from '@baton/contracts';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PagedListView } from '../session/PagedListView';
+import { useSession } from '../session/sessionContext';
+import { usePagedList } from '../session/usePagedList';
+import { EmptyState } from '../ui/EmptyState';
+import { ConversationRow } from './ConversationRow';
+import { defineInboxList, hasExtraFilters, type InboxQuery } from './inboxList';
+
+interface ConversationListProps {
+  query: InboxQuery;
+  onClearFilters: () => void;
+}
+
+export function ConversationList({ query, onClearFilters }: ConversationListProps): ReactNode {
+  const { t } = useTranslation();
+  const memberId = useSession().membership.id;
+  const definition = useMemo(() => defineInboxList(query, memberId), [query, memberId]);
+  const list = usePagedList(definition);
+
+  const emptyState =
+    query.filter === 'all' && !hasExtraFilters(query) ? (
+      <EmptyState
+        icon="forum-outline"
+        title={t('inbox.empty.title')}
+        message={t('inbox.empty.message')}
+      />
+    ) : (
+      <EmptyState
+        icon="check-all"
+        tone="success"
+        title={t('inbox.noMatches.title')}
+        message={t('inbox.noMatches.message')}
+        action={{ label: t('inbox.noMatches.action'), onPress: onClearFilters }}
+      />
+    );
+
+  return (
+    <PagedListView
+      key={definition.key}
+      list={list}
+      renderItem={renderRow}
+      emptyState={emptyState}
+    />
+  );
+}
+
+function renderRow({ item }: { item: Conversation }): ReactElement {
+  return <ConversationRow conversation={item} />;
+}

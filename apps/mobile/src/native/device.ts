@@ -1,0 +1,27 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from '../ui/useRequiredContext';
+import type { Clipboard } from './clipboard';
+import type { Clock } from './clock';
+import type { AppLifecycle } from './lifecycle';
+import type { NetworkMonitor } from './network';
+import type { SecureStorage } from './secureStorage';
+import type { DeviceStorage } from './storage';
+
+/** Every device feature. Only createNativeDevice imports the adapters; other code imports types. */
+export interface Device {
+  /** Identifies this device in the console's list of sessions. */
+  name: string;
+  clipboard: Clipboard;
+  clock: Clock;
+  lifecycle: AppLifecycle;
+  network: NetworkMonitor;
+  secureStorage: SecureStorage;
+  storage: DeviceStorage;
+}
+
+export const DeviceContext = createContext<Device | null>(null);
+
+export function useDevice(): Device {
+  return useRequiredContext(DeviceContext, 'DeviceContext');
+}

@@ -1,0 +1,18 @@
+import { type AsyncStorage, createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+export type KeyValueStorage = AsyncStorage;
+
+/** Separate databases, so that a corrupt cache takes neither settings nor unsent messages with it. */
+export interface DeviceStorage {
+  settings: KeyValueStorage;
+  cache: KeyValueStorage;
+  outbox: KeyValueStorage;
+}
+
+export function createDeviceStorage(): DeviceStorage {
+  return {
+    settings: createAsyncStorage('settings'),
+    cache: createAsyncStorage('cache'),
+    outbox: createAsyncStorage('outbox'),
+  };
+}

@@ -1,0 +1,33 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { navigationRef, type StackParams } from '../routes/routes';
+import { SwitchOrganizationScreen } from '../screens/SwitchOrganizationScreen';
+import { ThreadScreen } from '../screens/ThreadScreen';
+import { useColors, useThemeName } from '../ui/theme';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function StackNavigator(): ReactNode {
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Thread" component={ThreadScreen} />
+        <Stack.Screen name="SwitchOrganization" component={SwitchOrganizationScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function useNavigationTheme(): Theme {
+  const { accent, background, surface, text, border, danger } = useColors();
+  return {
+    dark: useThemeName() === 'dark',
+    colors: { primary: accent, background, card: surface, text, border, notification: danger },
+    fonts: DefaultTheme.fonts,
+  };
+}

@@ -1,0 +1,6 @@
+import type { TFunction } from 'i18next';
+
+/** A web visitor may give no name, and a WhatsApp customer may have only a phone number. */
+export function formatCustomerName(name: string, phone: string | null, t: TFunction): string {
+  return name.trim() || (phone ?? t('common.unnamedCustomer'));
+}

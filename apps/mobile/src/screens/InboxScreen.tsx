@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConversationList } from '../inbox/ConversationList';
+import { InboxFilterBar } from '../inbox/InboxFilterBar';
+import { InboxFilterSheet } from '../inbox/InboxFilterSheet';
+import { DEFAULT_INBOX_QUERY, hasExtraFilters } from '../inbox/inboxList';
+import { OfflineBanner } from '../session/OfflineBanner';
+import { TabHeader } from '../session/TabHeader';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+
+export function InboxScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState(DEFAULT_INBOX_QUERY);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  return (
+    <Screen>
+      <TabHeader
+        title={t('inbox.title')}
+        trailing={
+          <IconButton
+            variant={hasExtraFilters(query) ? 'primary' : 'raised'}
+            icon="tune-variant"
+            label={t('inbox.filterSheet.title')}
+            onPress={() => setIsFilterSheetOpen(true)}
+          />
+        }
+      />
+      <InboxFilterBar query={query} onChange={setQuery} />
+      <OfflineBanner />
+      <ConversationList query={query} onClearFilters={() => setQuery(DEFAULT_INBOX_QUERY)} />
+      {isFilterSheetOpen && (
+        <InboxFilterSheet
+          query={query}
+          onChange={setQuery}
+          onClose={() => setIsFilterSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,129 @@
+import type { Event, Membership } from '@baton/contracts';
+
+import { type ApiClient, createApiClient } from '../api/client';
+import type { ApiError } from '../api/errors';
+import type { SocketConnection, Transport } from '../api/transport';
+import type { Device } from '../native/device';
+import type { LifecycleState } from '../native/lifecycle';
+import { createOrganizationStore, type OrganizationStore } from '../state/store';
+import { openDiskCache } from '../sync/diskCache';
+import { createEventSync, type EventSync } from '../sync/eventSync';
+import { openOutbox, type Outbox } from '../sync/outbox';
+
+/**
+ * Everything that belongs to one open organization. Nothing in it is reused after a switch, so a
+ * late response can reach only a discarded store.
+ */
+export interface OrganizationSession {
+  membership: Membership;
+  api: ApiClient;
+  store: OrganizationStore;
+  events: EventSync;
+  outbox: Outbox;
+  socket: SocketConnection;
+  /** Resolves once the session can no longer write to disk. */
+  close: () => Promise<void>;
+}
+
+interface SessionOptions {
+  device: Device;
+  transport: Transport;
+  serverUrl: string;
+  token: string;
+  membership: Membership;
+  /** Called when the token or the membership is no longer valid. */
+  onAccessLost: (error: ApiError) => void;
+}
+
+export function buildStorageScope(serverUrl: string, userId: string, orgId = ''): string {
+  return `${serverUrl} ${userId} ${orgId}`;
+}
+
+/** Resolves once the cache is loaded, without waiting for the network. */
+export async function openOrganizationSession(
+  options: SessionOptions
+): Promise<OrganizationSession> {
+  const { device, transport, serverUrl, token, membership } = options;
+  const orgId = membership.org_id;
+  const scope = buildStorageScope(serverUrl, membership.user_id, orgId);
+  const abortController = new AbortController();
+  const { signal } = abortController;
+
+  const store = createOrganizationStore();
+  const api = createApiClient({
+    transport,
+    serverUrl,
+    token,
+    orgId,
+    signal,
+    onResult: handleResult,
+  });
+  const events = createEventSync(api, store, signal);
+  const [cache, outbox] = await Promise.all([
+    openDiskCache(device.storage.cache, scope, store),
+    openOutbox({ api, device, store, storageKey: scope, signal }),
+  ]);
+  const socket = transport.createSocket({
+    url: serverUrl,
+    auth: { token, org_id: orgId },
+    onConnect: () => handleSocketChange(false),
+    onDisconnect: () => handleSocketChange(true),
+    onEvent: (_name, payload) => events.applyLiveEvent(payload as Event),
+  });
+  const subscriptions = [
+    device.network.subscribe(handleNetworkChange),
+    device.lifecycle.subscribe(handleLifecycleChange),
+  ];
+
+  function synchronizeState(): void {
+    if (store.getState().hasNetwork) {
+      void events.catchUp();
+      void outbox.flush();
+    }
+  }
+
+  function handleResult(error: ApiError | null): void {
+    const isServerFailing = error?.isUnreachable ?? false;
+    if (isServerFailing !== store.getState().isServerFailing) {
+      store.setState({ isServerFailing });
+      // Catch-up repeats until it succeeds, and so detects the server's recovery.
+      void events.catchUp();
+    }
+    if (error && (error.status === 401 || error.code === 'membership_required')) {
+      options.onAccessLost(error);
+    }
+  }
+
+  function handleSocketChange(isSocketLost: boolean): void {
+    store.setState({ isSocketLost });
+    // After a disconnect too: the response shows whether the server revoked our access.
+    synchronizeState();
+  }
+
+  function handleNetworkChange(hasNetwork: boolean): void {
+    store.setState({ hasNetwork });
+    if (hasNetwork) {
+      socket.connect();
+      synchronizeState();
+    } else {
+      socket.disconnect();
+    }
+  }
+
+  function handleLifecycleChange(state: LifecycleState): void {
+    if (state === 'active') {
+      handleNetworkChange(store.getState().hasNetwork);
+    } else {
+      void cache.saveNow();
+    }
+  }
+
+  async function close(): Promise<void> {
+    abortController.abort();
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    socket.disconnect();
+    await Promise.all([cache.close(), outbox.waitForWrites()]);
+  }
+
+  return { membership, api, store, events, outbox, socket, close };
+}

@@ -1,0 +1,38 @@
+import type { ThemeName } from '@baton/design';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { KeyValueStorage } from '../native/storage';
+
+const PREFERENCES_KEY = 'preferences';
+
+/** Settings of this device. They survive sign-out. */
+export interface PreferenceValues {
+  /** Empty until the member enters an address. */
+  serverUrl: string;
+  appearance: 'system' | ThemeName;
+}
+
+export interface Preferences {
+  store: StoreApi<PreferenceValues>;
+  loadValues: () => Promise<void>;
+  updateValues: (changes: Partial<PreferenceValues>) => Promise<void>;
+}
+
+export function createPreferences(storage: KeyValueStorage, defaultServerUrl: string): Preferences {
+  const store = createStore<PreferenceValues>(() => ({
+    serverUrl: defaultServerUrl,
+    appearance: 'system',
+  }));
+
+  return {
+    store,
+    async loadValues() {
+      const json = await storage.getItem(PREFERENCES_KEY);
+      store.setState(JSON.parse(json ?? '{}') as Partial<PreferenceValues>);
+    },
+    updateValues(changes) {
+      store.setState(changes);
+      return storage.setItem(PREFERENCES_KEY, JSON.stringify(store.getState()));
+    },
+  };
+}

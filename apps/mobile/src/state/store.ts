@@ -1,0 +1,74 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import {
+  buildRowChanges,
+  mergeChanges,
+  type ResourceName,
+  type Row,
+  type RowState,
+} from './tables';
+
+/** How far a paged list has been loaded. Events keep that range current. */
+export interface ListRange {
+  nextCursor: string | null;
+  /** The sort key of the last loaded row, or null once every page is loaded. */
+  boundaryKey: string | null;
+}
+
+export interface OutboxEntry {
+  clientId: string;
+  conversationId: string;
+  body: string;
+  createdAt: string;
+  /** The error code with which the server refused the message, or null while it is queued. */
+  failureCode: string | null;
+}
+
+export interface ComposerState {
+  text: string;
+  /** Set while `text` is an edit of that draft. */
+  editedDraftId: string | null;
+}
+
+export interface OrganizationState extends RowState {
+  /** The rows include every event up to this sequence number. Null before the first contact. */
+  sequence: number | null;
+  /** Increments when all rows are dropped because the event log cannot continue. */
+  generation: number;
+  listRanges: Record<string, ListRange>;
+  outbox: OutboxEntry[];
+  /** Unsent input, by conversation id. */
+  composers: Record<string, ComposerState>;
+  hasNetwork: boolean;
+  isSocketLost: boolean;
+  isServerFailing: boolean;
+}
+
+export type OrganizationStore = StoreApi<OrganizationState>;
+
+export function createOrganizationStore(): OrganizationStore {
+  return createStore<OrganizationState>(() => ({
+    tables: {},
+    deletedIds: new Set(),
+    sequence: null,
+    generation: 0,
+    listRanges: {},
+    outbox: [],
+    composers: {},
+    hasNetwork: true,
+    isSocketLost: false,
+    isServerFailing: false,
+  }));
+}
+
+export function mergeRows<Name extends ResourceName>(
+  store: OrganizationStore,
+  resource: Name,
+  rows: Row<Name>[]
+): void {
+  store.setState(state => mergeChanges(state, buildRowChanges(resource, rows)));
+}
+
+export function selectIsOffline(state: OrganizationState): boolean {
+  return !state.hasNetwork || state.isSocketLost || state.isServerFailing;
+}

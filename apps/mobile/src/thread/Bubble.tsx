@@ -1,0 +1,65 @@
+import { radius, spacing } from '@baton/design';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { useDevice } from '../native/device';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { getToneColors, type Tone, useColors } from '../ui/theme';
+import { showToast } from '../ui/toast';
+
+interface BubbleProps {
+  side: 'inbound' | 'outbound';
+  tone: Tone;
+  author?: { label: string; icon?: IconName };
+  /** What a long press copies. */
+  copyText: string;
+  children: ReactNode;
+}
+
+export function Bubble({ side, tone, author, copyText, children }: BubbleProps): ReactNode {
+  const { t } = useTranslation();
+  const { clipboard } = useDevice();
+  const { fill, text } = getToneColors(tone);
+  const backgroundColor = useColors()[fill];
+
+  function copyToClipboard(): void {
+    clipboard.copyText(copyText);
+    showToast(t('common.copied'));
+  }
+
+  return (
+    // Not one accessibility element, so that screen readers reach the links and buttons inside it.
+    <Pressable
+      accessible={false}
+      onLongPress={copyText ? copyToClipboard : undefined}
+      style={[styles.bubble, styles[side], { backgroundColor }]}
+    >
+      {author && (
+        <View style={styles.author}>
+          {author.icon && <Icon name={author.icon} size={14} color={text} />}
+          <Text variant="detailStrong" color={text} style={styles.authorLabel}>
+            {author.label}
+          </Text>
+        </View>
+      )}
+      {children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    borderRadius: radius.bubble,
+    gap: 2,
+    marginVertical: 3,
+    maxWidth: '82%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  inbound: { alignSelf: 'flex-start', borderBottomLeftRadius: 4 },
+  outbound: { alignSelf: 'flex-end', borderBottomRightRadius: 4 },
+  author: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
+  authorLabel: { flexShrink: 1 },
+});

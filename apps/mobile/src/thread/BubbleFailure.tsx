@@ -1,0 +1,51 @@
+import { spacing } from '@baton/design';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Action } from '../session/useAction';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface BubbleFailureProps {
+  reason: string;
+  retry: Action;
+  discard?: Action;
+}
+
+export function BubbleFailure({ reason, retry, discard }: BubbleFailureProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={styles.title}>
+        <Icon name="alert-circle" size={14} color="danger" />
+        <Text variant="detailStrong" color="danger">
+          {t('thread.message.statuses.failed')}
+        </Text>
+      </View>
+      <Text variant="detail" color="danger">
+        {reason}
+      </Text>
+      <View style={styles.actions}>
+        {discard && <Button variant="subtle" label={t('common.discard')} onPress={discard.run} />}
+        <Button
+          variant="link"
+          label={t('common.retry')}
+          isBusy={retry.isBusy}
+          onPress={retry.run}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    margin: -spacing.sm,
+  },
+});

@@ -1,0 +1,48 @@
+import type { Message } from '@baton/contracts';
+import { spacing } from '@baton/design';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatTime } from '../rules/timeFormat';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+const STATUS_ICONS = {
+  queued: 'clock-outline',
+  sent: 'check',
+  delivered: 'check-all',
+  read: 'check-all',
+  failed: 'alert-circle',
+} as const;
+
+interface BubbleStatusProps {
+  timestamp: string;
+  /** Omitted for a customer's message. */
+  status?: Message['status'];
+}
+
+export function BubbleStatus({ timestamp, status }: BubbleStatusProps): ReactNode {
+  const { t } = useTranslation();
+  const statusLabel = status && t(`thread.message.statuses.${status}`);
+  const isQueued = status === 'queued';
+  return (
+    <View style={styles.line}>
+      <Text variant="caption" color="textMuted">
+        {isQueued ? statusLabel : formatTime(timestamp)}
+      </Text>
+      {status && (
+        <Icon
+          name={STATUS_ICONS[status]}
+          size={14}
+          color={status === 'read' ? 'accent' : 'textMuted'}
+          label={isQueued ? undefined : statusLabel}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'center', alignSelf: 'flex-end', flexDirection: 'row', gap: spacing.xs },
+});

@@ -1,0 +1,97 @@
+import { fontSize, MIN_TOUCH_SIZE, spacing } from '@baton/design';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { countCharacters, MAX_MESSAGE_LENGTH } from '../rules/limits';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { createStyles, useColors, useThemeName } from '../ui/theme';
+
+interface ComposerInputProps {
+  label: string;
+  text: string;
+  onChangeText: (text: string) => void;
+  canSend: boolean;
+  onSend: () => void;
+  maxLength?: number;
+  autoFocus?: boolean;
+}
+
+/** A growing text field with a Send button. Text over `maxLength` is refused, never truncated. */
+export function ComposerInput({
+  label,
+  text,
+  onChangeText,
+  canSend,
+  onSend,
+  maxLength = MAX_MESSAGE_LENGTH,
+  autoFocus,
+}: ComposerInputProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const themeName = useThemeName();
+  const length = countCharacters(text.trim());
+  const isTooLong = length > maxLength;
+
+  return (
+    <>
+      {isTooLong && (
+        <Text role="alert" variant="detail" color="danger">
+          {t('thread.composer.tooLong', { length, limit: maxLength })}
+        </Text>
+      )}
+      <View style={styles.row}>
+        <View style={styles.field}>
+          {/* An invisible copy of the text sets the field's height, also after it is cleared. */}
+          <Text aria-hidden style={[styles.text, styles.sizer]}>
+            {text}{' '}
+          </Text>
+          <TextInput
+            multiline
+            aria-label={label}
+            placeholder={label}
+            placeholderTextColor={colors.textSubtle}
+            keyboardAppearance={themeName}
+            autoFocus={autoFocus}
+            value={text}
+            onChangeText={onChangeText}
+            style={[styles.text, StyleSheet.absoluteFill]}
+          />
+        </View>
+        <IconButton
+          variant="primary"
+          icon="send"
+          label={t('thread.composer.send')}
+          isDisabled={!canSend || isTooLong}
+          onPress={onSend}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  row: { alignItems: 'flex-end', flexDirection: 'row', gap: spacing.sm },
+  field: {
+    backgroundColor: colors.surfaceRaised,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    flex: 1,
+    maxHeight: 150,
+    minHeight: MIN_TOUCH_SIZE,
+    overflow: 'hidden',
+  },
+  text: {
+    color: colors.text,
+    fontSize: fontSize.body,
+    lineHeight: 20,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    textAlignVertical: 'top',
+  },
+  sizer: { opacity: 0 },
+}));

@@ -1,0 +1,60 @@
+import type { Draft } from '@baton/contracts';
+import { spacing } from '@baton/design';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { approveDraft, rejectDraft } from '../api/drafts';
+import { OfflineTooltip } from '../session/OfflineTooltip';
+import { useIsOffline, useSession } from '../session/sessionContext';
+import { useRowMutation } from '../session/useRowMutation';
+import { updateComposer } from '../state/composers';
+import { Button } from '../ui/Button';
+
+export function DraftActions({ draft }: { draft: Draft }): ReactNode {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  const approve = useRowMutation('drafts', api => approveDraft(api, draft.id));
+  const reject = useRowMutation('drafts', api => rejectDraft(api, draft.id));
+  const isDisabled = useIsOffline() || approve.isBusy || reject.isBusy;
+
+  function startEditing(): void {
+    updateComposer(store, draft.conversation_id, { text: draft.body, editedDraftId: draft.id });
+  }
+
+  return (
+    <OfflineTooltip>
+      <View style={styles.actions}>
+        <Button
+          variant="danger"
+          label={t('thread.draft.reject')}
+          isBusy={reject.isBusy}
+          isDisabled={isDisabled}
+          onPress={reject.run}
+          style={styles.secondary}
+        />
+        <Button
+          variant="secondary"
+          label={t('thread.draft.edit')}
+          isDisabled={isDisabled}
+          onPress={startEditing}
+          style={styles.secondary}
+        />
+        <Button
+          icon="check"
+          label={t('thread.draft.approve')}
+          isBusy={approve.isBusy}
+          isDisabled={isDisabled}
+          onPress={approve.run}
+          style={styles.primary}
+        />
+      </View>
+    </OfflineTooltip>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  secondary: { flexGrow: 1 },
+  primary: { flexGrow: 6 },
+});

@@ -1,0 +1,65 @@
+import type { Draft } from '@baton/contracts';
+import { radius, spacing } from '@baton/design';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { canReviewDraft } from '../rules/permissions';
+import { useCurrentMember, useMemberName, useStoredRow } from '../session/sessionContext';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { createStyles } from '../ui/theme';
+import { DraftActions } from './DraftActions';
+
+export function DraftCard({ draft }: { draft: Draft }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const member = useCurrentMember();
+  const conversation = useStoredRow('conversations', draft.conversation_id);
+  const assigneeName = useMemberName(conversation?.assignee_id ?? null);
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.line}>
+        <Icon name="creation" size={18} color="ai" />
+        <Text role="heading" variant="detailStrong" color="ai" style={styles.title}>
+          {t('thread.draft.title')}
+        </Text>
+        <Text variant="detail" color="textSubtle">
+          {t('thread.draft.notSent')}
+        </Text>
+      </View>
+      <Text>{draft.body}</Text>
+      <View style={styles.line}>
+        {draft.is_fallback && (
+          <Badge tone="warning" icon="help-circle-outline" label={t('thread.draft.noAnswer')} />
+        )}
+        {draft.sources.map(source => (
+          <Badge key={source.id} icon="book-open-outline" label={source.title} />
+        ))}
+      </View>
+      {conversation && !canReviewDraft(member, conversation) ? (
+        <Text variant="detail" color="textSubtle">
+          {t('thread.draft.colleagueReviews', { name: assigneeName })}
+        </Text>
+      ) : (
+        <DraftActions draft={draft} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  card: {
+    backgroundColor: colors.surface,
+    borderColor: colors.ai,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+    padding: spacing.md,
+  },
+  line: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  title: { flexGrow: 1 },
+}));

@@ -1,0 +1,58 @@
+import type { Conversation, Draft } from '@baton/contracts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { reopenConversation } from '../api/conversations';
+import { OfflineTooltip } from '../session/OfflineTooltip';
+import { useIsOffline } from '../session/sessionContext';
+import { useRowMutation } from '../session/useRowMutation';
+import { Button } from '../ui/Button';
+import { Composer } from './Composer';
+import { DraftEditor } from './DraftEditor';
+import { TakeControlButton } from './TakeControlButton';
+
+interface ThreadFooterProps {
+  conversation: Conversation;
+  pendingDraft: Draft | undefined;
+  isEditingDraft: boolean;
+}
+
+export function ThreadFooter({
+  conversation,
+  pendingDraft,
+  isEditingDraft,
+}: ThreadFooterProps): ReactNode {
+  if (conversation.status === 'closed') {
+    return <ReopenButton conversationId={conversation.id} />;
+  }
+  if (conversation.mode === 'human') {
+    return (
+      <>
+        {conversation.assignee_id === null && <TakeControlButton conversation={conversation} />}
+        <Composer conversation={conversation} />
+      </>
+    );
+  }
+  if (isEditingDraft) {
+    return <DraftEditor conversation={conversation} pendingDraft={pendingDraft} />;
+  }
+  return <TakeControlButton conversation={conversation} />;
+}
+
+function ReopenButton({ conversationId }: { conversationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const reopen = useRowMutation('conversations', api => reopenConversation(api, conversationId));
+  return (
+    <OfflineTooltip>
+      <Button
+        variant="secondary"
+        icon="restore"
+        label={t('thread.menu.reopen')}
+        isBusy={reopen.isBusy}
+        isDisabled={isOffline}
+        onPress={reopen.run}
+      />
+    </OfflineTooltip>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Conversation } from '@baton/contracts';
+import { spacing } from '@baton/design';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCustomerName } from '../rules/customerName';
+import { getFirstName } from '../rules/initials';
+import { useCustomerName, useMemberName, useSession } from '../session/sessionContext';
+import { Avatar } from '../ui/Avatar';
+import { StackHeader } from '../ui/StackHeader';
+import { Text } from '../ui/Text';
+import { ThreadMenu } from './ThreadMenu';
+
+export function ThreadHeader({ conversation }: { conversation: Conversation }): ReactNode {
+  const { t } = useTranslation();
+  const name = useCustomerName(conversation);
+  const assignmentText = useAssignmentText(conversation.assignee_id);
+  return (
+    <StackHeader trailing={<ThreadMenu conversation={conversation} />}>
+      <View style={styles.customer}>
+        <Avatar name={name} size={40} channel={conversation.channel_kind} />
+        <View style={styles.text}>
+          <Text role="heading" variant="rowTitle" numberOfLines={1}>
+            {formatCustomerName(name, conversation.customer_phone, t)}
+          </Text>
+          <Text variant="detail" color="textSubtle" numberOfLines={1}>
+            {assignmentText}
+          </Text>
+        </View>
+      </View>
+    </StackHeader>
+  );
+}
+
+function useAssignmentText(assigneeId: string | null): string {
+  const { t } = useTranslation();
+  const isOwn = useSession().membership.id === assigneeId;
+  const name = getFirstName(useMemberName(assigneeId));
+  if (assigneeId === null) {
+    return t('thread.header.unassigned');
+  }
+  return isOwn ? t('thread.header.assignedToYou') : t('thread.header.assignedTo', { name });
+}
+
+const styles = StyleSheet.create({
+  customer: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, minHeight: 48 },
+  text: { flex: 1 },
+});

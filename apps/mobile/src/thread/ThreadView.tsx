@@ -1,0 +1,55 @@
+import type { Conversation } from '@baton/contracts';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OfflineBanner } from '../session/OfflineBanner';
+import { useOrganizationState } from '../session/sessionContext';
+import { selectComposer } from '../state/composers';
+import { BottomBar } from '../ui/BottomBar';
+import { ModeBanner } from './ModeBanner';
+import { ThreadFooter } from './ThreadFooter';
+import { ThreadHeader } from './ThreadHeader';
+import { Timeline } from './Timeline';
+import { useMarkRead } from './useMarkRead';
+import { usePendingDraft } from './usePendingDraft';
+
+export function ThreadView({ conversation }: { conversation: Conversation }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const pendingDraft = usePendingDraft(conversation.id);
+  const isEditingDraft = useOrganizationState(
+    state => selectComposer(state, conversation.id).editedDraftId !== null
+  );
+  useMarkRead(conversation);
+
+  return (
+    // The open keyboard covers the bottom inset, which BottomBar includes.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+    >
+      <ThreadHeader conversation={conversation} />
+      <ModeBanner conversation={conversation} />
+      <OfflineBanner />
+      <View style={styles.fill}>
+        <Timeline
+          conversationId={conversation.id}
+          draft={isEditingDraft ? undefined : pendingDraft}
+        />
+      </View>
+      <BottomBar>
+        <ThreadFooter
+          conversation={conversation}
+          pendingDraft={pendingDraft}
+          isEditingDraft={isEditingDraft}
+        />
+      </BottomBar>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

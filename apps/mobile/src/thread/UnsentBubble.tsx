@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeErrorCode } from '../api/describeError';
+import { getFirstName } from '../rules/initials';
+import { useCurrentMember, useSession } from '../session/sessionContext';
+import { useAction } from '../session/useAction';
+import type { OutboxEntry } from '../state/store';
+import { useConfirmation } from '../ui/confirmation';
+import { Text } from '../ui/Text';
+import { Bubble } from './Bubble';
+import { BubbleFailure } from './BubbleFailure';
+import { BubbleStatus } from './BubbleStatus';
+
+export function UnsentBubble({ entry }: { entry: OutboxEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { outbox } = useSession();
+  const requestConfirmation = useConfirmation();
+  const author = { label: getFirstName(useCurrentMember().display_name) };
+  const { clientId, body, failureCode } = entry;
+
+  const retry = useAction(() => outbox.retryEntry(clientId));
+  const discard = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('thread.message.discardTitle'),
+      message: t('thread.message.discardMessage'),
+      confirmLabel: t('common.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await outbox.discardEntry(clientId);
+    }
+  });
+
+  return (
+    <Bubble
+      side="outbound"
+      tone={failureCode ? 'danger' : 'accent'}
+      author={author}
+      copyText={body}
+    >
+      <Text>{body}</Text>
+      {failureCode ? (
+        <BubbleFailure reason={describeErrorCode(failureCode, t)} retry={retry} discard={discard} />
+      ) : (
+        <BubbleStatus timestamp={entry.createdAt} status="queued" />
+      )}
+    </Bubble>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Draft, Message, ModeChange } from '@baton/contracts';
+
+import { getCreationKey, sortByKey } from '../rules/sortKey';
+import type { OutboxEntry } from '../state/store';
+
+export type HistoryItem =
+  { type: 'message'; row: Message } | { type: 'modeChange'; row: ModeChange };
+
+export type TimelineItem = { key: string } & (
+  | HistoryItem
+  | { type: 'day'; timestamp: string }
+  | { type: 'unsent'; entry: OutboxEntry }
+  | { type: 'draft'; draft: Draft }
+);
+
+/** Returns the history oldest first with day separators, then unsent messages, then the draft. */
+export function buildTimelineItems(
+  history: HistoryItem[],
+  unsent: OutboxEntry[],
+  draft: Draft | undefined
+): TimelineItem[] {
+  const items: TimelineItem[] = [];
+  let previousDay = '';
+
+  function appendItem(item: TimelineItem, timestamp: string): void {
+    const day = new Date(timestamp).toDateString();
+    if (day !== previousDay) {
+      items.push({ type: 'day', key: `day/${item.key}`, timestamp });
+      previousDay = day;
+    }
+    items.push(item);
+  }
+
+  for (const item of sortByKey(history, ({ row }) => getCreationKey(row), 'ascending')) {
+    appendItem({ ...item, key: item.row.id }, item.row.created_at);
+  }
+  for (const entry of unsent) {
+    // A message's event can arrive before the response that removes it from the outbox.
+    if (!history.some(item => item.type === 'message' && item.row.client_id === entry.clientId)) {
+      appendItem({ type: 'unsent', key: entry.clientId, entry }, entry.createdAt);
+    }
+  }
+  return draft ? [...items, { type: 'draft', key: draft.id, draft }] : items;
+}

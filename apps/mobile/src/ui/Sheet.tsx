@@ -1,0 +1,87 @@
+import { duration, radius, spacing } from '@baton/design';
+import { type ReactNode, useEffect, useId, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SheetContext } from './SheetHost';
+import { Text } from './Text';
+import { createStyles } from './theme';
+import { useBackHandler } from './useBackHandler';
+import { useRequiredContext } from './useRequiredContext';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Rendered by SheetHost, so it reads the session's contexts but not a screen's. */
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export function Sheet(props: SheetProps): ReactNode {
+  const id = useId();
+  const setPanel = useRequiredContext(SheetContext, 'SheetContext');
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => setPanel(id, <SheetPanel {...props} />), [id, props, setPanel]);
+  useEffect(() => () => setPanel(id, null), [id, setPanel]);
+  return null;
+}
+
+function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  useBackHandler(onClose);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Animated.View entering={FadeIn.duration(duration.normal)} style={StyleSheet.absoluteFill}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={styles.scrim}
+        />
+      </Animated.View>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        entering={SlideInDown.duration(duration.normal)}
+        style={styles.panel}
+      >
+        <View style={styles.handle} />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom }]}
+        >
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { backgroundColor: colors.scrim, flex: 1 },
+  panel: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    maxHeight: '88%',
+  },
+  handle: {
+    alignSelf: 'center',
+    backgroundColor: colors.border,
+    borderRadius: radius.pill,
+    height: 5,
+    marginVertical: spacing.sm,
+    width: 38,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+}));

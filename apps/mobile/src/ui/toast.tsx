@@ -1,0 +1,81 @@
+import { radius, spacing } from '@baton/design';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createStyles } from './theme';
+
+const VISIBILITY_MS = 5000;
+// Clears the tab bar and the composer.
+const BOTTOM_OFFSET = 88;
+
+interface ToastOptions {
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+const TOAST_CONFIG = {
+  notice: (params: ToastConfigParams<ToastOptions>) =>
+    params.isVisible && <ToastCard {...params} />,
+};
+
+export function showToast(text: string, options: ToastOptions = {}): void {
+  Toast.show({ type: 'notice', text1: text, props: options });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export function ToastHost(): ReactNode {
+  const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="notice"
+      position="bottom"
+      bottomOffset={bottomOffset}
+      visibilityTime={VISIBILITY_MS}
+    />
+  );
+}
+
+function ToastCard({
+  text1,
+  hide,
+  props: { isError, action },
+}: ToastConfigParams<ToastOptions>): ReactNode {
+  const styles = useStyles();
+
+  function runAction(): void {
+    hide();
+    action?.onPress();
+  }
+
+  return (
+    <View style={styles.card}>
+      <Icon
+        name={isError ? 'alert-circle' : 'check-circle'}
+        color={isError ? 'danger' : 'success'}
+      />
+      <Text style={styles.text}>{text1}</Text>
+      {action && <Button variant="link" label={action.label} onPress={runAction} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  card: {
+    alignItems: 'center',
+    backgroundColor: colors.surfaceRaised,
+    borderColor: colors.textSubtle,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    width: '92%',
+  },
+  text: { flex: 1, paddingVertical: spacing.md },
+}));

@@ -1,0 +1,34 @@
+import type { Clipboard } from '@baton/mobile/src/native/clipboard';
+import type { Device } from '@baton/mobile/src/native/device';
+import type { LifecycleState } from '@baton/mobile/src/native/lifecycle';
+
+import { createFakeClock, type FakeClock } from './clock';
+import { createFakeNetwork, type FakeNetwork } from './network';
+import { createObservable, type Observable } from './observable';
+import { createFakeSecureStorage, createFakeStorage, type FakeDisk } from './storage';
+
+export interface FakeDevice extends Device {
+  disk: FakeDisk;
+  clipboard: Clipboard & { getText: () => string };
+  clock: FakeClock;
+  lifecycle: Observable<LifecycleState>;
+  network: FakeNetwork;
+}
+
+export function createFakeDevice(disk: FakeDisk = {}): FakeDevice {
+  const clipboardText = createObservable('');
+  return {
+    name: 'Browser preview',
+    disk,
+    clipboard: { copyText: clipboardText.setState, getText: clipboardText.getState },
+    clock: createFakeClock(),
+    lifecycle: createObservable<LifecycleState>('active'),
+    network: createFakeNetwork(),
+    secureStorage: createFakeSecureStorage(disk),
+    storage: {
+      settings: createFakeStorage(disk, 'settings'),
+      cache: createFakeStorage(disk, 'cache'),
+      outbox: createFakeStorage(disk, 'outbox'),
+    },
+  };
+}
