@@ -6,3 +6,4 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "baton.config.settings")
 
 app = Celery("baton")
 app.config_from_object("django.conf:settings", namespace="CELERY")
+app.autodiscover_tasks()

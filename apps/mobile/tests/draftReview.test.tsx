@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildColleague, buildDraft } from './support/builders';
+import { createSignedInEnvironment } from './support/environment';
+import { HttpFailure } from './support/FakeServer';
+import { applyChange, fillField, pressButton, renderThread } from './support/renderApp';
+
+let server, conversation, draft;
+
+beforeEach(async () => {
+  const environment = await createSignedInEnvironment();
+  server = environment.server;
+  conversation = await renderThread(environment);
+  draft = buildDraft({ conversation_id: conversation.id });
+  await applyChange(() => server.saveRow('drafts', draft));
+});
+
+async function typeEdit() {
+  await pressButton('Edit then send');
+  await fillField('Edited reply', 'My own words');
+}
+
+it('marks a fallback draft', async () => {
+  await applyChange(() => server.saveRow('drafts', { ...draft, is_fallback: true }));
+
+  expect(screen.getByText('No answer found')).toBeOnTheScreen();
+});
+
+it("hides the actions from an agent in a colleague's conversation", async () => {
+  await applyChange(() => {
+    const { id } = server.saveRow('members', buildColleague());
+    server.saveRow('conversations', { ...conversation, assignee_id: id });
+  });
+
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+it('keeps an edit when its draft expires', async () => {
+  await typeEdit();
+
+  await applyChange(() => server.saveRow('drafts', { ...draft, state: 'expired' }));
+
+  expect(screen.getByLabelText('Edited reply')).toHaveDisplayValue('My own words');
+});
+
+it('moves an edit to the composer when the mode becomes human', async () => {
+  await typeEdit();
+
+  await applyChange(() => server.saveRow('conversations', { ...conversation, mode: 'human' }));
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('My own words');
+});
+
+it('names the colleague who reviewed first, and keeps the edit', async () => {
+  await typeEdit();
+  server.failure = new HttpFailure(409, { code: 'draft_conflict', member_name: 'Dan Kim' });
+
+  await pressButton('Send');
+
+  expect(screen.getByText('Dan Kim already reviewed this draft.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Edited reply')).toHaveDisplayValue('My own words');
+});

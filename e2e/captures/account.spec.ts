@@ -1,0 +1,31 @@
+import { captureScreen } from '../support/capture';
+import { test } from '../support/fixtures';
+
+test('sign-in', async ({ app, page }) => {
+  await app.openApp();
+  await app.getField('Work e-mail').fill('ana@example.com');
+  await captureScreen(page, 'sign-in');
+
+  await app.getButton('E-mail me a code').click();
+  await app.getField('6-digit code').fill('123');
+  await app.getButton('Sign in').click();
+  await captureScreen(page, 'sign-in-code-error');
+
+  await app.getButton('Use another e-mail').click();
+  await app.getButton('Change server address').click();
+  await captureScreen(page, 'sign-in-server');
+});
+
+test('not invited', async ({ app, page }) => {
+  await app.signIn('guest@example.com');
+  await captureScreen(page, 'not-invited');
+});
+
+test('organizations and settings', async ({ app, page }) => {
+  await app.signIn('ana@example.com');
+  await captureScreen(page, 'organization-picker');
+
+  await app.getRow('Casa Verde Plants').click();
+  await app.openTab('Settings');
+  await captureScreen(page, 'settings');
+});

@@ -1,0 +1,38 @@
+import { captureScreen } from '../support/capture';
+import { test } from '../support/fixtures';
+
+test('inbox and threads', async ({ app, page }) => {
+  await app.signIn('ana@example.com');
+  await app.getRow('Casa Verde Plants').click();
+  await app.getRow('Lucía Fernández').waitFor();
+  await captureScreen(page, 'inbox');
+
+  await app.getButton('Filter conversations').click();
+  await captureScreen(page, 'inbox-filters');
+  await app.getButton('Done').click();
+
+  await app.openThread('Lucía Fernández');
+  await app.getButton('Approve').waitFor();
+  await captureScreen(page, 'thread-draft');
+
+  await app.getButton('Edit then send').click();
+  await captureScreen(page, 'thread-draft-editor');
+  await app.getButton('Back').click();
+
+  await app.openThread('Tom Becker');
+  await app.getText('Today').waitFor();
+  await captureScreen(page, 'thread-handoff');
+
+  await app.selectMenuItem('Change mode');
+  await captureScreen(page, 'thread-change-mode');
+});
+
+test('empty and offline inbox', async ({ app, page, context }) => {
+  await app.signIn('new@example.com');
+  await app.getText('No conversations yet.').waitFor();
+  await captureScreen(page, 'inbox-empty');
+
+  await context.setOffline(true);
+  await app.getText('Offline').waitFor();
+  await captureScreen(page, 'inbox-offline');
+});

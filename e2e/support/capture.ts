@@ -1,0 +1,26 @@
+import type { Page } from '@playwright/test';
+
+const VIEWPORTS = [
+  { width: 320, height: 640 },
+  { width: 390, height: 844 },
+];
+
+/** Writes `screenshots/<name>-<theme>-<width>.png` for both themes and both widths. */
+export async function captureScreen(page: Page, name: string, viewports = VIEWPORTS) {
+  await page.evaluate('document.fonts.ready');
+  for (const viewport of viewports) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await waitForFrames(page, 8);
+      await page.screenshot({ path: `screenshots/${name}-${colorScheme}-${viewport.width}.png` });
+    }
+  }
+}
+
+/** Lists measure their rows over several frames after a resize. */
+async function waitForFrames(page: Page, frameCount: number) {
+  for (let index = 0; index < frameCount; index++) {
+    await page.evaluate('new Promise(requestAnimationFrame)');
+  }
+}

@@ -1,0 +1,38 @@
+import { expect } from '@playwright/test';
+
+import { DELIVERY_ENTRY, test } from '../support/fixtures';
+
+test.beforeEach(async ({ app, organization, supervisorApi, visitor, startConversation }) => {
+  const id = await startConversation('human');
+  for (let index = 1; index <= 70; index++) {
+    await supervisorApi.post('/messages', {
+      conversation_id: id,
+      client_id: `${index}`,
+      body: `Reply ${index}`,
+    });
+  }
+  await app.signIn(organization.emails.agent);
+  await app.openThread(visitor.name);
+  await expect(app.getText('Reply 70')).toBeInViewport();
+});
+
+test('a new message scrolls into view', async ({ app, visitor }) => {
+  await visitor.sendMessage('Thank you');
+
+  await expect(app.getText('Thank you')).toBeInViewport();
+});
+
+test('scrolling up loads older history', async ({ app, page }) => {
+  await app.getText('Reply 70').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(app.getText(DELIVERY_ENTRY.questions[0])).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
+test('a typed reply reaches the visitor', async ({ app, visitor }) => {
+  await app.sendMessage('Anything else?');
+
+  await expect.poll(visitor.listReplies).toContain('Anything else?');
+});
