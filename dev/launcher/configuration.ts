@@ -61,6 +61,7 @@ export function buildEnvironment(configuration: StackConfiguration): Record<stri
     MEDIA_ROOT: path.join(getDataDirectory(configuration), 'media'),
     PUSH_RELAY_URL: `${buildLocalUrl(ports.standIn)}/push`,
     WHATSAPP_GRAPH_URL: `http://127.0.0.1:${ports.standIn}/graph/v26.0`,
+    STATIC_ROOT: path.join(getDataDirectory(configuration), 'static'),
     STAND_IN_PORT: String(ports.standIn),
     STAND_IN_SMTP_PORT: String(ports.smtp),
     PREVIEW_PORT: String(ports.preview),

@@ -12,6 +12,7 @@ import {
   type StackConfiguration,
 } from './configuration';
 import { runManagementCommand, runPython } from './python';
+import { prepareStaticFiles } from './staticFiles';
 
 const POLL_INTERVAL_MS = 200;
 
@@ -32,6 +33,7 @@ export async function startStack(
   extraCommands: Record<string, string> = {}
 ): Promise<RunningStack> {
   await mkdir(getDataDirectory(configuration), { recursive: true });
+  await prepareStaticFiles(configuration);
   const env = buildEnvironment(configuration);
   const { commands, result } = concurrently(
     Object.entries({ ...buildCommands(configuration), ...extraCommands }).map(

@@ -25,6 +25,7 @@ Baton is running. Ctrl-C stops it.
 
   App preview  ${buildLocalUrl(ports.preview)}
   Stand-in     ${buildLocalUrl(ports.standIn)}  (play a customer, read e-mails)
+  Demo shop    ${buildLocalUrl(ports.standIn)}/shop/casa-verde  (the website widget)
   Server       ${buildLocalUrl(ports.server)}
   Metro        ${buildLocalUrl(ports.metro)}
 

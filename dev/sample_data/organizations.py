@@ -7,7 +7,7 @@ from baton.conversations.models import Channel
 from baton.organizations.context import open_system_context
 from baton.organizations.models import Membership, Organization, Role
 from baton.organizations.services import create_membership, create_organization
-from baton.webchat.services import create_webchat_channel
+from baton.webchat.services import create_webchat_channel, update_widget_settings
 from dev.sample_data.logins import PASSWORD, WIDGET_KEYS
 
 
@@ -28,6 +28,13 @@ def create_sample_organization(
     with open_system_context(organization.id):
         memberships = {role: _create_member(role, *member) for role, member in members.items()}
         web_channel = create_webchat_channel(member=memberships[Role.ADMIN], label="Website")
+        update_widget_settings(
+            member=memberships[Role.ADMIN],
+            channel_id=web_channel.id,
+            allowed_sites=["http://localhost:*", "http://127.0.0.1:*"],
+            greeting="",
+            color="",
+        )
         if name in WIDGET_KEYS:
             web_channel.save_changes(external_id=WIDGET_KEYS[name])
     return SampleOrganization(organization, memberships, web_channel)

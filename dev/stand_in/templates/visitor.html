@@ -1,5 +1,9 @@
 <section aria-labelledby="visitor-title">
   <h2 id="visitor-title">Web visitor</h2>
+  <p>
+    Chat here, or through the widget on the site of
+    {% for name, key in logins.WIDGET_KEYS.items() %}<a href="/shop/{{ key }}">{{ name }}</a>{{ "." if loop.last else ", " }}{% endfor %}
+  </p>
   <form id="visitor-form">
     <div class="row">
       <label>Widget key <input name="widget_key" list="widget-keys" value="casa-verde" required /></label>
