@@ -20,5 +20,9 @@ module.exports = mergeConfig(getDefaultConfig(path.join(rootDirectory, 'apps/mob
       ),
   },
   serializer: { getModulesRunBeforeMainModule: () => [] },
-  transformer: { assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry' },
+  transformer: {
+    assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
+    // The default is an absolute path, which gives each checkout its own transform cache.
+    asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
+  },
 });

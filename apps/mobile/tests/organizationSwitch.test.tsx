@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildConversation, buildMembership } from './support/builders';
 import { createDeferred, createSignedInEnvironment, restartProcess } from './support/environment';
-import { applyChange, pressButton, renderApp } from './support/renderApp';
+import { applyChange, pressButton, renderApp, selectOption } from './support/renderApp';
 
 const rowOfA = buildConversation({ customer_name: 'Customer of A' });
 const rowOfB = buildConversation({ customer_name: 'Customer of B', org_id: 'org-b' });
@@ -20,7 +20,7 @@ beforeEach(async () => {
 
 async function switchToB() {
   await pressButton(/Switch organization/);
-  await pressButton(/Norte Bikes/);
+  await selectOption(/Norte Bikes/);
 }
 
 it('stays in the new organization after a restart', async () => {
