@@ -9,6 +9,7 @@ from baton.organizations.models import Membership, Organization, Role
 from baton.organizations.services import create_membership, create_organization
 from baton.webchat.services import create_webchat_channel, update_widget_settings
 from dev.sample_data.logins import PASSWORD, WIDGET_KEYS
+from dev.sample_data.whatsapp.channels import create_sample_number
 
 
 @dataclass(frozen=True)
@@ -16,6 +17,7 @@ class SampleOrganization:
     organization: Organization
     members: dict[Role, Membership]
     web_channel: Channel
+    whatsapp_channel: Channel
 
 
 def create_sample_organization(
@@ -37,7 +39,8 @@ def create_sample_organization(
         )
         if name in WIDGET_KEYS:
             web_channel.save_changes(external_id=WIDGET_KEYS[name])
-    return SampleOrganization(organization, memberships, web_channel)
+        whatsapp_channel = create_sample_number(name)
+    return SampleOrganization(organization, memberships, web_channel, whatsapp_channel)
 
 
 def _create_member(role: Role, email: str, display_name: str) -> Membership:

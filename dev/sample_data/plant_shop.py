@@ -10,6 +10,7 @@ from dev.sample_data.plant_conversations import (
 from dev.sample_data.plant_customers import seed_customer_records
 from dev.sample_data.plant_knowledge import PLANT_KNOWLEDGE
 from dev.sample_data.plant_saved_replies import seed_saved_replies
+from dev.sample_data.plant_whatsapp_conversations import seed_whatsapp_conversations
 
 
 def seed_plant_shop() -> None:
@@ -28,4 +29,5 @@ def seed_plant_shop() -> None:
         seed_archived_conversation(shop)
         seed_earlier_conversations(shop)
         seed_recent_conversations(shop)
+        seed_whatsapp_conversations(shop)
         seed_customer_records(shop)

@@ -60,9 +60,12 @@ class ThreadBuilder:
         )
         modes.hand_off_conversation(conversation, reason=HandoffReason.NO_ANSWER)
 
-    def send_reply(self, member: Membership, body: str) -> None:
+    def take_control(self, member: Membership) -> None:
         modes.take_control(conversation_id=self.begin_step().id, member=member)
         lifecycle.mark_conversation_read(conversation_id=self._conversation_id)
+
+    def send_reply(self, member: Membership, body: str) -> None:
+        self.take_control(member)
         outbound.send_member_message(
             conversation_id=self.begin_step().id, member=member, client_id=str(uuid4()), body=body
         )

@@ -4,6 +4,7 @@ from flask import Flask, render_template
 
 from dev.sample_data import logins
 from dev.stand_in import design, mailbox, member_query, push_relay, shop, visitors
+from dev.stand_in.whatsapp import customers, graph_api
 
 
 def create_application() -> Flask:
@@ -14,6 +15,8 @@ def create_application() -> Flask:
     application.register_blueprint(push_relay.blueprint)
     application.register_blueprint(shop.blueprint)
     application.register_blueprint(visitors.blueprint)
+    application.register_blueprint(customers.blueprint)
+    application.register_blueprint(graph_api.blueprint)
     application.add_url_rule("/", view_func=render_page)
     return application
 

@@ -14,6 +14,7 @@
       <p>Plays the world outside Baton. It forgets everything when it restarts.</p>
     </header>
     <main>
+      {% include "whatsapp.html" %}
       {% include "visitor.html" %}
       {% include "mailbox.html" %}
       {% include "push_relay.html" %}

@@ -7,6 +7,7 @@ from django.core.management.base import BaseCommand, CommandParser
 from baton.organizations.models import Role
 from dev.sample_data.logins import PASSWORD
 from dev.sample_data.organizations import create_sample_organization
+from dev.sample_data.whatsapp.accounts import Account
 
 DISPLAY_NAMES = {Role.ADMIN: "Olga Ruiz", Role.SUPERVISOR: "Ana Morales", Role.AGENT: "Dan Kim"}
 
@@ -26,6 +27,7 @@ class Command(BaseCommand):
         sample = create_sample_organization(
             f"Shop {suffix}", {role: (emails[role], DISPLAY_NAMES[role]) for role in emails}
         )
+        account = Account(sample.whatsapp_channel.external_id)
         return json.dumps(
             {
                 "org_id": str(sample.organization.id),
@@ -33,5 +35,11 @@ class Command(BaseCommand):
                 "password": PASSWORD,
                 "emails": emails,
                 "widget_key": sample.web_channel.external_id,
+                "whatsapp": {
+                    "phone_number_id": account.phone_number_id,
+                    "waba_id": account.waba_id,
+                    "access_token": account.access_token,
+                    "app_secret": account.app_secret,
+                },
             }
         )

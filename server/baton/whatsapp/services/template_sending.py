@@ -13,13 +13,12 @@ from baton.conversations.services.outbound import create_outbound_message
 from baton.conversations.services.updates import expire_pending_draft
 from baton.customers.models import Customer
 from baton.customers.phones import parse_phone
-from baton.customers.selectors import find_customer_by_phone, lock_customer
-from baton.customers.services import create_customer
+from baton.customers.selectors import lock_customer
+from baton.customers.services import find_or_create_customer
 from baton.organizations.models import Membership
 from baton.organizations.selectors import get_current_organization
 from baton.whatsapp import template_rendering
 from baton.whatsapp.errors import TemplateUnsupportedError
-from baton.whatsapp.locks import lock_identifiers
 from baton.whatsapp.models import MessageTemplate
 from baton.whatsapp.selectors import list_templates
 
@@ -31,9 +30,8 @@ def get_or_create_recipient(*, phone: str, name: str = "") -> Customer:
         parsed_phone = parse_phone(phone, country=get_current_organization().country)
     except ValidationError as error:
         raise ValidationError({"phone": error}) from None
-    lock_identifiers(parsed_phone)
-    customer = find_customer_by_phone(phone=parsed_phone)
-    return customer or create_customer(name=name, phone=parsed_phone)
+    customer, _ = find_or_create_customer(name=name, phone=parsed_phone)
+    return customer
 
 
 @transaction.atomic
