@@ -3,7 +3,7 @@
 from flask import Flask, render_template
 
 from dev.sample_data import logins
-from dev.stand_in import design, mailbox, member_query, push_relay, shop, visitors
+from dev.stand_in import design, mailbox, member_query, model, push_relay, shop, visitors
 from dev.stand_in.whatsapp import customers, graph_api
 
 
@@ -12,6 +12,7 @@ def create_application() -> Flask:
     application.register_blueprint(design.blueprint)
     application.register_blueprint(mailbox.blueprint)
     application.register_blueprint(member_query.blueprint)
+    application.register_blueprint(model.blueprint)
     application.register_blueprint(push_relay.blueprint)
     application.register_blueprint(shop.blueprint)
     application.register_blueprint(visitors.blueprint)

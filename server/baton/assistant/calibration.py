@@ -1,15 +1,18 @@
 """Statistics on reviews: how often drafts are approved, and which may be sent without review."""
 
 import math
-from collections.abc import Iterable
 from itertools import groupby
 from operator import attrgetter
 from statistics import NormalDist
 from typing import NamedTuple
 
 TARGET_PRECISION = 0.9
+EXACT_MATCH_CONFIDENCE = 1.0
 CALIBRATION_CONFIDENCE_LEVEL = 0.9
 MAX_CALIBRATION_REVIEW_COUNT = 1000
+MIN_REFUTING_REVIEW_COUNT = 10
+# In right answers. Without it, many easy questions would admit a range of mostly wrong drafts.
+WRONG_ANSWER_COST = 6
 
 
 class ReviewOutcome(NamedTuple):
@@ -27,19 +30,35 @@ def compute_lower_bound(*, success_count: int, total_count: int, confidence_leve
     return max(bound, 0)
 
 
-def calibrate_threshold(outcomes: Iterable[ReviewOutcome]) -> float | None:
-    """Return the lowest confidence from which drafts meet TARGET_PRECISION, if there is one."""
+def calibrate_threshold(outcomes: list[ReviewOutcome]) -> float | None:
+    """Return the most useful confidence from which drafts meet TARGET_PRECISION, if one does."""
     threshold = None
-    approved_count = total_count = 0
+    approved_count = total_count = best_utility = 0
     for confidence, ties in groupby(sorted(outcomes, reverse=True), attrgetter("confidence")):
         approvals = [outcome.is_approved for outcome in ties]
         approved_count += sum(approvals)
         total_count += len(approvals)
-        lower_bound = compute_lower_bound(
-            success_count=approved_count,
-            total_count=total_count,
-            confidence_level=CALIBRATION_CONFIDENCE_LEVEL,
-        )
-        if lower_bound >= TARGET_PRECISION:
-            threshold = confidence
+        utility = approved_count - WRONG_ANSWER_COST * (total_count - approved_count)
+        if utility > best_utility and _exceeds_rate(approved_count, total_count, TARGET_PRECISION):
+            threshold, best_utility = confidence, utility
     return threshold
+
+
+def is_confident(confidence: float, outcomes: list[ReviewOutcome]) -> bool:
+    """Return whether a draft may be sent without review.
+
+    With no calibrated threshold, only an exact match may, unless reviews refute even those.
+    """
+    threshold = calibrate_threshold(outcomes)
+    if threshold is not None:
+        return confidence >= threshold
+    approvals = [item.is_approved for item in outcomes if item.confidence == EXACT_MATCH_CONFIDENCE]
+    is_refuted = _exceeds_rate(approvals.count(False), len(approvals), 1 - TARGET_PRECISION)
+    has_enough_reviews = len(approvals) >= MIN_REFUTING_REVIEW_COUNT
+    return confidence == EXACT_MATCH_CONFIDENCE and not (is_refuted and has_enough_reviews)
+
+
+def _exceeds_rate(count: int, total_count: int, rate: float) -> bool:
+    return rate <= compute_lower_bound(
+        success_count=count, total_count=total_count, confidence_level=CALIBRATION_CONFIDENCE_LEVEL
+    )

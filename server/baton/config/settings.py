@@ -1,5 +1,6 @@
 """Settings for every environment. A variable that has no default is required."""
 
+import os
 from datetime import timedelta
 from pathlib import Path
 from urllib.parse import urlsplit
@@ -212,7 +213,9 @@ CHANNEL_BACKENDS = {
     "web": "baton.webchat.backend.WebchatBackend",
     "whatsapp": "baton.whatsapp.backend.CloudApiBackend",
 }
-DRAFT_GENERATOR = "baton.assistant.generators.knowledge.KnowledgeDraftGenerator"
+DRAFT_GENERATOR = "baton.assistant.generators.default.generate_default_draft"
+# The generator's matrices are small: more BLAS threads would only compete with other tasks.
+os.environ.setdefault("OPENBLAS_NUM_THREADS", "1")
 PUSH_RELAY_URL: str = env.str("PUSH_RELAY_URL", default="").rstrip("/")
 PUSH_RELAY_TOKEN: str = env.str("PUSH_RELAY_TOKEN", default="")
 PUSH_IOS_BUNDLE_ID: str = env.str("PUSH_IOS_BUNDLE_ID", default="app.baton.inbox")

@@ -1,42 +1,120 @@
+import subprocess
+import sys
 from uuid import uuid4
 
 import pytest
+from django.conf import settings
+from django.utils import timezone
 
-from baton.assistant.generators.base import DraftRequest, EntrySnapshot
-from baton.assistant.generators.knowledge import KnowledgeDraftGenerator
-
-HOURS = EntrySnapshot(
-    id=uuid4(),
-    title="Opening hours",
-    answer="We are open until 19:00.",
-    questions=("What time do you close?", "When are you open?"),
-)
-DELIVERY = EntrySnapshot(
-    id=uuid4(),
-    title="Delivery",
-    answer="We deliver on Saturdays.",
-    questions=("Do you deliver on Saturday?", "How much is delivery?"),
-)
+from baton.assistant.calibration import EXACT_MATCH_CONFIDENCE
+from baton.assistant.choices import ExampleKind
+from baton.assistant.generators.base import DraftRequest, generate_draft
+from baton.assistant.ranking.ranker import NEIGHBOR_COUNT
+from baton.assistant.snapshots import EntrySnapshot, ExampleSnapshot, KnowledgeSnapshot
 
 
-def generate_draft(question, *entries):
-    request = DraftRequest(question=question, entries=entries)
-    return KnowledgeDraftGenerator().generate_draft(request)
+def build_entry(title, *questions):
+    return EntrySnapshot(
+        id=uuid4(), title=title, answer=f"{title}.", questions=questions, updated_at=timezone.now()
+    )
 
 
-def test_no_entries_give_no_draft():
-    assert generate_draft("What time do you close?") is None
+def build_example(text, kind, entry=None):
+    entry_id = entry.id if entry else None
+    return ExampleSnapshot(entry_id=entry_id, kind=kind, text=text, created_at=timezone.now())
+
+
+def draft_reply(question, *entries, examples=()):
+    knowledge = KnowledgeSnapshot(entries, tuple(examples))
+    return generate_draft(DraftRequest(question=question, knowledge=knowledge, fallback_reply="?"))
+
+
+HOURS = build_entry("Opening hours", "What time do you close?", "When are you open?")
+DELIVERY = build_entry("Delivery", "Do you deliver on Saturday?", "How much is delivery?")
+STOCK = build_entry("Stock", "Is the 120 cm olive tree available?", "¿Tienen orquídeas?")
+
+
+def test_no_entries_give_fallback():
+    assert draft_reply("What time do you close?").is_fallback
 
 
 def test_single_entry_answers_its_question():
-    assert generate_draft("what time do you close today", HOURS).body == HOURS.answer
+    assert draft_reply("what time do you close today", HOURS).body == HOURS.answer
 
 
 def test_misspelled_question_finds_its_entry():
-    assert generate_draft("do u delivr on saturday", HOURS, DELIVERY).sources == (DELIVERY,)
+    assert draft_reply("do u delivr on saturday", HOURS, DELIVERY).sources == (DELIVERY,)
 
 
-@pytest.mark.parametrize("entries", [(HOURS,), (HOURS, DELIVERY)])
-@pytest.mark.parametrize("question", ["My invoice has the wrong tax number", "🌻", ""])
-def test_unrelated_question_gives_no_draft(question, entries):
-    assert generate_draft(question, *entries) is None
+def test_question_without_spaces_finds_its_entry():
+    hours, delivery = build_entry("营业时间", "你们几点关门"), build_entry("配送", "周六可以送货吗")
+
+    assert draft_reply("今天几点关门", hours, delivery).sources == (hours,)
+
+
+@pytest.mark.parametrize("entries", [(HOURS,), (HOURS, DELIVERY), (build_entry("🌻"),)])
+@pytest.mark.parametrize("question", ["My invoice has the wrong tax number", "hi", "🌻", ""])
+def test_unrelated_question_gives_fallback(question, entries):
+    assert draft_reply(question, *entries).is_fallback
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "WHAT TIME DO YOU CLOSE",
+        "hi\nWhat time do you close? Thanks!",
+        "Hola, buenas tardes, tienen orquideas",
+        "Do you delivr on Saturday?",
+    ],
+)
+def test_near_copy_of_known_question_is_exact_match(question):
+    assert draft_reply(question, HOURS, DELIVERY, STOCK).confidence == EXACT_MATCH_CONFIDENCE
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "Do you deliver on Sunday?",
+        "Do you not deliver on Saturday?",
+        "Is the 180 cm olive tree available?",
+        "Is the 120 cm olive tree unavailable?",
+        "What time do you close?\nHow much is delivery?",
+    ],
+)
+def test_changed_meaning_is_no_exact_match(question):
+    assert draft_reply(question, HOURS, DELIVERY, STOCK).confidence < EXACT_MATCH_CONFIDENCE
+
+
+def test_question_of_two_entries_is_no_exact_match():
+    cafe_hours = build_entry("Café", "What time do you close?")
+
+    assert draft_reply("What time do you close?", HOURS, cafe_hours).confidence < 1
+
+
+def test_rejected_question_is_no_exact_match():
+    rejection = build_example("When are you open?", ExampleKind.NEGATIVE, HOURS)
+
+    assert draft_reply("When are you open?", HOURS, examples=[rejection]).confidence < 1
+
+
+def test_rejection_leaves_confidence_of_other_entry():
+    question = "Do you deliver on weekends?"
+    rejection = build_example(question, ExampleKind.NEGATIVE, HOURS)
+
+    before = draft_reply(question, HOURS, DELIVERY)
+    after = draft_reply(question, HOURS, DELIVERY, examples=[rejection])
+
+    assert after.confidence >= before.confidence
+
+
+def test_neighborhood_of_only_counterexamples_gives_fallback():
+    examples = [build_example("Are you hiring?", ExampleKind.UNANSWERABLE)] * NEIGHBOR_COUNT
+
+    assert draft_reply("Are you hiring?", HOURS, examples=examples).is_fallback
+
+
+def test_web_process_does_not_import_numpy():
+    script = "import sys, baton.config.urls; sys.exit('numpy' in sys.modules)"
+    command = [sys.executable, "manage.py", "shell", "--no-imports", "--command", script]
+
+    assert subprocess.run(command, cwd=settings.BASE_DIR).returncode == 0

@@ -5,49 +5,19 @@ import pytest
 from django.utils import timezone
 
 from baton.assistant import tasks
-from baton.assistant.generators.knowledge import KnowledgeDraftGenerator
 from baton.assistant.models import DEFAULT_FALLBACK_REPLY
-from baton.assistant.tests.factories import KnowledgeEntryFactory
-from baton.conversations.choices import AuthorKind, HandoffReason, Mode
+from baton.assistant.tests.helpers import (
+    KNOWN_QUESTION,
+    UNKNOWN_QUESTION,
+    interrupt_generation,
+    list_ai_replies,
+)
+from baton.conversations.choices import HandoffReason, Mode
 from baton.conversations.services.modes import take_control
 from baton.conversations.tests.helpers import receive_text
 from tests.factories import ConversationFactory
 
-KNOWN_QUESTION = "What time do you close?"
-UNKNOWN_QUESTION = "My invoice has the wrong tax number"
-
-
-@pytest.fixture(autouse=True)
-def entry(organization):
-    return KnowledgeEntryFactory()
-
-
-@pytest.fixture
-def run_worker(time_machine):
-    """Advances the stopped clock by `delay_seconds`, then runs the reply task."""
-    time_machine.move_to(timezone.now(), tick=False)
-
-    def run_task(conversation, delay_seconds=2):
-        time_machine.shift(timedelta(seconds=delay_seconds))
-        tasks.reply_to_conversation(conversation.org_id, conversation.id)
-        conversation.refresh_from_db()
-
-    return run_task
-
-
-def interrupt_generation(callback):
-    """Return a patch that runs `callback` while the generator is working."""
-    generate_draft = KnowledgeDraftGenerator.generate_draft
-
-    def generate_after_callback(generator, request):
-        callback()
-        return generate_draft(generator, request)
-
-    return patch.object(KnowledgeDraftGenerator, "generate_draft", generate_after_callback)
-
-
-def list_ai_replies(conversation):
-    return [message.body for message in conversation.messages.filter(author_kind=AuthorKind.AI)]
+pytestmark = pytest.mark.usefixtures("entry")
 
 
 def test_training_mode_drafts_answer_with_source(conversation, entry, run_worker):
@@ -149,7 +119,7 @@ def test_message_during_generation_joins_next_draft(conversation, run_worker):
 
 def test_reply_is_due_again_after_worker_failure(conversation, run_worker):
     receive_text(conversation, KNOWN_QUESTION)
-    failure = patch.object(KnowledgeDraftGenerator, "generate_draft", side_effect=SystemExit)
+    failure = patch("baton.assistant.services.replies.generate_draft", side_effect=SystemExit)
     with failure, pytest.raises(SystemExit):
         run_worker(conversation)
 

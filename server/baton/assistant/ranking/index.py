@@ -1,0 +1,52 @@
+import numpy as np
+from numpy.typing import NDArray
+from scipy.sparse import csr_array
+
+from baton.assistant.ranking.common_phrases import FUNCTION_WORDS
+from baton.assistant.ranking.features import FEATURE_COUNT, NGRAM_FEATURE_COUNT, extract_features
+
+STEM_WEIGHT = 2
+# A few entries cannot show which words are common, so function words start with this frequency.
+PRIOR_ROW_COUNT = 30
+
+FloatArray = NDArray[np.floating]
+IndexArray = NDArray[np.intp]
+
+
+class TextIndex:
+    """Cosine similarities between texts, over their features weighted by inverse frequency.
+
+    Features are cached per text and weighted only when read, so building an index is cheap.
+    """
+
+    def __init__(self, texts: list[str]) -> None:
+        rows = [extract_features(text) for text in texts]
+        features = np.concatenate(rows)
+        row_offsets = np.cumsum([0, *map(len, rows)], dtype=np.int32)
+        self._matrix = csr_array(
+            (np.ones(len(features), dtype=np.float32), features, row_offsets),
+            shape=(len(rows), FEATURE_COUNT),
+        )
+        frequencies = np.ones(len(rows), dtype=np.float32) @ self._matrix
+        frequencies[extract_features(FUNCTION_WORDS)] += PRIOR_ROW_COUNT
+        self._weights = np.log((1 + len(rows) + PRIOR_ROW_COUNT) / (1 + frequencies)) + 1
+        self._weights[NGRAM_FEATURE_COUNT:] *= STEM_WEIGHT
+        # Every weight is at least 1, so the floor changes only the norm of an empty text.
+        self._norms = np.sqrt(np.maximum(self._matrix @ self._weights**2, 1))
+
+    def compute_similarities(self, text: str) -> FloatArray:
+        """Return the similarity of `text` to each row. Unknown features lower all of them."""
+        features = extract_features(text)
+        squared_weights = np.zeros(FEATURE_COUNT, dtype=np.float32)
+        squared_weights[features] = self._weights[features] ** 2
+        norm = np.sqrt(max(squared_weights.sum(), 1))
+        similarities: FloatArray = self._matrix @ squared_weights / (self._norms * norm)
+        return similarities
+
+    def compute_pairwise_similarities(self, row_indexes: IndexArray) -> FloatArray:
+        rows = self._matrix[row_indexes]
+        features = np.flatnonzero(rows.sum(axis=0))
+        vectors = rows[:, features].toarray() * self._weights[features]
+        norms = self._norms[row_indexes]
+        similarities: FloatArray = vectors @ vectors.T / np.outer(norms, norms)
+        return similarities

@@ -1,0 +1,23 @@
+from unittest.mock import patch
+
+from baton.assistant.generators.base import generate_draft
+from baton.conversations.choices import AuthorKind
+
+KNOWN_QUESTION = "What time do you close?"
+REWORDED_QUESTION = "At what time does the shop close today?"
+UNKNOWN_QUESTION = "My invoice has the wrong tax number"
+
+
+def interrupt_generation(callback):
+    """Return a patch that runs `callback` while the generator is working."""
+
+    def generate_after_callback(request):
+        callback()
+        return generate_draft(request)
+
+    return patch("baton.assistant.services.replies.generate_draft", generate_after_callback)
+
+
+def list_ai_replies(conversation):
+    replies = conversation.messages.filter(author_kind=AuthorKind.AI).order_by("id")
+    return [message.body for message in replies]
