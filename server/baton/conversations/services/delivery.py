@@ -70,7 +70,7 @@ def _claim_next_message(conversation_id: UUID) -> Message | None:
     queue = (
         list_messages()
         .filter(conversation_id=conversation_id, send_due_at__isnull=False)
-        .select_related("channel", "conversation__customer")
+        .select_related("channel", "conversation__channel", "conversation__customer")
         .order_by(F("send_started_at").asc(nulls_last=True), "created_at", "id")
     )
     for message in queue[:2]:  # At most one message is in flight, and it sorts first.
