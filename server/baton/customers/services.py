@@ -2,10 +2,11 @@ from typing import TypedDict, Unpack
 from uuid import UUID
 
 from django.core.exceptions import ValidationError
-from django.db import connection, transaction
+from django.db import transaction
 
 from baton.customers.errors import CustomerExistsError
 from baton.customers.events import CustomerEvent
+from baton.customers.locks import lock_identifiers
 from baton.customers.models import Customer
 from baton.customers.phones import list_equivalent_phones, parse_phone
 from baton.customers.selectors import find_customer_by_phone, lock_customer
@@ -57,14 +58,7 @@ def register_customer(**fields: Unpack[CustomerFields]) -> Customer:
 def find_or_create_customer(**fields: Unpack[CustomerFields]) -> tuple[Customer, bool]:
     """Return the customer who has the E.164 `phone`, or a new one, and whether it is new."""
     if phone := fields.get("phone"):
-        lock_phone(phone=phone)
+        lock_identifiers(*list_equivalent_phones(phone))
         if customer := find_customer_by_phone(phone=phone):
             return customer, False
     return create_customer(**fields), True
-
-
-def lock_phone(*, phone: str) -> None:
-    """Serialize, until commit, the transactions that may create a customer with `phone`."""
-    key = f"phone:{get_current_org_id()}:{min(list_equivalent_phones(phone))}"
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [key])

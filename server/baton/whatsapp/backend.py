@@ -17,12 +17,12 @@ from baton.conversations.choices import FailureReason, MessageKind
 from baton.conversations.errors import ReplyWindowClosedError
 from baton.conversations.models import Conversation, Message
 from baton.conversations.reply_window import is_reply_window_open
+from baton.customers.locks import lock_identifiers
 from baton.customers.models import Customer
 from baton.organizations.context import open_system_context
 from baton.whatsapp.callback_data import build_callback_data
 from baton.whatsapp.failures import TRANSIENT_REASONS
 from baton.whatsapp.graph import GraphClient, GraphError, create_graph_client
-from baton.whatsapp.locks import lock_identifiers
 from baton.whatsapp.selectors import get_number
 from baton.whatsapp.services.health import record_failure
 from baton.whatsapp.services.read_receipts import schedule_read_receipt

@@ -5,6 +5,8 @@ import pytest
 from baton.customers.models import Customer
 from baton.leads.models import LeadStage
 from baton.leads.tests.factories import LeadFactory
+from baton.whatsapp.tests.factories import BusinessNumberFactory
+from baton.whatsapp.tests.webhooks import build_text, post_items
 from tests.clients import create_member_client
 from tests.concurrency import run_concurrently
 from tests.factories import CustomerFactory
@@ -37,6 +39,18 @@ def test_customer_with_the_same_phone_is_linked(supervisor_client, customer_phon
     row = convert_lead(supervisor_client, LeadFactory(phone=PHONE))
 
     assert row["customer_id"] == str(customer.id)
+
+
+@pytest.mark.parametrize(
+    ("phone", "wa_id"), [(PHONE, "553188550142"), ("+553132550142", "553132550142")]
+)
+def test_whatsapp_message_after_conversion_joins_the_same_customer(supervisor_client, phone, wa_id):
+    lead = supervisor_client.post("/leads", {"name": "Rafael", "phone": phone}).json()
+    supervisor_client.post(f"/leads/{lead['id']}/convert")
+
+    post_items(BusinessNumberFactory(), build_text(wa_id=wa_id))
+
+    assert list(Customer.objects.values_list("phone", "wa_id")) == [(phone, wa_id)]
 
 
 def test_empty_phone_matches_no_customer(supervisor_client):

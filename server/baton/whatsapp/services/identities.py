@@ -8,7 +8,7 @@ from django.db.models import Q
 from baton.customers.models import MAX_NAME_LENGTH, Customer
 from baton.customers.phones import convert_wa_id_to_phone
 from baton.customers.selectors import find_customer_by_phone
-from baton.customers.services import CustomerFields, create_customer, lock_phone, update_customer
+from baton.customers.services import CustomerFields, create_customer, update_customer
 from baton.whatsapp.models import CustomerAlias
 
 
@@ -89,7 +89,6 @@ def _adopt_by_phone(identity: Identity) -> Customer | None:
     """Give `wa_id` to a customer who is known by phone, such as a converted lead."""
     if identity.phone is None:
         return None
-    lock_phone(phone=identity.phone)
     customer = find_customer_by_phone(phone=identity.phone)
     if customer is None:
         return None

@@ -9,8 +9,8 @@ from django.utils import timezone
 from baton.conversations.choices import Direction, MediaState, MessageKind
 from baton.conversations.models import Channel, Message
 from baton.conversations.services.inbound import InboundMessage, receive_echo, receive_message
+from baton.customers.locks import lock_identifiers
 from baton.customers.models import Customer
-from baton.whatsapp.locks import lock_identifiers
 from baton.whatsapp.services.identities import Identity, change_identity, resolve_customer
 from baton.whatsapp.services.media import MEDIA_KINDS, schedule_download
 from baton.whatsapp.webhooks import updates

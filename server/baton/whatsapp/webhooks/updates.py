@@ -14,7 +14,7 @@ from baton.conversations.models import Channel, Message
 from baton.conversations.services import amendments
 from baton.conversations.services.delivery import enqueue_delivery
 from baton.conversations.services.statuses import advance_message_status, lock_message
-from baton.whatsapp.locks import lock_identifiers
+from baton.customers.locks import lock_identifiers
 from baton.whatsapp.models import PendingUpdate
 from baton.whatsapp.services.health import record_failure
 

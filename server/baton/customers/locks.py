@@ -4,9 +4,10 @@ from baton.organizations.context import get_current_org_id
 
 
 def lock_identifiers(*identifiers: str | None) -> None:
-    """Lock WhatsApp ids until commit, whether or not a row has them yet.
+    """Lock phones and WhatsApp ids until commit, whether or not a row has them yet.
 
-    Call it once in a transaction, before any row lock: that order rules out deadlocks.
+    Call it once in a transaction, before locking a customer, conversation or message: that order
+    rules out deadlocks.
     """
     keys = sorted(f"{get_current_org_id()}:{value}" for value in identifiers if value)
     with connection.cursor() as cursor:
