@@ -5,6 +5,7 @@ import { createAccount } from '@baton/mobile/src/session/account';
 import { createRoot } from 'react-dom/client';
 
 import { createFakeDevice } from '../fakes/device';
+import { browserPhotoSources, canvasImageEditor } from './browserPhotos';
 
 const rootElement = document.getElementById('app');
 if (!rootElement) {
@@ -12,6 +13,8 @@ if (!rootElement) {
 }
 
 const device = createFakeDevice(localStorage);
+device.camera = { ...device.camera, ...browserPhotoSources };
+device.imageEditor = canvasImageEditor;
 window.addEventListener('online', () => device.network.setHasNetwork(true));
 window.addEventListener('offline', () => device.network.setHasNetwork(false));
 window.addEventListener('pagehide', () => device.lifecycle.setState('background'));

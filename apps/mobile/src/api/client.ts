@@ -4,7 +4,7 @@ import axios, { type AxiosError, type AxiosInstance } from 'axios';
 import { ApiError } from './errors';
 import type { Transport } from './transport';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 
 export type ApiClient = AxiosInstance;
 

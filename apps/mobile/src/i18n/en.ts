@@ -2,6 +2,7 @@ import account from './en/account.json';
 import common from './en/common.json';
 import errors from './en/errors.json';
 import inbox from './en/inbox.json';
+import photos from './en/photos.json';
 import settings from './en/settings.json';
 import thread from './en/thread.json';
 
@@ -10,6 +11,7 @@ export const en = {
   common,
   errors,
   inbox,
+  photos,
   settings,
   thread,
 };

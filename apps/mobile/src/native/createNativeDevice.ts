@@ -1,8 +1,11 @@
 import { Platform } from 'react-native';
 
+import { systemCamera } from './camera';
 import { systemClipboard } from './clipboard';
 import { systemClock } from './clock';
 import type { Device } from './device';
+import { createDeviceFiles } from './files';
+import { systemImageEditor } from './imageEditor';
 import { appLifecycle } from './lifecycle';
 import { createNetworkMonitor } from './network';
 import { keychainStorage } from './secureStorage';
@@ -11,8 +14,11 @@ import { createDeviceStorage } from './storage';
 export function createNativeDevice(): Device {
   return {
     name: Platform.OS === 'android' ? Platform.constants.Model : `iOS ${Platform.Version}`,
+    camera: systemCamera,
     clipboard: systemClipboard,
     clock: systemClock,
+    files: createDeviceFiles(),
+    imageEditor: systemImageEditor,
     lifecycle: appLifecycle,
     network: createNetworkMonitor(),
     secureStorage: keychainStorage,

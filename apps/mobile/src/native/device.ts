@@ -1,8 +1,11 @@
 import { createContext } from 'react';
 
 import { useRequiredContext } from '../ui/useRequiredContext';
+import type { Camera } from './camera';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
+import type { DeviceFiles } from './files';
+import type { ImageEditor } from './imageEditor';
 import type { AppLifecycle } from './lifecycle';
 import type { NetworkMonitor } from './network';
 import type { SecureStorage } from './secureStorage';
@@ -12,8 +15,11 @@ import type { DeviceStorage } from './storage';
 export interface Device {
   /** Identifies this device in the console's list of sessions. */
   name: string;
+  camera: Camera;
   clipboard: Clipboard;
   clock: Clock;
+  files: DeviceFiles;
+  imageEditor: ImageEditor;
   lifecycle: AppLifecycle;
   network: NetworkMonitor;
   secureStorage: SecureStorage;

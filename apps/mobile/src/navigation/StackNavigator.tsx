@@ -3,12 +3,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { navigationRef, type StackParams } from '../routes/routes';
+import { CropPhotoScreen } from '../screens/CropPhotoScreen';
+import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { SwitchOrganizationScreen } from '../screens/SwitchOrganizationScreen';
 import { ThreadScreen } from '../screens/ThreadScreen';
 import { useColors, useThemeName } from '../ui/theme';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
+// From iOS 26, a swipe anywhere on a screen goes back, which would interrupt a pan.
+const PHOTO_OPTIONS = { animation: 'fade', fullScreenGestureEnabled: false } as const;
 
 export function StackNavigator(): ReactNode {
   const theme = useNavigationTheme();
@@ -17,6 +21,8 @@ export function StackNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Thread" component={ThreadScreen} />
+        <Stack.Screen name="CropPhoto" component={CropPhotoScreen} options={PHOTO_OPTIONS} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PHOTO_OPTIONS} />
         <Stack.Screen name="SwitchOrganization" component={SwitchOrganizationScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,6 +1,12 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+interface ImageParam {
+  uri: string;
+  width: number;
+  height: number;
+}
+
 export type TabParams = {
   Inbox: undefined;
   Settings: undefined;
@@ -9,6 +15,8 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Thread: { conversationId: string };
+  CropPhoto: { conversationId: string; image: ImageParam };
+  PhotoViewer: { image: ImageParam; messageId?: string };
   SwitchOrganization: undefined;
 };
 

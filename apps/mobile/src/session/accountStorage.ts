@@ -43,10 +43,12 @@ export async function deleteAccount(device: Device): Promise<void> {
 /** Deletes everything on the device that came from the server. */
 export async function deleteCachedData(device: Device): Promise<void> {
   await device.storage.cache.clear();
+  await device.files.downloads.clear();
 }
 
 export async function deleteUnsentMessages(device: Device): Promise<void> {
   await device.storage.outbox.clear();
+  await device.files.unsentPhotos.clear();
 }
 
 /** Returns the membership whose outbox outlived an expired session, if it is in `memberships`. */

@@ -6,9 +6,12 @@ import type { SocketConnection, Transport } from '../api/transport';
 import type { Device } from '../native/device';
 import type { LifecycleState } from '../native/lifecycle';
 import { createOrganizationStore, type OrganizationStore } from '../state/store';
+import { type AttachmentCache, createAttachmentCache } from '../sync/attachmentCache';
 import { openDiskCache } from '../sync/diskCache';
 import { createEventSync, type EventSync } from '../sync/eventSync';
 import { openOutbox, type Outbox } from '../sync/outbox';
+import { createPhotoUploads, type PhotoUploads } from '../sync/photoUploads';
+import { trackUnsentPhotos } from '../sync/unsentPhotos';
 
 /**
  * Everything that belongs to one open organization. Nothing in it is reused after a switch, so a
@@ -20,6 +23,8 @@ export interface OrganizationSession {
   store: OrganizationStore;
   events: EventSync;
   outbox: Outbox;
+  attachments: AttachmentCache;
+  photoUploads: PhotoUploads;
   socket: SocketConnection;
   /** Resolves once the session can no longer write to disk. */
   close: () => Promise<void>;
@@ -59,10 +64,20 @@ export async function openOrganizationSession(
     onResult: handleResult,
   });
   const events = createEventSync(api, store, signal);
-  const [cache, outbox] = await Promise.all([
-    openDiskCache(device.storage.cache, scope, store),
-    openOutbox({ api, device, store, storageKey: scope, signal }),
-  ]);
+  const cache = await openDiskCache(device.storage.cache, scope, store);
+  const attachments = createAttachmentCache({ api, files: device.files, store, signal });
+  const directory = device.files.unsentPhotos;
+  const photoUploads = createPhotoUploads({ api, directory, signal, onTimeout: handleResult });
+  const outbox = await openOutbox({
+    api,
+    device,
+    store,
+    attachments,
+    photoUploads,
+    storageKey: scope,
+    signal,
+  });
+  await trackUnsentPhotos(store, directory, photoUploads);
   const socket = transport.createSocket({
     url: serverUrl,
     auth: { token, org_id: orgId },
@@ -125,5 +140,5 @@ export async function openOrganizationSession(
     await Promise.all([cache.close(), outbox.waitForWrites()]);
   }
 
-  return { membership, api, store, events, outbox, socket, close };
+  return { membership, api, store, events, outbox, attachments, photoUploads, socket, close };
 }

@@ -19,7 +19,7 @@ export function updateComposer(
   }));
 }
 
-/** Empties the composer, except for text that was typed after `submittedText` was submitted. */
+/** Empties the composer, except for its photo and for text typed after `submittedText`. */
 export function clearComposer(
   store: OrganizationStore,
   conversationId: string,
@@ -28,7 +28,7 @@ export function clearComposer(
   const { [conversationId]: composer = EMPTY_COMPOSER, ...composers } = store.getState().composers;
   const remainingText = composer.text.replace(submittedText, '');
   store.setState({ composers });
-  if (remainingText) {
-    updateComposer(store, conversationId, { text: remainingText });
+  if (remainingText || composer.photo) {
+    updateComposer(store, conversationId, { text: remainingText, photo: composer.photo });
   }
 }

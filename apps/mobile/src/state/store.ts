@@ -15,10 +15,18 @@ export interface ListRange {
   boundaryKey: string | null;
 }
 
+export interface UnsentPhoto {
+  /** Names a file in the device's `unsentPhotos` directory. */
+  fileName: string;
+  width: number;
+  height: number;
+}
+
 export interface OutboxEntry {
   clientId: string;
   conversationId: string;
   body: string;
+  photo?: UnsentPhoto;
   createdAt: string;
   /** The error code with which the server refused the message, or null while it is queued. */
   failureCode: string | null;
@@ -26,6 +34,7 @@ export interface OutboxEntry {
 
 export interface ComposerState {
   text: string;
+  photo?: UnsentPhoto;
   /** Set while `text` is an edit of that draft. */
   editedDraftId: string | null;
 }

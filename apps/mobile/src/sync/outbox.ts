@@ -5,7 +5,9 @@ import { ApiError } from '../api/errors';
 import { postMessage } from '../api/messages';
 import type { Device } from '../native/device';
 import { mergeRows, type OrganizationStore, type OutboxEntry } from '../state/store';
+import type { AttachmentCache } from './attachmentCache';
 import { readOutbox, writeOutbox } from './outboxStorage';
+import type { PhotoUploads } from './photoUploads';
 import { createRetryingTask } from './retryingTask';
 import { createSerialQueue } from './serialQueue';
 
@@ -27,6 +29,8 @@ interface OutboxOptions {
   api: ApiClient;
   device: Device;
   store: OrganizationStore;
+  attachments: AttachmentCache;
+  photoUploads: PhotoUploads;
   storageKey: string;
   signal: AbortSignal;
 }
@@ -35,6 +39,8 @@ export async function openOutbox({
   api,
   device,
   store,
+  attachments,
+  photoUploads,
   storageKey,
   signal,
 }: OutboxOptions): Promise<Outbox> {
@@ -85,10 +91,17 @@ export async function openOutbox({
     }
   }
 
-  async function sendEntry({ clientId, conversationId, body }: OutboxEntry): Promise<void> {
+  async function sendEntry({ clientId, conversationId, body, photo }: OutboxEntry): Promise<void> {
     try {
       const request = { conversation_id: conversationId, client_id: clientId, body };
-      mergeRows(store, 'messages', [await postMessage(api, request)]);
+      const message = await (photo
+        ? photoUploads.sendPhotoMessage(photo, request)
+        : postMessage(api, request));
+      if (photo) {
+        // Copies the photo to the cache while its entry still exists, which saves a download.
+        await Promise.allSettled([attachments.loadFile(message)]);
+      }
+      mergeRows(store, 'messages', [message]);
       await discardEntry(clientId);
     } catch (error) {
       if (!isRefusal(error)) {

@@ -8,10 +8,13 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-interface BubbleFailureProps {
-  reason: string;
+interface BubbleActionsProps {
   retry: Action;
   discard?: Action;
+}
+
+interface BubbleFailureProps extends BubbleActionsProps {
+  reason: string;
 }
 
 export function BubbleFailure({ reason, retry, discard }: BubbleFailureProps): ReactNode {
@@ -27,16 +30,18 @@ export function BubbleFailure({ reason, retry, discard }: BubbleFailureProps): R
       <Text variant="detail" color="danger">
         {reason}
       </Text>
-      <View style={styles.actions}>
-        {discard && <Button variant="subtle" label={t('common.discard')} onPress={discard.run} />}
-        <Button
-          variant="link"
-          label={t('common.retry')}
-          isBusy={retry.isBusy}
-          onPress={retry.run}
-        />
-      </View>
+      <BubbleActions retry={retry} discard={discard} />
     </>
+  );
+}
+
+export function BubbleActions({ retry, discard }: BubbleActionsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.actions}>
+      {discard && <Button variant="subtle" label={t('common.discard')} onPress={discard.run} />}
+      <Button variant="link" label={t('common.retry')} isBusy={retry.isBusy} onPress={retry.run} />
+    </View>
   );
 }
 

@@ -2,6 +2,9 @@ import type { Conversation } from '@baton/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AttachPhotoButton } from '../photos/AttachPhotoButton';
+import { ComposerPhoto } from '../photos/ComposerPhoto';
+import { MAX_WHATSAPP_CAPTION_LENGTH } from '../rules/limits';
 import { useOrganizationState, useSession } from '../session/sessionContext';
 import { useAction } from '../session/useAction';
 import { clearComposer, selectComposer, updateComposer } from '../state/composers';
@@ -11,20 +14,31 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   const { t } = useTranslation();
   const { store, outbox } = useSession();
   const conversationId = conversation.id;
-  const { text } = useOrganizationState(state => selectComposer(state, conversationId));
+  const { text, photo } = useOrganizationState(state => selectComposer(state, conversationId));
+  const isWhatsAppCaption = photo !== undefined && conversation.channel_kind === 'whatsapp';
+
+  function removePhoto(): void {
+    updateComposer(store, conversationId, { photo: undefined });
+  }
 
   const send = useAction(async () => {
-    await outbox.enqueueMessage({ conversationId, body: text.trim() });
+    await outbox.enqueueMessage({ conversationId, body: text.trim(), photo });
+    removePhoto();
     clearComposer(store, conversationId, text);
   });
 
   return (
-    <ComposerInput
-      label={t('thread.composer.label')}
-      text={text}
-      onChangeText={newText => updateComposer(store, conversationId, { text: newText })}
-      canSend={text.trim() !== ''}
-      onSend={send.run}
-    />
+    <>
+      {photo && <ComposerPhoto photo={photo} onRemove={removePhoto} />}
+      <ComposerInput
+        label={t('thread.composer.label')}
+        text={text}
+        onChangeText={newText => updateComposer(store, conversationId, { text: newText })}
+        canSend={text.trim() !== '' || photo !== undefined}
+        onSend={send.run}
+        maxLength={isWhatsAppCaption ? MAX_WHATSAPP_CAPTION_LENGTH : undefined}
+        leading={<AttachPhotoButton conversationId={conversationId} />}
+      />
+    </>
   );
 }

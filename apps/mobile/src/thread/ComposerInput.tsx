@@ -16,6 +16,7 @@ interface ComposerInputProps {
   onSend: () => void;
   maxLength?: number;
   autoFocus?: boolean;
+  leading?: ReactNode;
 }
 
 /** A growing text field with a Send button. Text over `maxLength` is refused, never truncated. */
@@ -27,6 +28,7 @@ export function ComposerInput({
   onSend,
   maxLength = MAX_MESSAGE_LENGTH,
   autoFocus,
+  leading,
 }: ComposerInputProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -43,6 +45,7 @@ export function ComposerInput({
         </Text>
       )}
       <View style={styles.row}>
+        {leading}
         <View style={styles.field}>
           {/* An invisible copy of the text sets the field's height, also after it is cleared. */}
           <Text aria-hidden style={[styles.text, styles.sizer]}>

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { retryMessage } from '../api/messages';
+import { MessagePhoto } from '../photos/MessagePhoto';
 import { getFirstName } from '../rules/initials';
 import { useMemberName } from '../session/sessionContext';
 import { useRowMutation } from '../session/useRowMutation';
@@ -29,7 +30,8 @@ export const MessageBubble = memo(function MessageBubble({ message }: MessagePro
       author={author}
       copyText={body}
     >
-      <Text>{body}</Text>
+      {message.kind === 'image' && <MessagePhoto message={message} />}
+      {body !== '' && <Text>{body}</Text>}
       {isFailed ? (
         <MessageFailure message={message} />
       ) : (

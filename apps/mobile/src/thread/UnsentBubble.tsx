@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeErrorCode } from '../api/describeError';
+import { QueuedPhoto } from '../photos/QueuedPhoto';
+import { useUploadState } from '../photos/useUploadState';
 import { getFirstName } from '../rules/initials';
 import { useCurrentMember, useSession } from '../session/sessionContext';
 import { useAction } from '../session/useAction';
@@ -9,7 +11,7 @@ import type { OutboxEntry } from '../state/store';
 import { useConfirmation } from '../ui/confirmation';
 import { Text } from '../ui/Text';
 import { Bubble } from './Bubble';
-import { BubbleFailure } from './BubbleFailure';
+import { BubbleActions, BubbleFailure } from './BubbleFailure';
 import { BubbleStatus } from './BubbleStatus';
 
 export function UnsentBubble({ entry }: { entry: OutboxEntry }): ReactNode {
@@ -17,7 +19,8 @@ export function UnsentBubble({ entry }: { entry: OutboxEntry }): ReactNode {
   const { outbox } = useSession();
   const requestConfirmation = useConfirmation();
   const author = { label: getFirstName(useCurrentMember().display_name) };
-  const { clientId, body, failureCode } = entry;
+  const { clientId, body, photo, failureCode } = entry;
+  const hasUploadFailed = useUploadState(photo)?.status === 'failed';
 
   const retry = useAction(() => outbox.retryEntry(clientId));
   const discard = useAction(async () => {
@@ -39,11 +42,20 @@ export function UnsentBubble({ entry }: { entry: OutboxEntry }): ReactNode {
       author={author}
       copyText={body}
     >
-      <Text>{body}</Text>
+      {photo && <QueuedPhoto photo={photo} />}
+      {body !== '' && <Text>{body}</Text>}
       {failureCode ? (
         <BubbleFailure reason={describeErrorCode(failureCode, t)} retry={retry} discard={discard} />
       ) : (
         <BubbleStatus timestamp={entry.createdAt} status="queued" />
+      )}
+      {hasUploadFailed && !failureCode && (
+        <>
+          <Text variant="detail" color="textMuted">
+            {t('photos.upload.failed')}
+          </Text>
+          <BubbleActions retry={retry} discard={discard} />
+        </>
       )}
     </Bubble>
   );

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DarkScreen } from '../photos/DarkScreen';
+import { computeContainSize, getAspectRatio } from '../photos/geometry';
+import { usePanZoom } from '../photos/usePanZoom';
+import { useStageSize } from '../photos/useStageSize';
+import { ZoomButtons } from '../photos/ZoomButtons';
+import { ZoomStage } from '../photos/ZoomStage';
+import type { ScreenProps } from '../routes/routes';
+import { useStoredRow } from '../session/sessionContext';
+import { BottomBar } from '../ui/BottomBar';
+import { EmptyState } from '../ui/EmptyState';
+import { StackHeader } from '../ui/StackHeader';
+import { Text } from '../ui/Text';
+
+export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactNode {
+  const { image, messageId = null } = route.params;
+  const { t } = useTranslation();
+  const message = useStoredRow('messages', messageId);
+  const conversation = useStoredRow('conversations', message?.conversation_id ?? null);
+  const [stage, handleStageLayout] = useStageSize();
+  const content = computeContainSize(getAspectRatio(image), stage);
+  const panZoom = usePanZoom({ content, viewport: stage }, stage);
+
+  if (messageId && !(conversation && message?.attachment)) {
+    return (
+      <DarkScreen>
+        <StackHeader title={t('photos.photo')} />
+        <EmptyState
+          icon="image-off-outline"
+          tone="neutral"
+          title={t('common.notFound.title')}
+          message={t('common.notFound.message')}
+        />
+      </DarkScreen>
+    );
+  }
+  return (
+    <DarkScreen>
+      <StackHeader
+        title={t('photos.photo')}
+        trailing={<ZoomButtons onZoom={panZoom.multiplyScale} />}
+      />
+      <ZoomStage uri={image.uri} panZoom={panZoom} onLayout={handleStageLayout} />
+      {message?.body ? (
+        <BottomBar>
+          <Text numberOfLines={4}>{message.body}</Text>
+        </BottomBar>
+      ) : null}
+    </DarkScreen>
+  );
+}
