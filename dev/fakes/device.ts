@@ -18,7 +18,7 @@ export interface FakeDevice extends Device {
   network: FakeNetwork;
 }
 
-export function createFakeDevice(disk: FakeDisk = {}): FakeDevice {
+export function createFakeDevice(disk: FakeDisk = {}, fetchFile = fetch): FakeDevice {
   const clipboardText = createObservable('');
   const network = createFakeNetwork();
   return {
@@ -27,7 +27,7 @@ export function createFakeDevice(disk: FakeDisk = {}): FakeDevice {
     camera: createFakeCamera(),
     clipboard: { copyText: clipboardText.setState, getText: clipboardText.getState },
     clock: createFakeClock(),
-    files: createFakeFiles(disk, network),
+    files: createFakeFiles(disk, network, fetchFile),
     imageEditor: createFakeImageEditor(),
     lifecycle: createObservable<LifecycleState>('active'),
     network,

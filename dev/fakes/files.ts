@@ -4,18 +4,26 @@ import type { FakeNetwork } from './network';
 import { createFakeStorage, type FakeDisk } from './storage';
 
 /** A file's URI is a data URL of its content. */
-export function createFakeFiles(disk: FakeDisk, network: FakeNetwork): DeviceFiles {
+export function createFakeFiles(
+  disk: FakeDisk,
+  network: FakeNetwork,
+  fetchFile: typeof fetch
+): DeviceFiles {
+  const fetchIfOnline: typeof fetch = (...args) =>
+    network.hasNetwork()
+      ? fetchFile(...args)
+      : Promise.reject(new Error('The device has no network.'));
   return {
     // In memory, because downloads would exceed the quota of the preview's localStorage.
-    downloads: createFakeDirectory({}, 'downloads', network),
-    unsentPhotos: createFakeDirectory(disk, 'unsent-photos', network),
+    downloads: createFakeDirectory({}, 'downloads', fetchIfOnline),
+    unsentPhotos: createFakeDirectory(disk, 'unsent-photos', fetchIfOnline),
   };
 }
 
 function createFakeDirectory(
   disk: FakeDisk,
   directoryName: string,
-  network: FakeNetwork
+  fetchFile: typeof fetch
 ): FileDirectory {
   const storage = createFakeStorage(disk, directoryName);
 
@@ -42,9 +50,9 @@ function createFakeDirectory(
     },
 
     async downloadFile({ url, headers, signal }, name) {
-      const response = network.hasNetwork() ? await fetch(url, { headers, signal }) : null;
-      if (response?.status !== 200) {
-        throw new Error(`The download failed with status ${String(response?.status)}.`);
+      const response = await fetchFile(url, { headers, signal });
+      if (response.status !== 200) {
+        throw new Error(`The download failed with status ${response.status}.`);
       }
       const bytes = new Uint8Array(await response.arrayBuffer());
       const base64 = btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''));

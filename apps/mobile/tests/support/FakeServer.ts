@@ -1,7 +1,7 @@
 import { AxiosError } from 'axios';
 
 import type { SocketOptions, Transport } from '../../src/api/transport';
-import { buildMessage } from './builders';
+import { buildAttachment, buildMessage } from './builders';
 
 /** Throw it from a route's handler. A null `status` drops the response. */
 export class HttpFailure extends Error {
@@ -30,6 +30,7 @@ export class FakeServer implements Transport {
   constructor() {
     this.setRoute('GET /events', request => this.listEvents(request));
     this.setRoute('GET /conversations/counts', () => ({}));
+    this.setRoute('POST /attachments', () => buildAttachment());
     this.setRoute('POST /messages', request => this.storeMessage(request));
   }
 
@@ -66,6 +67,10 @@ export class FakeServer implements Transport {
       direction: 'outbound',
       author_kind: 'member',
       status: 'sent',
+      ...(body.attachment_id && {
+        kind: 'image',
+        attachment: buildAttachment({ id: body.attachment_id }),
+      }),
     };
     const duplicate = this.listRows('messages').find(row => row.client_id === body.client_id);
     return duplicate ?? this.saveRow('messages', buildMessage(fields));
@@ -90,6 +95,11 @@ export class FakeServer implements Transport {
       throw new AxiosError(error.message, undefined, config, null, response);
     }
   };
+
+  /** Serves the fake device's downloads. */
+  fetchFile = jest.fn(() =>
+    Promise.resolve(new Response('file', { headers: { 'Content-Type': 'image/jpeg' } }))
+  );
 
   createSocket = (options: SocketOptions) => ({
     emit: (name, payload) => this.emittedEvents.push({ name, payload }),

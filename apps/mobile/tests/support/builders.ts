@@ -1,4 +1,4 @@
-import type { Conversation, Draft, Membership, Message } from '@baton/contracts';
+import type { Attachment, Conversation, Draft, Membership, Message } from '@baton/contracts';
 
 export const ORG_ID = 'org-a';
 
@@ -86,6 +86,19 @@ export function buildMessage(fields: Partial<Message> = {}): Message {
     external_id: null,
     status: 'delivered',
     failure_reason: null,
+    ...fields,
+  };
+}
+
+export function buildAttachment(fields: Partial<Attachment> = {}): Attachment {
+  return {
+    id: buildRecord().id,
+    mime: 'image/jpeg',
+    size_bytes: 4,
+    width: 40,
+    height: 30,
+    filename: null,
+    duration_ms: null,
     ...fields,
   };
 }

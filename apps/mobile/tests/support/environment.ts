@@ -12,7 +12,7 @@ export function createEnvironment(role = 'agent') {
   server.setRoute('GET /me/memberships', () => ({
     results: server.listRows('members').filter(row => row.user_id === CREDENTIALS.user_id),
   }));
-  return startProcess({ server, member, device: createFakeDevice() });
+  return startProcess({ server, member, device: createFakeDevice({}, server.fetchFile) });
 }
 
 export type Environment = ReturnType<typeof createEnvironment>;
@@ -26,7 +26,7 @@ export async function createSignedInEnvironment(role = 'agent') {
 
 /** Starts the app's process again from a copy of the disk, as after the system kills it. */
 export async function restartProcess(environment: Environment) {
-  const device = createFakeDevice({ ...environment.device.disk });
+  const device = createFakeDevice({ ...environment.device.disk }, environment.server.fetchFile);
   device.network.setHasNetwork(environment.device.network.hasNetwork());
   await getSession(environment)?.close();
   const restarted = startProcess({ ...environment, device });
