@@ -22,6 +22,7 @@ const APP_LAYERS = [
     'photos',
     'push',
     'review',
+    'savedReplies',
     'search',
     'tasks',
     'thread',

@@ -6,9 +6,10 @@ import { fetchPage, type Page } from './pages';
 export function fetchMessages(
   api: ApiClient,
   conversationId: string,
-  cursor: string | null
+  cursor: string | null,
+  range?: { until_id: string } | { after_id: string }
 ): Promise<Page<Message>> {
-  return fetchPage(api, '/messages', { conversation_id: conversationId }, cursor);
+  return fetchPage(api, '/messages', { conversation_id: conversationId, ...range }, cursor);
 }
 
 export function postMessage(api: ApiClient, request: SendMessageRequest): Promise<Message> {

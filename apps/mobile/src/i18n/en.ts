@@ -3,6 +3,8 @@ import common from './en/common.json';
 import errors from './en/errors.json';
 import inbox from './en/inbox.json';
 import photos from './en/photos.json';
+import savedReplies from './en/savedReplies.json';
+import search from './en/search.json';
 import settings from './en/settings.json';
 import thread from './en/thread.json';
 
@@ -12,6 +14,8 @@ export const en = {
   errors,
   inbox,
   photos,
+  savedReplies,
+  search,
   settings,
   thread,
 };

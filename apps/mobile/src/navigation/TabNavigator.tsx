@@ -9,10 +9,10 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TabParams } from '../routes/routes';
-import { InboxScreen } from '../screens/InboxScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { Icon, type IconName } from '../ui/Icon';
 import { useColors } from '../ui/theme';
+import { InboxNavigator } from './InboxNavigator';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -34,7 +34,7 @@ export function TabNavigator(): ReactNode {
     >
       <Tabs.Screen
         name="Inbox"
-        component={InboxScreen}
+        component={InboxNavigator}
         options={buildTabOptions(t('inbox.title'), 'inbox')}
       />
       <Tabs.Screen

@@ -12,9 +12,15 @@ export type TabParams = {
   Settings: undefined;
 };
 
+export type InboxStackParams = {
+  Conversations: undefined;
+  Search: undefined;
+};
+
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Thread: { conversationId: string };
+  /** `messageId` opens the thread at that message instead of the latest. */
+  Thread: { conversationId: string; messageId?: string };
   CropPhoto: { conversationId: string; image: ImageParam };
   PhotoViewer: { image: ImageParam; messageId?: string };
   SwitchOrganization: undefined;

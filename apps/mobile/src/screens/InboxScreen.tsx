@@ -5,6 +5,7 @@ import { ConversationList } from '../inbox/ConversationList';
 import { InboxFilterBar } from '../inbox/InboxFilterBar';
 import { InboxFilterSheet } from '../inbox/InboxFilterSheet';
 import { DEFAULT_INBOX_QUERY, hasExtraFilters } from '../inbox/inboxList';
+import { InboxSearchButton } from '../search/InboxSearchButton';
 import { OfflineBanner } from '../session/OfflineBanner';
 import { TabHeader } from '../session/TabHeader';
 import { IconButton } from '../ui/IconButton';
@@ -27,6 +28,7 @@ export function InboxScreen(): ReactNode {
           />
         }
       />
+      <InboxSearchButton />
       <InboxFilterBar query={query} onChange={setQuery} />
       <OfflineBanner />
       <ConversationList query={query} onClearFilters={() => setQuery(DEFAULT_INBOX_QUERY)} />

@@ -18,7 +18,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
   return (
     <Screen>
       {row ? (
-        <ThreadView key={row.id} conversation={row} />
+        <ThreadView key={row.id} conversation={row} messageId={route.params.messageId} />
       ) : (
         <>
           <StackHeader />

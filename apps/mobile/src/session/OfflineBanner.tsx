@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../ui/Banner';
 import { useIsOffline } from './sessionContext';
 
-export function OfflineBanner(): ReactNode {
+export function OfflineBanner({ detail }: { detail?: string }): ReactNode {
   const { t } = useTranslation();
   return (
     useIsOffline() && (
@@ -12,7 +12,7 @@ export function OfflineBanner(): ReactNode {
         icon="cloud-off-outline"
         tone="neutral"
         label={t('common.offline.label')}
-        detail={t('common.offline.detail')}
+        detail={detail ?? t('common.offline.detail')}
       />
     )
   );

@@ -1,10 +1,10 @@
 import { getCreationKey, sortByKey } from '../rules/sortKey';
+import type { OrganizationState } from '../state/store';
 import {
   buildRowChanges,
   type ResourceName,
   type Row,
   type RowChange,
-  type RowState,
   selectTable,
 } from '../state/tables';
 
@@ -16,7 +16,7 @@ const MAX_THREAD_ROW_COUNT = 60;
 const THREAD_RESOURCES = ['messages', 'drafts', 'mode_changes'] as const;
 
 /** Returns the rows to keep on disk, under one key per table and one key per thread. */
-export function selectCacheContents(state: RowState): Map<string, RowChange[]> {
+export function selectCacheContents(state: OrganizationState): Map<string, RowChange[]> {
   const contents = new Map<string, RowChange[]>();
 
   for (const resource of Object.keys(state.tables) as ResourceName[]) {
@@ -31,7 +31,11 @@ export function selectCacheContents(state: RowState): Map<string, RowChange[]> {
 
   const threadRows = THREAD_RESOURCES.flatMap(resource =>
     Array.from(selectTable(state, resource).values(), row => ({ resource, row_id: row.id, row }))
-  );
+  ).filter(({ resource, row }) => {
+    // Rows that a search result loaded would be restored with an invisible gap after them.
+    const boundaryKey = state.listRanges[`${resource}/${row.conversation_id}`]?.boundaryKey;
+    return !boundaryKey || getCreationKey(row) >= boundaryKey;
+  });
   const maxKeyCount = contents.size + MAX_THREAD_COUNT;
   for (const change of sortByKey(threadRows, ({ row }) => getCreationKey(row), 'descending')) {
     const key = `thread/${change.row.conversation_id}`;

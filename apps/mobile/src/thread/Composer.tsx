@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AttachPhotoButton } from '../photos/AttachPhotoButton';
 import { ComposerPhoto } from '../photos/ComposerPhoto';
 import { MAX_WHATSAPP_CAPTION_LENGTH } from '../rules/limits';
+import { SavedReplyPicker } from '../savedReplies/SavedReplyPicker';
 import { useOrganizationState, useSession } from '../session/sessionContext';
 import { useAction } from '../session/useAction';
 import { clearComposer, selectComposer, updateComposer } from '../state/composers';
@@ -29,6 +30,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
 
   return (
     <>
+      <SavedReplyPicker conversation={conversation} text={text} />
       {photo && <ComposerPhoto photo={photo} onRemove={removePhoto} />}
       <ComposerInput
         label={t('thread.composer.label')}

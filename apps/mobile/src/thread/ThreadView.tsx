@@ -11,11 +11,16 @@ import { BottomBar } from '../ui/BottomBar';
 import { ModeBanner } from './ModeBanner';
 import { ThreadFooter } from './ThreadFooter';
 import { ThreadHeader } from './ThreadHeader';
-import { Timeline } from './Timeline';
+import { ThreadHistory } from './ThreadHistory';
 import { useMarkRead } from './useMarkRead';
 import { usePendingDraft } from './usePendingDraft';
 
-export function ThreadView({ conversation }: { conversation: Conversation }): ReactNode {
+interface ThreadViewProps {
+  conversation: Conversation;
+  messageId?: string;
+}
+
+export function ThreadView({ conversation, messageId }: ThreadViewProps): ReactNode {
   const insets = useSafeAreaInsets();
   const pendingDraft = usePendingDraft(conversation.id);
   const isEditingDraft = useOrganizationState(
@@ -34,8 +39,9 @@ export function ThreadView({ conversation }: { conversation: Conversation }): Re
       <ModeBanner conversation={conversation} />
       <OfflineBanner />
       <View style={styles.fill}>
-        <Timeline
+        <ThreadHistory
           conversationId={conversation.id}
+          messageId={messageId}
           draft={isEditingDraft ? undefined : pendingDraft}
         />
       </View>

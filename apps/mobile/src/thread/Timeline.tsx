@@ -1,4 +1,4 @@
-import type { Draft } from '@baton/contracts';
+import type { Draft, Message } from '@baton/contracts';
 import { spacing } from '@baton/design';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
@@ -9,56 +9,62 @@ import { useShallow } from 'zustand/react/shallow';
 import { ListPlaceholder } from '../session/PagedListView';
 import { PageStatus } from '../session/PageStatus';
 import { useOrganizationState } from '../session/sessionContext';
-import { usePagedList } from '../session/usePagedList';
+import { type PagedList, usePagedList } from '../session/usePagedList';
 import { EmptyState } from '../ui/EmptyState';
 import { DraftCard } from './DraftCard';
+import { MatchHighlight } from './MatchHighlight';
 import { MessageBubble } from './MessageBubble';
-import { defineMessageList, defineModeChangeList } from './threadLists';
+import { defineModeChangeList } from './threadLists';
 import { buildTimelineItems, type HistoryItem, type TimelineItem } from './timelineItems';
 import { DaySeparator, ModeChangeLine } from './TimelineLines';
 import { UnsentBubble } from './UnsentBubble';
-import { useTimelineScroll } from './useTimelineScroll';
+import { getOldestLoadedTime, useListCoverage } from './useListCoverage';
+import { type TimelineAnchor, useTimelineScroll } from './useTimelineScroll';
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
 interface TimelineProps {
   conversationId: string;
+  messages: PagedList<Message>;
   draft: Draft | undefined;
+  anchor?: TimelineAnchor;
 }
 
-export function Timeline({ conversationId, draft }: TimelineProps): ReactNode {
+export function Timeline({ conversationId, messages, draft, anchor }: TimelineProps): ReactNode {
   const { t } = useTranslation();
-  const messages = usePagedList(useMemo(() => defineMessageList(conversationId), [conversationId]));
   const modeChanges = usePagedList(
     useMemo(() => defineModeChangeList(conversationId), [conversationId])
   );
   const unsent = useOrganizationState(
     useShallow(state => state.outbox.filter(entry => entry.conversationId === conversationId))
   );
-  const scrollProps = useTimelineScroll(unsent.length);
+  useListCoverage(modeChanges, messages);
 
+  // Anything outside these bounds would be drawn without the messages around it.
+  const oldestTime = getOldestLoadedTime(messages);
+  const lastItemKey = anchor?.newerMessages.hasMore ? messages.rows[0]?.id : undefined;
   const items = useMemo(() => {
     const history: HistoryItem[] = [
       ...messages.rows.map(row => ({ type: 'message', row }) as const),
       ...modeChanges.rows.map(row => ({ type: 'modeChange', row }) as const),
     ];
-    // Anything older would be drawn without the messages around it.
-    const oldestTime = messages.hasMore
-      ? (messages.rows.at(-1)?.created_at.slice(0, -1) ?? '')
-      : '';
-    return buildTimelineItems(
+    const allItems = buildTimelineItems(
       history.filter(({ row }) => row.created_at >= oldestTime),
       unsent,
       draft
     );
-  }, [messages.rows, messages.hasMore, modeChanges.rows, unsent, draft]);
+    return lastItemKey
+      ? allItems.slice(0, allItems.findIndex(item => item.key === lastItemKey) + 1)
+      : allItems;
+  }, [messages.rows, oldestTime, lastItemKey, modeChanges.rows, unsent, draft]);
+  const scrollProps = useTimelineScroll(items, unsent.length, anchor);
 
-  function loadOlderHistory(): void {
-    messages.loadMore();
-    modeChanges.loadMore();
+  function renderAnchoredItem({ item }: { item: TimelineItem }): ReactElement {
+    const element = renderItem({ item });
+    return item.key === anchor?.messageId ? <MatchHighlight>{element}</MatchHighlight> : element;
   }
 
-  if (messages.rows.length === 0 && unsent.length === 0) {
+  if (messages.rows.length === 0 && (unsent.length === 0 || anchor)) {
     const emptyState = (
       <EmptyState
         icon="forum-outline"
@@ -72,12 +78,14 @@ export function Timeline({ conversationId, draft }: TimelineProps): ReactNode {
     <FlashList
       {...scrollProps}
       data={items}
-      renderItem={renderItem}
+      renderItem={anchor ? renderAnchoredItem : renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onStartReached={loadOlderHistory}
+      onStartReached={messages.loadMore}
+      onEndReached={anchor?.newerMessages.loadMore}
       ListHeaderComponent={<PageStatus list={messages} />}
+      ListFooterComponent={anchor && <PageStatus list={anchor.newerMessages} />}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

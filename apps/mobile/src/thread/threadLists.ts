@@ -16,6 +16,31 @@ export function defineMessageList(conversationId: string): ListDefinition<'messa
   };
 }
 
+/** Pages from `messageId` towards the oldest message. */
+export function defineMessageListUntil(
+  conversationId: string,
+  messageId: string
+): ListDefinition<'messages'> {
+  return {
+    ...defineMessageList(conversationId),
+    key: `messages_until/${messageId}`,
+    fetchPage: (api, cursor) => fetchMessages(api, conversationId, cursor, { until_id: messageId }),
+  };
+}
+
+/** Pages from `messageId` towards the latest message. */
+export function defineMessageListAfter(
+  conversationId: string,
+  messageId: string
+): ListDefinition<'messages'> {
+  return {
+    ...defineMessageList(conversationId),
+    key: `messages_after/${messageId}`,
+    fetchPage: (api, cursor) => fetchMessages(api, conversationId, cursor, { after_id: messageId }),
+    order: 'ascending',
+  };
+}
+
 export function defineModeChangeList(conversationId: string): ListDefinition<'mode_changes'> {
   return {
     key: `mode_changes/${conversationId}`,

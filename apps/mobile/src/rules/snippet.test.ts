@@ -1,0 +1,13 @@
+import { formatSnippet } from './snippet';
+
+it('keeps a text whose match is near its start', () => {
+  expect(formatSnippet('Do you sell\nolive trees?', 'OLIV')).toBe('Do you sell olive trees?');
+});
+
+it('cuts whole words before a later match', () => {
+  expect(formatSnippet('Hola, necesitamos dos olivos grandes', 'OLIV')).toBe('…dos olivos grandes');
+});
+
+it('never cuts inside an emoji', () => {
+  expect(formatSnippet(`${'🌿'.repeat(20)}!olive`, 'OLIV')).toBe(`…${'🌿'.repeat(13)}!olive`);
+});

@@ -1,0 +1,47 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ConversationRowLayout } from '../inbox/ConversationRowLayout';
+import { usePreviewText } from '../inbox/usePreviewText';
+import { formatCustomerName } from '../rules/customerName';
+import { formatSnippet } from '../rules/snippet';
+import { useCustomerName, useStoredRow } from '../session/sessionContext';
+import { Text } from '../ui/Text';
+import { HighlightedText } from './HighlightedText';
+import { getMatchTime, type SearchMatch } from './searchItems';
+
+interface SearchResultRowProps {
+  match: SearchMatch;
+  pattern: string;
+}
+
+export const SearchResultRow = memo(function SearchResultRow({
+  match,
+  pattern,
+}: SearchResultRowProps): ReactNode {
+  const { t } = useTranslation();
+  const conversation = useStoredRow('conversations', match.conversation.id) ?? match.conversation;
+  const phone = conversation.customer_phone;
+  const name = formatCustomerName(useCustomerName(conversation), phone, t);
+  const previewText = usePreviewText(conversation);
+  const { message } = match;
+  const detail = message ? formatSnippet(message.snippet, pattern) : phone;
+
+  return (
+    <ConversationRowLayout
+      conversation={conversation}
+      messageId={message?.id}
+      title={message ? name : <HighlightedText text={name} pattern={pattern} />}
+      timestamp={getMatchTime(match)}
+    >
+      <Text color="textSubtle" numberOfLines={1} style={styles.detail}>
+        {detail ? <HighlightedText text={detail} pattern={pattern} /> : previewText}
+      </Text>
+    </ConversationRowLayout>
+  );
+});
+
+const styles = StyleSheet.create({
+  detail: { flex: 1 },
+});

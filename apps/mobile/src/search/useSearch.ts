@@ -1,0 +1,78 @@
+import type { SearchResult } from '@baton/contracts';
+import { useCallback, useMemo, useRef, useState } from 'react';
+
+import { searchConversations } from '../api/search';
+import { parseSearchQuery, SEARCH_DEBOUNCE_MS } from '../rules/searchQuery';
+import { useIsOffline, useSession } from '../session/sessionContext';
+import { fetchConsistently, useLoader } from '../session/useLoader';
+import { mergeRows } from '../state/store';
+import { useDebouncedValue } from '../ui/useDebouncedValue';
+import { searchCachedRows } from './searchCachedRows';
+
+export interface ResultSet {
+  query: string;
+  results: SearchResult[];
+  isFromCache: boolean;
+}
+
+export interface Search {
+  hasQuery: boolean;
+  /** The previous query's results stay until those of the current one arrive. */
+  resultSet: ResultSet | null;
+  isLoading: boolean;
+  hasFailed: boolean;
+  retry: () => void;
+}
+
+/** Searches the server for the typed text, or the cached rows while it is unreachable. */
+export function useSearch(text: string): Search {
+  const { store } = useSession();
+  const isOffline = useIsOffline();
+  const typedQuery = parseSearchQuery(text);
+  const query = useDebouncedValue(typedQuery, SEARCH_DEBOUNCE_MS);
+  const hasQuery = typedQuery !== '' && query !== '';
+  const { serverResultSet, error, retry } = useServerSearch(hasQuery ? query : '');
+
+  const isUnanswered = hasQuery && serverResultSet?.query !== query;
+  const usesCache = isUnanswered && (isOffline || error === 'offline');
+  const cachedResultSet = useMemo(
+    () =>
+      usesCache
+        ? { query, results: searchCachedRows(store.getState(), query), isFromCache: true }
+        : null,
+    [usesCache, store, query]
+  );
+
+  return {
+    hasQuery,
+    resultSet: cachedResultSet ?? serverResultSet,
+    isLoading: isUnanswered && !usesCache && error === null,
+    hasFailed: isUnanswered && !usesCache && error !== null,
+    retry,
+  };
+}
+
+function useServerSearch(
+  query: string
+): ReturnType<typeof useLoader> & { serverResultSet: ResultSet | null } {
+  const session = useSession();
+  const [serverResultSet, setServerResultSet] = useState<ResultSet | null>(null);
+  const requestCount = useRef(0);
+
+  if (query === '' && serverResultSet !== null) {
+    setServerResultSet(null);
+  }
+
+  const loadResults = useCallback(async () => {
+    requestCount.current += 1;
+    const requestNumber = requestCount.current;
+    const results = await fetchConsistently(session, api => searchConversations(api, query));
+    if (requestNumber === requestCount.current) {
+      const conversations = results.map(result => result.conversation);
+      mergeRows(session.store, 'conversations', conversations);
+      setServerResultSet({ query, results, isFromCache: false });
+    }
+  }, [session, query]);
+
+  return { serverResultSet, ...useLoader(loadResults, query !== '') };
+}
