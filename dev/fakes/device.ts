@@ -1,7 +1,9 @@
 import type { Clipboard } from '@baton/mobile/src/native/clipboard';
 import type { Device } from '@baton/mobile/src/native/device';
 import type { LifecycleState } from '@baton/mobile/src/native/lifecycle';
+import type { DurationLike } from 'luxon';
 
+import { createFakeBiometrics, type FakeBiometrics } from './biometrics';
 import { createFakeCamera, createFakeImageEditor, type FakeCamera } from './camera';
 import { createFakeClock, type FakeClock } from './clock';
 import { createFakeFiles } from './files';
@@ -11,6 +13,9 @@ import { createFakeSecureStorage, createFakeStorage, type FakeDisk } from './sto
 
 export interface FakeDevice extends Device {
   disk: FakeDisk;
+  /** Leaves the app, shifts the clock by `duration`, and returns to the app. */
+  simulateBackground: (duration: DurationLike) => void;
+  biometrics: FakeBiometrics;
   camera: FakeCamera;
   clipboard: Clipboard & { getText: () => string };
   clock: FakeClock;
@@ -20,16 +25,24 @@ export interface FakeDevice extends Device {
 
 export function createFakeDevice(disk: FakeDisk = {}, fetchFile = fetch): FakeDevice {
   const clipboardText = createObservable('');
-  const network = createFakeNetwork();
+  const network = createFakeNetwork(disk);
+  const clock = createFakeClock();
+  const lifecycle = createObservable<LifecycleState>('active');
   return {
     name: 'Browser preview',
     disk,
+    simulateBackground(duration) {
+      lifecycle.setState('background');
+      clock.shiftTime(duration);
+      lifecycle.setState('active');
+    },
+    biometrics: createFakeBiometrics(),
     camera: createFakeCamera(),
     clipboard: { copyText: clipboardText.setState, getText: clipboardText.getState },
-    clock: createFakeClock(),
+    clock,
     files: createFakeFiles(disk, network, fetchFile),
     imageEditor: createFakeImageEditor(),
-    lifecycle: createObservable<LifecycleState>('active'),
+    lifecycle,
     network,
     secureStorage: createFakeSecureStorage(disk),
     storage: {

@@ -5,11 +5,14 @@ import { createAccount } from '@baton/mobile/src/session/account';
 import { createRoot } from 'react-dom/client';
 
 import { createFakeDevice } from '../fakes/device';
+import { bindTransportToNetwork } from '../fakes/transport';
+import { DevicePanel } from './panel/DevicePanel';
 import { browserPhotoSources, canvasImageEditor } from './browserPhotos';
 
 const rootElement = document.getElementById('app');
-if (!rootElement) {
-  throw new Error('index.html has no element with id "app".');
+const panelElement = document.getElementById('device');
+if (!rootElement || !panelElement) {
+  throw new Error('index.html needs elements with the ids "app" and "device".');
 }
 
 const device = createFakeDevice(localStorage);
@@ -21,9 +24,10 @@ window.addEventListener('pagehide', () => device.lifecycle.setState('background'
 
 const account = createAccount({
   device,
-  transport: networkTransport,
+  transport: bindTransportToNetwork(networkTransport, device.network),
   allowsHttp: true,
   defaultServerUrl: rootElement.dataset.serverUrl,
 });
 
 createRoot(rootElement).render(<App account={account} device={device} />);
+createRoot(panelElement).render(<DevicePanel device={device} />);

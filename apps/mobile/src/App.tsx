@@ -8,8 +8,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import { i18n } from './i18n/i18n';
+import { LockGate } from './lock/LockGate';
 import { type Device, DeviceContext } from './native/device';
 import { RootNavigator } from './navigation/RootNavigator';
+import { LockScreen } from './screens/LockScreen';
 import type { Account } from './session/account';
 import { AccountContext } from './session/accountContext';
 import { ThemeContext } from './ui/theme';
@@ -34,7 +36,9 @@ export function App({ account, device }: AppProps): ReactNode {
             <ThemeContext value={themeName}>
               <DeviceContext value={device}>
                 <AccountContext value={account}>
-                  <RootNavigator />
+                  <LockGate lockScreen={<LockScreen />}>
+                    <RootNavigator />
+                  </LockGate>
                 </AccountContext>
               </DeviceContext>
             </ThemeContext>

@@ -29,6 +29,10 @@ export function verifyPassword(api: ApiClient, request: PasswordSignInRequest): 
   return postJson(api, '/auth/password', request);
 }
 
+export async function confirmPassword(api: ApiClient, password: string): Promise<void> {
+  await api.post('/auth/confirm-password', { password });
+}
+
 export async function revokeSession(api: ApiClient): Promise<void> {
   await api.post('/auth/sign-out');
 }

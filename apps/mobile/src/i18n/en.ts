@@ -5,6 +5,7 @@ import inbox from './en/inbox.json';
 import photos from './en/photos.json';
 import savedReplies from './en/savedReplies.json';
 import search from './en/search.json';
+import lock from './en/lock.json';
 import settings from './en/settings.json';
 import thread from './en/thread.json';
 
@@ -16,6 +17,7 @@ export const en = {
   photos,
   savedReplies,
   search,
+  lock,
   settings,
   thread,
 };

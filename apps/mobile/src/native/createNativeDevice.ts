@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { systemBiometrics } from './biometrics';
 import { systemCamera } from './camera';
 import { systemClipboard } from './clipboard';
 import { systemClock } from './clock';
@@ -14,6 +15,7 @@ import { createDeviceStorage } from './storage';
 export function createNativeDevice(): Device {
   return {
     name: Platform.OS === 'android' ? Platform.constants.Model : `iOS ${Platform.Version}`,
+    biometrics: systemBiometrics,
     camera: systemCamera,
     clipboard: systemClipboard,
     clock: systemClock,

@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 
 import { useRequiredContext } from '../ui/useRequiredContext';
+import type { Biometrics } from './biometrics';
 import type { Camera } from './camera';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
@@ -15,6 +16,7 @@ import type { DeviceStorage } from './storage';
 export interface Device {
   /** Identifies this device in the console's list of sessions. */
   name: string;
+  biometrics: Biometrics;
   camera: Camera;
   clipboard: Clipboard;
   clock: Clock;

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppearanceRow } from '../account/AppearanceRow';
 import { useSignOut } from '../account/useSignOut';
+import { LockRow } from '../lock/LockRow';
 import { useStackNavigation } from '../routes/useStackNavigation';
 import { useAccountState } from '../session/accountContext';
 import { useCurrentMember, useMembership } from '../session/sessionContext';
@@ -56,6 +57,7 @@ export function SettingsScreen(): ReactNode {
 
         <SectionLabel label={t('settings.device')} />
         <Card>
+          <LockRow />
           <AppearanceRow />
         </Card>
 

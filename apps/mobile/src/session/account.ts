@@ -15,6 +15,7 @@ import {
   readAccount,
   writeAccount,
 } from './accountStorage';
+import { type AppLock, createAppLock } from './appLock';
 import { openOrganizationSession, type OrganizationSession } from './organizationSession';
 import { createPreferences, type Preferences } from './preferences';
 
@@ -41,6 +42,7 @@ interface AccountOptions {
 export interface Account extends Pick<AccountOptions, 'transport' | 'allowsHttp'> {
   store: StoreApi<AccountState>;
   preferences: Preferences;
+  lock: AppLock;
   /** Returns a client for calls that name no organization. */
   createClient: (token?: string) => ApiClient;
   signIn: (credentials: Session) => Promise<void>;
@@ -232,6 +234,7 @@ export function createAccount({
   return {
     store,
     preferences,
+    lock: createAppLock({ device, preferences, accountStore: store }),
     transport,
     allowsHttp,
     createClient,

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useRequiredContext } from '../ui/useRequiredContext';
 import type { Account, AccountState } from './account';
+import type { LockStatus } from './appLock';
 import type { PreferenceValues } from './preferences';
 
 export const AccountContext = createContext<Account | null>(null);
@@ -19,4 +20,8 @@ export function usePreference<Name extends keyof PreferenceValues>(
   name: Name
 ): PreferenceValues[Name] {
   return useStore(useAccount().preferences.store, values => values[name]);
+}
+
+export function useLockStatus(): LockStatus {
+  return useStore(useAccount().lock.store, state => state.status);
 }

@@ -10,6 +10,7 @@ export interface PreferenceValues {
   /** Empty until the member enters an address. */
   serverUrl: string;
   appearance: 'system' | ThemeName;
+  isLockEnabled: boolean;
 }
 
 export interface Preferences {
@@ -22,6 +23,7 @@ export function createPreferences(storage: KeyValueStorage, defaultServerUrl: st
   const store = createStore<PreferenceValues>(() => ({
     serverUrl: defaultServerUrl,
     appearance: 'system',
+    isLockEnabled: false,
   }));
 
   return {

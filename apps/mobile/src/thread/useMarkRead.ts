@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 
 import { markConversationRead } from '../api/conversations';
 import { useLifecycleState } from '../native/useLifecycleState';
+import { useLockStatus } from '../session/accountContext';
 import { useSession } from '../session/sessionContext';
 import { useLoader } from '../session/useLoader';
 import { mergeRows } from '../state/store';
@@ -11,7 +12,8 @@ import { mergeRows } from '../state/store';
 /** Whether the member can see the calling screen right now. */
 export function useIsScreenVisible(): boolean {
   const isFocused = useIsFocused();
-  return useLifecycleState() === 'active' && isFocused;
+  const isUnlocked = useLockStatus() === 'unlocked';
+  return useLifecycleState() === 'active' && isFocused && isUnlocked;
 }
 
 /** Clears the team's unread count while the thread is visible. */

@@ -1,4 +1,5 @@
 import { createFakeDevice } from '../../../../dev/fakes/device';
+import { bindTransportToNetwork } from '../../../../dev/fakes/transport';
 import { createAccount } from '../../src/session/account';
 import { buildMembership } from './builders';
 import { FakeServer } from './FakeServer';
@@ -27,7 +28,6 @@ export async function createSignedInEnvironment(role = 'agent') {
 /** Starts the app's process again from a copy of the disk, as after the system kills it. */
 export async function restartProcess(environment: Environment) {
   const device = createFakeDevice({ ...environment.device.disk }, environment.server.fetchFile);
-  device.network.setHasNetwork(environment.device.network.hasNetwork());
   await getSession(environment)?.close();
   const restarted = startProcess({ ...environment, device });
   await advanceTime(0);
@@ -52,7 +52,7 @@ export function createDeferred() {
 function startProcess({ server, member, device }) {
   const account = createAccount({
     device,
-    transport: server,
+    transport: bindTransportToNetwork(server, device.network),
     allowsHttp: false,
     defaultServerUrl: 'https://inbox.example.com',
   });

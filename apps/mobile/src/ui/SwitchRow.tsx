@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { useColors } from './theme';
+
+interface SwitchRowProps {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          thumbColor={colors.onChannel}
+          trackColor={{ false: colors.textSubtle, true: colors.accent }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { buildTokenStyleSheet } from '@baton/design/src/css';
+import type { ReactNode } from 'react';
+
+import type { FakeDevice } from '../../fakes/device';
+import { BiometricPrompt, BiometricsSection } from './BiometricsSection';
+import { SystemSection } from './SystemSection';
+
+/** Drives the device fakes. Its styles are in index.html. */
+export function DevicePanel({ device }: { device: FakeDevice }): ReactNode {
+  return (
+    <>
+      <style>{buildTokenStyleSheet()}</style>
+      <aside aria-label="Simulated device">
+        <h2>Simulated device</h2>
+        <SystemSection device={device} />
+        <BiometricsSection device={device} />
+      </aside>
+      <BiometricPrompt device={device} />
+    </>
+  );
+}
