@@ -137,7 +137,7 @@ export async function openOrganizationSession(
     abortController.abort();
     subscriptions.forEach(unsubscribe => unsubscribe());
     socket.disconnect();
-    await Promise.all([cache.close(), outbox.waitForWrites()]);
+    await Promise.all([cache.close(), outbox.waitForWrites(), attachments.waitForWrites()]);
   }
 
   return { membership, api, store, events, outbox, attachments, photoUploads, socket, close };

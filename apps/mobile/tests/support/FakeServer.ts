@@ -82,6 +82,8 @@ export class FakeServer implements Transport {
       params: config.params ?? {},
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       orgId: config.headers['X-Organization-Id'],
+      signal: config.signal,
+      onUploadProgress: config.onUploadProgress,
     };
     this.requests.push(request);
     try {
