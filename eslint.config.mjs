@@ -51,6 +51,8 @@ export default defineConfig(
     '**/build/',
     '**/Pods/',
     'server/staticfiles/',
+    'server/baton/webchat/static/widget/',
+    'dev/.data/',
     'e2e/test-results/',
     'packages/contracts/src/api.ts',
   ]),

@@ -5,7 +5,7 @@ import { runManagementCommand } from './python';
 
 /** Builds the widget and collects the static files, as a deployment does. */
 export async function prepareStaticFiles(configuration: StackConfiguration): Promise<void> {
-  await execa('npm', ['run', '--silent', 'build', '--workspace', '@baton/widget'], {
+  await execa('npm', ['run', '--silent', 'build:widget'], {
     cwd: ROOT_DIRECTORY,
     stderr: 'inherit',
   });
