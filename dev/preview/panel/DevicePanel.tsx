@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { FakeDevice } from '../../fakes/device';
 import { BiometricPrompt, BiometricsSection } from './BiometricsSection';
+import { CameraSection } from './CameraSection';
 import { SystemSection } from './SystemSection';
 
 /** Drives the device fakes. Its styles are in index.html. */
@@ -14,6 +15,7 @@ export function DevicePanel({ device }: { device: FakeDevice }): ReactNode {
         <h2>Simulated device</h2>
         <SystemSection device={device} />
         <BiometricsSection device={device} />
+        <CameraSection camera={device.camera} />
       </aside>
       <BiometricPrompt device={device} />
     </>
