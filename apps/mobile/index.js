@@ -8,13 +8,15 @@ import { name as appName } from './app.json';
 import { networkTransport } from './src/api/transport';
 import { App } from './src/App';
 import { createNativeDevice } from './src/native/createNativeDevice';
+import { createPushService } from './src/push/pushService';
 import { createAccount } from './src/session/account';
 
 const device = createNativeDevice();
 const account = createAccount({ device, transport: networkTransport, allowsHttp: __DEV__ });
+const push = createPushService(account, device);
 
 function Root() {
-  return <App account={account} device={device} />;
+  return <App account={account} device={device} push={push} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

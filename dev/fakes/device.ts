@@ -9,6 +9,7 @@ import { createFakeClock, type FakeClock } from './clock';
 import { createFakeFiles } from './files';
 import { createFakeNetwork, type FakeNetwork } from './network';
 import { createObservable, type Observable } from './observable';
+import { createFakePushGateway, type FakePushGateway } from './pushGateway';
 import { createFakeSecureStorage, createFakeStorage, type FakeDisk } from './storage';
 
 export interface FakeDevice extends Device {
@@ -21,6 +22,7 @@ export interface FakeDevice extends Device {
   clock: FakeClock;
   lifecycle: Observable<LifecycleState>;
   network: FakeNetwork;
+  push: FakePushGateway;
 }
 
 export function createFakeDevice(disk: FakeDisk = {}, fetchFile = fetch): FakeDevice {
@@ -44,6 +46,7 @@ export function createFakeDevice(disk: FakeDisk = {}, fetchFile = fetch): FakeDe
     imageEditor: createFakeImageEditor(),
     lifecycle,
     network,
+    push: createFakePushGateway(disk, lifecycle),
     secureStorage: createFakeSecureStorage(disk),
     storage: {
       settings: createFakeStorage(disk, 'settings'),

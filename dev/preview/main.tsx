@@ -1,6 +1,7 @@
 /** The preview's entry point: the phone app, with fakes in place of the device adapters. */
 import { networkTransport } from '@baton/mobile/src/api/transport';
 import { App } from '@baton/mobile/src/App';
+import { createPushService } from '@baton/mobile/src/push/pushService';
 import { createAccount } from '@baton/mobile/src/session/account';
 import { createRoot } from 'react-dom/client';
 
@@ -28,6 +29,7 @@ const account = createAccount({
   allowsHttp: true,
   defaultServerUrl: rootElement.dataset.serverUrl,
 });
+const push = createPushService(account, device);
 
-createRoot(rootElement).render(<App account={account} device={device} />);
+createRoot(rootElement).render(<App account={account} device={device} push={push} />);
 createRoot(panelElement).render(<DevicePanel device={device} />);

@@ -11,6 +11,8 @@ import { i18n } from './i18n/i18n';
 import { LockGate } from './lock/LockGate';
 import { type Device, DeviceContext } from './native/device';
 import { RootNavigator } from './navigation/RootNavigator';
+import { PushContext } from './push/pushContext';
+import type { PushService } from './push/pushService';
 import { LockScreen } from './screens/LockScreen';
 import type { Account } from './session/account';
 import { AccountContext } from './session/accountContext';
@@ -19,9 +21,10 @@ import { ThemeContext } from './ui/theme';
 interface AppProps {
   account: Account;
   device: Device;
+  push: PushService;
 }
 
-export function App({ account, device }: AppProps): ReactNode {
+export function App({ account, device, push }: AppProps): ReactNode {
   const appearance = useStore(account.preferences.store, values => values.appearance);
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeName = appearance === 'system' ? systemThemeName : appearance;
@@ -37,7 +40,9 @@ export function App({ account, device }: AppProps): ReactNode {
               <DeviceContext value={device}>
                 <AccountContext value={account}>
                   <LockGate lockScreen={<LockScreen />}>
-                    <RootNavigator />
+                    <PushContext value={push}>
+                      <RootNavigator />
+                    </PushContext>
                   </LockGate>
                 </AccountContext>
               </DeviceContext>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { FakeDevice } from '../../fakes/device';
 import { BiometricPrompt, BiometricsSection } from './BiometricsSection';
 import { CameraSection } from './CameraSection';
+import { NotificationsSection } from './NotificationsSection';
 import { SystemSection } from './SystemSection';
 
 /** Drives the device fakes. Its styles are in index.html. */
@@ -16,6 +17,7 @@ export function DevicePanel({ device }: { device: FakeDevice }): ReactNode {
         <SystemSection device={device} />
         <BiometricsSection device={device} />
         <CameraSection camera={device.camera} />
+        <NotificationsSection device={device} />
       </aside>
       <BiometricPrompt device={device} />
     </>

@@ -5,8 +5,9 @@ const REFUSED_RETRY_DELAY_MS = 5000;
 
 export interface SocketOptions {
   url: string;
-  auth: Record<string, string>;
-  onConnect: () => void;
+  /** Read again at each connection attempt. */
+  auth: object;
+  onConnect?: () => void;
   /** Also called after each failed connection attempt. */
   onDisconnect: () => void;
   onEvent: (name: string, payload: unknown) => void;
@@ -47,7 +48,7 @@ function createSocket({ url, auth, ...handlers }: SocketOptions): SocketConnecti
     clearTimeout(retryTimer);
   }
 
-  socket.on('connect', handlers.onConnect);
+  socket.on('connect', () => handlers.onConnect?.());
   socket.on('connect_error', handleFailure);
   socket.on('disconnect', handleFailure);
   socket.onAny(handlers.onEvent);

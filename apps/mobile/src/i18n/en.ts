@@ -3,6 +3,7 @@ import common from './en/common.json';
 import errors from './en/errors.json';
 import inbox from './en/inbox.json';
 import photos from './en/photos.json';
+import push from './en/push.json';
 import savedReplies from './en/savedReplies.json';
 import search from './en/search.json';
 import lock from './en/lock.json';
@@ -15,6 +16,7 @@ export const en = {
   errors,
   inbox,
   photos,
+  push,
   savedReplies,
   search,
   lock,

@@ -9,10 +9,12 @@ import { createDeviceFiles } from './files';
 import { systemImageEditor } from './imageEditor';
 import { appLifecycle } from './lifecycle';
 import { createNetworkMonitor } from './network';
+import { createNotifeePushGateway } from './notifeePushGateway';
 import { keychainStorage } from './secureStorage';
 import { createDeviceStorage } from './storage';
 
 export function createNativeDevice(): Device {
+  const storage = createDeviceStorage();
   return {
     name: Platform.OS === 'android' ? Platform.constants.Model : `iOS ${Platform.Version}`,
     biometrics: systemBiometrics,
@@ -23,7 +25,8 @@ export function createNativeDevice(): Device {
     imageEditor: systemImageEditor,
     lifecycle: appLifecycle,
     network: createNetworkMonitor(),
+    push: createNotifeePushGateway(storage.settings),
     secureStorage: keychainStorage,
-    storage: createDeviceStorage(),
+    storage,
   };
 }

@@ -9,6 +9,7 @@ import type { DeviceFiles } from './files';
 import type { ImageEditor } from './imageEditor';
 import type { AppLifecycle } from './lifecycle';
 import type { NetworkMonitor } from './network';
+import type { PushGateway } from './pushGateway';
 import type { SecureStorage } from './secureStorage';
 import type { DeviceStorage } from './storage';
 
@@ -24,6 +25,7 @@ export interface Device {
   imageEditor: ImageEditor;
   lifecycle: AppLifecycle;
   network: NetworkMonitor;
+  push: PushGateway;
   secureStorage: SecureStorage;
   storage: DeviceStorage;
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { PushTapHandler } from '../push/PushTapHandler';
 import { NotInvitedScreen } from '../screens/NotInvitedScreen';
 import { OrganizationPickerScreen } from '../screens/OrganizationPickerScreen';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -15,7 +16,10 @@ export function RootNavigator(): ReactNode {
   return (
     // The key discards every screen, sheet and toast of the previous organization.
     <SessionContext key={state.session?.membership.id} value={state.session}>
-      <DialogProvider>{selectScreen(state)}</DialogProvider>
+      <DialogProvider>
+        {selectScreen(state)}
+        <PushTapHandler />
+      </DialogProvider>
       <ToastHost />
     </SessionContext>
   );

@@ -6,6 +6,7 @@ import { InboxFilterBar } from '../inbox/InboxFilterBar';
 import { InboxFilterSheet } from '../inbox/InboxFilterSheet';
 import { DEFAULT_INBOX_QUERY, hasExtraFilters } from '../inbox/inboxList';
 import { InboxSearchButton } from '../search/InboxSearchButton';
+import { NotificationHint } from '../push/NotificationHint';
 import { OfflineBanner } from '../session/OfflineBanner';
 import { TabHeader } from '../session/TabHeader';
 import { IconButton } from '../ui/IconButton';
@@ -31,6 +32,7 @@ export function InboxScreen(): ReactNode {
       <InboxSearchButton />
       <InboxFilterBar query={query} onChange={setQuery} />
       <OfflineBanner />
+      <NotificationHint />
       <ConversationList query={query} onClearFilters={() => setQuery(DEFAULT_INBOX_QUERY)} />
       {isFilterSheetOpen && (
         <InboxFilterSheet

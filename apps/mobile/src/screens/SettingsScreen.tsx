@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppearanceRow } from '../account/AppearanceRow';
 import { useSignOut } from '../account/useSignOut';
 import { LockRow } from '../lock/LockRow';
+import { NotificationsRow } from '../push/NotificationsRow';
 import { useStackNavigation } from '../routes/useStackNavigation';
 import { useAccountState } from '../session/accountContext';
 import { useCurrentMember, useMembership } from '../session/sessionContext';
@@ -58,6 +59,7 @@ export function SettingsScreen(): ReactNode {
         <SectionLabel label={t('settings.device')} />
         <Card>
           <LockRow />
+          <NotificationsRow />
           <AppearanceRow />
         </Card>
 

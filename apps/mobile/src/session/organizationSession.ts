@@ -1,4 +1,4 @@
-import type { Event, Membership } from '@baton/contracts';
+import type { Event, Membership, ThreadViewers } from '@baton/contracts';
 
 import { type ApiClient, createApiClient } from '../api/client';
 import type { ApiError } from '../api/errors';
@@ -83,7 +83,7 @@ export async function openOrganizationSession(
     auth: { token, org_id: orgId },
     onConnect: () => handleSocketChange(false),
     onDisconnect: () => handleSocketChange(true),
-    onEvent: (_name, payload) => events.applyLiveEvent(payload as Event),
+    onEvent: handleSocketEvent,
   });
   const subscriptions = [
     device.network.subscribe(handleNetworkChange),
@@ -106,6 +106,14 @@ export async function openOrganizationSession(
     }
     if (error && (error.status === 401 || error.code === 'membership_required')) {
       options.onAccessLost(error);
+    }
+  }
+
+  function handleSocketEvent(name: string, payload: unknown): void {
+    if (name === 'thread:viewers') {
+      store.setState({ viewers: payload as ThreadViewers });
+    } else {
+      events.applyLiveEvent(payload as Event);
     }
   }
 

@@ -11,6 +11,9 @@ export interface PreferenceValues {
   serverUrl: string;
   appearance: 'system' | ThemeName;
   isLockEnabled: boolean;
+  areNotificationsEnabled: boolean;
+  hasRequestedNotifications: boolean;
+  isNotificationHintDismissed: boolean;
 }
 
 export interface Preferences {
@@ -24,6 +27,9 @@ export function createPreferences(storage: KeyValueStorage, defaultServerUrl: st
     serverUrl: defaultServerUrl,
     appearance: 'system',
     isLockEnabled: false,
+    areNotificationsEnabled: true,
+    hasRequestedNotifications: false,
+    isNotificationHintDismissed: false,
   }));
 
   return {

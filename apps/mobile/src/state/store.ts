@@ -1,3 +1,4 @@
+import type { ThreadViewers } from '@baton/contracts';
 import { createStore, type StoreApi } from 'zustand';
 
 import {
@@ -48,6 +49,8 @@ export interface OrganizationState extends RowState {
   outbox: OutboxEntry[];
   /** Unsent input, by conversation id. */
   composers: Record<string, ComposerState>;
+  /** The members who are viewing the open thread. */
+  viewers: ThreadViewers | null;
   hasNetwork: boolean;
   isSocketLost: boolean;
   isServerFailing: boolean;
@@ -64,6 +67,7 @@ export function createOrganizationStore(): OrganizationStore {
     listRanges: {},
     outbox: [],
     composers: {},
+    viewers: null,
     hasNetwork: true,
     isSocketLost: false,
     isServerFailing: false,

@@ -11,11 +11,13 @@ import { Avatar } from '../ui/Avatar';
 import { StackHeader } from '../ui/StackHeader';
 import { Text } from '../ui/Text';
 import { ThreadMenu } from './ThreadMenu';
+import { useViewersText } from './useViewers';
 
 export function ThreadHeader({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const name = useCustomerName(conversation);
   const assignmentText = useAssignmentText(conversation.assignee_id);
+  const viewersText = useViewersText(conversation.id);
   return (
     <StackHeader trailing={<ThreadMenu conversation={conversation} />}>
       <View style={styles.customer}>
@@ -24,8 +26,8 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
           <Text role="heading" variant="rowTitle" numberOfLines={1}>
             {formatCustomerName(name, conversation.customer_phone, t)}
           </Text>
-          <Text variant="detail" color="textSubtle" numberOfLines={1}>
-            {assignmentText}
+          <Text variant="detail" color="textSubtle" numberOfLines={2}>
+            {viewersText ? `${assignmentText} · ${viewersText}` : assignmentText}
           </Text>
         </View>
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSuppressNotification } from '../push/useSuppressNotification';
 import { OfflineBanner } from '../session/OfflineBanner';
 import { useOrganizationState } from '../session/sessionContext';
 import { selectComposer } from '../state/composers';
@@ -12,8 +13,9 @@ import { ModeBanner } from './ModeBanner';
 import { ThreadFooter } from './ThreadFooter';
 import { ThreadHeader } from './ThreadHeader';
 import { ThreadHistory } from './ThreadHistory';
-import { useMarkRead } from './useMarkRead';
+import { useIsScreenVisible, useMarkRead } from './useMarkRead';
 import { usePendingDraft } from './usePendingDraft';
+import { useReportViewing } from './useViewers';
 
 interface ThreadViewProps {
   conversation: Conversation;
@@ -26,7 +28,10 @@ export function ThreadView({ conversation, messageId }: ThreadViewProps): ReactN
   const isEditingDraft = useOrganizationState(
     state => selectComposer(state, conversation.id).editedDraftId !== null
   );
+  const isVisible = useIsScreenVisible();
   useMarkRead(conversation);
+  useReportViewing(conversation.id, isVisible);
+  useSuppressNotification(conversation.id, isVisible);
 
   return (
     // The open keyboard covers the bottom inset, which BottomBar includes.

@@ -31,6 +31,11 @@ export class FakeServer implements Transport {
     this.setRoute('GET /events', request => this.listEvents(request));
     this.setRoute('GET /conversations/counts', () => ({}));
     this.setRoute('POST /attachments', () => buildAttachment());
+    this.setRoute('POST /device-tokens', ({ body, orgId }) => ({
+      ...body,
+      id: 'device',
+      org_id: orgId,
+    }));
     this.setRoute('POST /messages', request => this.storeMessage(request));
   }
 
@@ -108,7 +113,7 @@ export class FakeServer implements Transport {
     connect: () => {
       if (!this.sockets.has(options)) {
         this.sockets.add(options);
-        options.onConnect();
+        options.onConnect?.();
       }
     },
     disconnect: () => this.sockets.delete(options) && options.onDisconnect(),

@@ -1,5 +1,6 @@
 import { createFakeDevice } from '../../../../dev/fakes/device';
 import { bindTransportToNetwork } from '../../../../dev/fakes/transport';
+import { createPushService } from '../../src/push/pushService';
 import { createAccount } from '../../src/session/account';
 import { buildMembership } from './builders';
 import { FakeServer } from './FakeServer';
@@ -49,12 +50,13 @@ export function createDeferred() {
   return { promise, resolve };
 }
 
-function startProcess({ server, member, device }) {
+export function startProcess({ server, member, device }) {
   const account = createAccount({
     device,
     transport: bindTransportToNetwork(server, device.network),
     allowsHttp: false,
     defaultServerUrl: 'https://inbox.example.com',
   });
-  return { server: server as FakeServer, member, device, account };
+  const push = createPushService(account, device);
+  return { server: server as FakeServer, member, device, account, push };
 }

@@ -12,8 +12,8 @@ export async function applyChange(change: () => unknown, durationMs = 50) {
   await act(() => advanceTime(durationMs));
 }
 
-export async function renderApp({ account, device }: Environment) {
-  render(<App account={account} device={device} />);
+export async function renderApp({ account, device, push }: Environment) {
+  render(<App account={account} device={device} push={push} />);
   await applyChange(() => undefined);
 }
 
