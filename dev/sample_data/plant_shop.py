@@ -9,6 +9,7 @@ from dev.sample_data.plant_conversations import (
 )
 from dev.sample_data.plant_customers import seed_customer_records
 from dev.sample_data.plant_knowledge import PLANT_KNOWLEDGE
+from dev.sample_data.plant_reviews import seed_review_history
 from dev.sample_data.plant_saved_replies import seed_saved_replies
 from dev.sample_data.plant_whatsapp_conversations import seed_whatsapp_conversations
 
@@ -27,6 +28,7 @@ def seed_plant_shop() -> None:
             create_knowledge_entry(member=shop.members[Role.SUPERVISOR], **fields)
         seed_saved_replies(shop)
         seed_archived_conversation(shop)
+        seed_review_history(shop)
         seed_earlier_conversations(shop)
         seed_recent_conversations(shop)
         seed_whatsapp_conversations(shop)

@@ -19,7 +19,7 @@ from baton.assistant.services.settings import record_model_result
 from baton.assistant.services.unanswered_questions import record_unanswered_question
 from baton.common.after_commit import enqueue_task
 from baton.conversations.choices import HandoffReason, Mode
-from baton.conversations.models import Conversation
+from baton.conversations.models import AiDraft, Conversation
 from baton.conversations.selectors import list_unanswered_messages, lock_conversation
 from baton.conversations.services.drafts import create_pending_draft
 from baton.conversations.services.updates import NO_DRAFT_SCHEDULE, update_conversation
@@ -68,7 +68,23 @@ def reply_to_conversation(*, org_id: UUID, conversation_id: UUID) -> None:
         if claim.is_automated and is_automated(conversation):
             _send_or_hand_off(conversation, claim, draft)
         else:
-            _create_draft(conversation, claim.request.question, draft)
+            store_draft(conversation, claim.request.question, draft)
+
+
+def store_draft(conversation: Conversation, question: str, draft: GeneratedDraft) -> AiDraft:
+    """Make `draft` the pending draft. The caller has locked `conversation`."""
+    if draft.is_fallback:
+        record_unanswered_question(conversation, question)
+    return create_pending_draft(
+        conversation,
+        question=question,
+        body=draft.body,
+        generator=draft.generator,
+        confidence=draft.confidence,
+        is_fallback=draft.is_fallback,
+        sources=[{"id": str(entry.id), "title": entry.title} for entry in draft.sources],
+        unsupported_facts=list(draft.unsupported_facts),
+    )
 
 
 def _claim_due_reply(conversation_id: UUID) -> ReplyClaim | None:
@@ -99,21 +115,6 @@ def _claim_due_reply(conversation_id: UUID) -> ReplyClaim | None:
         _decline_reply(conversation, claim, reason)
         return None
     return claim
-
-
-def _create_draft(conversation: Conversation, question: str, draft: GeneratedDraft) -> None:
-    create_pending_draft(
-        conversation,
-        question=question,
-        body=draft.body,
-        generator=draft.generator,
-        confidence=draft.confidence,
-        is_fallback=draft.is_fallback,
-        sources=[{"id": str(entry.id), "title": entry.title} for entry in draft.sources],
-        unsupported_facts=list(draft.unsupported_facts),
-    )
-    if draft.is_fallback:
-        record_unanswered_question(conversation, question)
 
 
 def _send_or_hand_off(conversation: Conversation, claim: ReplyClaim, draft: GeneratedDraft) -> None:
