@@ -6,7 +6,7 @@ from uuid import UUID
 
 from baton.assistant.choices import ExampleKind
 
-MAX_EXAMPLE_COUNT = 3000
+MAX_EXAMPLE_COUNT = 2000
 
 
 @dataclass(frozen=True, kw_only=True, slots=True)

@@ -7,7 +7,8 @@ from baton.assistant.ranking.features import FEATURE_COUNT, NGRAM_FEATURE_COUNT,
 
 STEM_WEIGHT = 2
 # A few entries cannot show which words are common, so function words start with this frequency.
-PRIOR_ROW_COUNT = 30
+PRIOR_ROW_COUNT = 10
+MIN_DENSE_FREQUENCY = 20
 
 FloatArray = NDArray[np.floating]
 IndexArray = NDArray[np.intp]
@@ -45,8 +46,12 @@ class TextIndex:
 
     def compute_pairwise_similarities(self, row_indexes: IndexArray) -> FloatArray:
         rows = self._matrix[row_indexes]
-        features = np.flatnonzero(rows.sum(axis=0))
-        vectors = rows[:, features].toarray() * self._weights[features]
+        rows.data = self._weights[rows.indices]
+        # A dense product is faster for features that many rows share, and a sparse one otherwise.
+        frequencies = np.bincount(rows.indices)
+        common = rows[:, np.flatnonzero(frequencies >= MIN_DENSE_FREQUENCY)].toarray()
+        rare = rows[:, np.flatnonzero((frequencies > 0) & (frequencies < MIN_DENSE_FREQUENCY))]
+        products = common @ common.T + (rare @ rare.T).toarray()
         norms = self._norms[row_indexes]
-        similarities: FloatArray = vectors @ vectors.T / np.outer(norms, norms)
+        similarities: FloatArray = products / np.outer(norms, norms)
         return similarities

@@ -20,6 +20,7 @@ REGULARIZATION = 0.5
 KERNEL_BIAS = 0.1
 # Customers write more like each other than like the author of an entry.
 CUSTOMER_KERNEL_WEIGHT = 2
+ANSWER_PREFIX_LENGTH = 160
 MAX_INEXACT_CONFIDENCE = 0.99
 EXACT_MATCH_CANDIDATE_COUNT = 10
 NO_ENTRY_INDEX = -1
@@ -37,7 +38,7 @@ class EntryMatch:
 
 
 class EntryRanker:
-    """Has one row for each title and question of the entries, then one per learned example."""
+    """Has one row for each text of the entries, then one per learned example."""
 
     def __init__(self, knowledge: KnowledgeSnapshot) -> None:
         self._entries = knowledge.entries
@@ -46,15 +47,15 @@ class EntryRanker:
         }
         # Entries are read first, so an example can belong to an entry that is not among them.
         self._examples = [item for item in knowledge.examples if item.entry_id in entry_indexes]
-        written_texts = [
-            text for entry in self._entries for text in (entry.title, *entry.questions)
+        written_rows = [
+            (index, text)
+            for index, entry in enumerate(self._entries)
+            for text in _list_entry_texts(entry)
         ]
-        self._written_count = len(written_texts)
-        self._texts = written_texts + [example.text for example in self._examples]
-        self._entry_indexes = np.array(
-            [index for index, entry in enumerate(self._entries) for _ in (0, *entry.questions)]
-            + [entry_indexes[example.entry_id] for example in self._examples]
-        )
+        rows = written_rows + [(entry_indexes[item.entry_id], item.text) for item in self._examples]
+        self._written_count = len(written_rows)
+        self._texts = [text for _, text in rows]
+        self._entry_indexes = np.array([index for index, _ in rows])
         self._is_positive = np.array(
             [True] * self._written_count
             + [example.kind == ExampleKind.POSITIVE for example in self._examples]
@@ -130,6 +131,10 @@ def rank_entries(knowledge: KnowledgeSnapshot, question: str, *, limit: int) -> 
     if knowledge not in _rankers:
         _rankers[knowledge] = EntryRanker(knowledge)
     return _rankers[knowledge].rank_entries(question, limit)
+
+
+def _list_entry_texts(entry: EntrySnapshot) -> list[str]:
+    return list(dict.fromkeys([entry.title, entry.answer[:ANSWER_PREFIX_LENGTH], *entry.questions]))
 
 
 def _compute_kernel(similarities: FloatArray, is_between_customers: BoolArray) -> FloatArray:
