@@ -50,12 +50,21 @@ class InboundMessage:
     """Defaults to the time of arrival."""
 
 
-@transaction.atomic(savepoint=False)
+@transaction.atomic
 def receive_message(*, channel: Channel, customer_id: UUID, inbound: InboundMessage) -> Message:
     """Store a customer's message once per `external_id`. A repeat returns the stored message."""
-    if duplicate := _lock_customer_and_find_duplicate(channel, customer_id, inbound):
-        return duplicate
+    # The customer's lock serializes concurrent deliveries, also before a conversation exists.
+    lock_customer(customer_id=customer_id)
+    duplicate = Message.objects.filter(channel=channel, external_id=inbound.external_id).first()
+    return duplicate or store_customer_message(
+        channel=channel, customer_id=customer_id, inbound=inbound
+    )
 
+
+def store_customer_message(
+    *, channel: Channel, customer_id: UUID, inbound: InboundMessage
+) -> Message:
+    """The caller has locked the customer, and has found no message with this `external_id`."""
     conversation = lock_or_create_open_conversation(channel=channel, customer_id=customer_id)
     message = _create_message(conversation, inbound, Direction.INBOUND)
     changes = _build_preview_changes(message)
@@ -79,12 +88,8 @@ def receive_message(*, channel: Channel, customer_id: UUID, inbound: InboundMess
     return message
 
 
-@transaction.atomic(savepoint=False)
-def receive_echo(*, channel: Channel, customer_id: UUID, inbound: InboundMessage) -> Message:
-    """Store a reply that the business sent outside Baton, once per `external_id`."""
-    if duplicate := _lock_customer_and_find_duplicate(channel, customer_id, inbound):
-        return duplicate
-
+def store_echo(*, channel: Channel, customer_id: UUID, inbound: InboundMessage) -> Message:
+    """Store a reply that the business sent outside Baton, like `store_customer_message`."""
     conversation = lock_or_create_open_conversation(channel=channel, customer_id=customer_id)
     echo = replace(inbound, content=inbound.content | {ECHO_CONTENT_KEY: True})
     message = _create_message(conversation, echo, Direction.OUTBOUND)
@@ -116,14 +121,6 @@ def lock_or_create_open_conversation(*, channel: Channel, customer_id: UUID) -> 
     if is_new:
         record_event(ConversationEvent.NEW, conversation.id)
     return conversation
-
-
-def _lock_customer_and_find_duplicate(
-    channel: Channel, customer_id: UUID, inbound: InboundMessage
-) -> Message | None:
-    # The customer's lock serializes concurrent deliveries, also before a conversation exists.
-    lock_customer(customer_id=customer_id)
-    return Message.objects.filter(channel=channel, external_id=inbound.external_id).first()
 
 
 def _create_message(

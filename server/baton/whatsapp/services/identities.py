@@ -7,7 +7,7 @@ from django.db.models import Q
 
 from baton.customers.models import MAX_NAME_LENGTH, Customer
 from baton.customers.phones import convert_wa_id_to_phone
-from baton.customers.selectors import find_customer_by_phone
+from baton.customers.selectors import find_customer_by_phone, lock_customer
 from baton.customers.services import CustomerFields, create_customer, update_customer
 from baton.whatsapp.models import CustomerAlias
 
@@ -31,11 +31,12 @@ class Identity:
 
 
 def resolve_customer(identity: Identity, *, at: datetime) -> Customer:
-    """Return the customer who had `identity` at `at`. The caller has locked its `lock_keys`."""
-    owners = _list_owners(identity)
+    """Lock or create the customer who had `identity` at `at`. The caller holds `lock_keys`."""
+    name = identity.name[:MAX_NAME_LENGTH]
+    owners = _lock_owners(identity)
     customer = owners[0] if owners else _find_by_alias(identity, at) or _adopt_by_phone(identity)
     if customer is None:
-        return create_customer(name=identity.name[:MAX_NAME_LENGTH], **_build_id_fields(identity))
+        return create_customer(**_build_id_fields(identity) | {"name": name})
 
     changes: CustomerFields = {}
     if len(owners) <= 1:
@@ -44,8 +45,8 @@ def resolve_customer(identity: Identity, *, at: datetime) -> Customer:
             user_id=None if customer.wa_user_id else identity.user_id,
         )
         changes = _build_id_fields(missing_ids)
-    if identity.name and not customer.name:
-        changes["name"] = identity.name[:MAX_NAME_LENGTH]
+    if name and not customer.name:
+        changes["name"] = name
     if identity.user_id and customer.wa_user_id not in (None, identity.user_id):
         # A person has a different user id in each of the business's portfolios.
         _save_alias(customer, identity.user_id, retired_at=None)
@@ -54,7 +55,7 @@ def resolve_customer(identity: Identity, *, at: datetime) -> Customer:
 
 def change_identity(customer: Customer, new_identity: Identity, *, at: datetime) -> None:
     """Give `customer` their new ids, unless another customer has already written from them."""
-    if any(owner != customer for owner in _list_owners(new_identity)):
+    if any(owner != customer for owner in _lock_owners(new_identity)):
         return
     if new_identity.wa_id and customer.wa_id:
         _save_alias(customer, customer.wa_id, retired_at=at)
@@ -63,14 +64,14 @@ def change_identity(customer: Customer, new_identity: Identity, *, at: datetime)
     update_customer(customer_id=customer.id, **_build_id_fields(new_identity))
 
 
-def _list_owners(identity: Identity) -> list[Customer]:
+def _lock_owners(identity: Identity) -> list[Customer]:
     """Return the customers whose row has one of the ids, the owner of `user_id` first."""
     condition = Q()
     if identity.wa_id:
         condition |= Q(wa_id=identity.wa_id)
     if identity.user_id:
         condition |= Q(wa_user_id=identity.user_id)
-    owners = Customer.objects.filter(condition)
+    owners = Customer.objects.lock_rows().filter(condition).order_by("id")
     return sorted(owners, key=lambda customer: customer.wa_user_id != identity.user_id)
 
 
@@ -78,11 +79,10 @@ def _find_by_alias(identity: Identity, at: datetime) -> Customer | None:
     alias = (
         CustomerAlias.objects.filter(identifier__in=[identity.wa_id, identity.user_id])
         .exclude(retired_at__lt=at)
-        .select_related("customer")
         .order_by("retired_at")
         .first()
     )
-    return alias.customer if alias else None
+    return lock_customer(customer_id=alias.customer_id) if alias else None
 
 
 def _adopt_by_phone(identity: Identity) -> Customer | None:

@@ -4,6 +4,8 @@ import pytest
 from django.utils import timezone
 from django.utils.dateparse import parse_datetime
 
+from baton.assistant.tasks import reply_to_conversation
+from baton.conversations.choices import Mode
 from baton.conversations.models import Message
 from baton.conversations.reply_window import is_reply_window_open
 from baton.conversations.tests.helpers import post_message
@@ -72,3 +74,15 @@ def test_window_that_closes_in_queue_prevents_call(agent_client, conversation, g
     reply = run_delivery(Message.objects.get(direction="outbound"))
 
     assert (reply.failure_reason, graph.requests) == ("window_closed", [])
+
+
+def test_automation_hands_off_when_window_is_closed(number, time_machine):
+    number.channel.save_changes(default_mode=Mode.AUTOMATION)
+    conversation = post_items(number, build_text(age=timedelta(hours=26))).conversation
+    time_machine.move_to(conversation.draft_due_at)
+
+    reply_to_conversation(conversation.org_id, conversation.id)
+
+    conversation.refresh_from_db()
+    assert (conversation.mode, conversation.draft_due_at) == (Mode.HUMAN, None)
+    assert not Message.objects.filter(direction="outbound").exists()

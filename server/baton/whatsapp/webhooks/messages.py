@@ -8,9 +8,10 @@ from django.utils import timezone
 
 from baton.conversations.choices import Direction, MediaState, MessageKind
 from baton.conversations.models import Channel, Message
-from baton.conversations.services.inbound import InboundMessage, receive_echo, receive_message
+from baton.conversations.services.inbound import InboundMessage, store_customer_message, store_echo
 from baton.customers.locks import lock_identifiers
 from baton.customers.models import Customer
+from baton.whatsapp.selectors import check_message_id
 from baton.whatsapp.services.identities import Identity, change_identity, resolve_customer
 from baton.whatsapp.services.media import MEDIA_KINDS, schedule_download
 from baton.whatsapp.webhooks import updates
@@ -33,9 +34,9 @@ def ingest_message(
     new_identity = Identity(item.system.wa_id, item.system.user_id) if item.system else None
     new_keys = new_identity.lock_keys if new_identity else []
     lock_identifiers(item.id, _get_quoted_id(item), *identity.lock_keys, *new_keys)
-    held_updates = updates.list_held_updates(channel, item.id)
-    duplicates = Message.objects.filter(channel=channel, external_id=item.id)
-    if updates.ErasureMarker() in held_updates or duplicates.exists():
+    id_state = check_message_id(channel_id=channel.id, external_id=item.id)
+    held_updates = updates.list_held_updates(channel, item.id) if id_state.has_held_updates else []
+    if id_state.is_stored or updates.ErasureMarker() in held_updates:
         return
 
     customer = resolve_customer(identity, at=sent_at)
@@ -99,8 +100,8 @@ def _store_message(
         quoted_message_id=_find_message_id(channel, customer, quoted_id) if quoted_id else None,
         sent_at=item.timestamp,
     )
-    receive = receive_message if direction == Direction.INBOUND else receive_echo
-    message = receive(channel=channel, customer_id=customer.id, inbound=inbound)
+    store = store_customer_message if direction == Direction.INBOUND else store_echo
+    message = store(channel=channel, customer_id=customer.id, inbound=inbound)
     if content.media_id:
         schedule_download(message, content.media_id)
     if quoted_id and inbound.quoted_message_id is None:
