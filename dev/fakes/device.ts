@@ -6,6 +6,7 @@ import type { DurationLike } from 'luxon';
 import { createFakeBiometrics, type FakeBiometrics } from './biometrics';
 import { createFakeCamera, createFakeImageEditor, type FakeCamera } from './camera';
 import { createFakeClock, type FakeClock } from './clock';
+import { fakeDatePicker } from './datePicker';
 import { createFakeFiles } from './files';
 import { createFakeNetwork, type FakeNetwork } from './network';
 import { createObservable, type Observable } from './observable';
@@ -44,6 +45,7 @@ export function createFakeDevice(disk: FakeDisk = {}, fetchFile = fetch): FakeDe
     clock,
     files: createFakeFiles(disk, network, fetchFile),
     imageEditor: createFakeImageEditor(),
+    datePicker: fakeDatePicker,
     lifecycle,
     network,
     push: createFakePushGateway(disk, lifecycle),

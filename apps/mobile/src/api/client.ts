@@ -57,3 +57,7 @@ export async function getJson<Body>(api: ApiClient, path: string, params?: objec
 export async function postJson<Body>(api: ApiClient, path: string, data?: object): Promise<Body> {
   return (await api.post<Body>(path, data ?? {})).data;
 }
+
+export async function patchJson<Body>(api: ApiClient, path: string, data: object): Promise<Body> {
+  return (await api.patch<Body>(path, data)).data;
+}

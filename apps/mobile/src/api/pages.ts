@@ -22,3 +22,18 @@ export async function fetchPage<Row>(
     nextCursor: encodedCursor ? decodeURIComponent(encodedCursor) : null,
   };
 }
+
+export async function fetchAllRows<Row>(
+  api: ApiClient,
+  path: string,
+  query: object = {},
+  cursor: string | null = null
+): Promise<Row[]> {
+  const { rows, nextCursor } = await fetchPage<Row>(
+    api,
+    path,
+    { ...query, page_size: 100 },
+    cursor
+  );
+  return nextCursor ? [...rows, ...(await fetchAllRows<Row>(api, path, query, nextCursor))] : rows;
+}

@@ -4,6 +4,7 @@ import { systemBiometrics } from './biometrics';
 import { systemCamera } from './camera';
 import { systemClipboard } from './clipboard';
 import { systemClock } from './clock';
+import { createDatePicker } from './datePicker';
 import type { Device } from './device';
 import { createDeviceFiles } from './files';
 import { systemImageEditor } from './imageEditor';
@@ -21,6 +22,7 @@ export function createNativeDevice(): Device {
     camera: systemCamera,
     clipboard: systemClipboard,
     clock: systemClock,
+    datePicker: createDatePicker(Platform.OS),
     files: createDeviceFiles(),
     imageEditor: systemImageEditor,
     lifecycle: appLifecycle,

@@ -5,6 +5,7 @@ import type { Biometrics } from './biometrics';
 import type { Camera } from './camera';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
+import type { DatePicker } from './datePicker';
 import type { DeviceFiles } from './files';
 import type { ImageEditor } from './imageEditor';
 import type { AppLifecycle } from './lifecycle';
@@ -21,6 +22,7 @@ export interface Device {
   camera: Camera;
   clipboard: Clipboard;
   clock: Clock;
+  datePicker: DatePicker;
   files: DeviceFiles;
   imageEditor: ImageEditor;
   lifecycle: AppLifecycle;

@@ -3,9 +3,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { navigationRef, type StackParams } from '../routes/routes';
+import { AddNoteScreen } from '../screens/AddNoteScreen';
 import { CropPhotoScreen } from '../screens/CropPhotoScreen';
+import { CustomerEditorScreen } from '../screens/CustomerEditorScreen';
+import { CustomerProfileScreen } from '../screens/CustomerProfileScreen';
+import { LeadEditorScreen } from '../screens/LeadEditorScreen';
+import { LeadScreen } from '../screens/LeadScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { SwitchOrganizationScreen } from '../screens/SwitchOrganizationScreen';
+import { TaskEditorScreen } from '../screens/TaskEditorScreen';
 import { ThreadScreen } from '../screens/ThreadScreen';
 import { useColors, useThemeName } from '../ui/theme';
 import { TabNavigator } from './TabNavigator';
@@ -23,6 +29,12 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="Thread" component={ThreadScreen} />
         <Stack.Screen name="CropPhoto" component={CropPhotoScreen} options={PHOTO_OPTIONS} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PHOTO_OPTIONS} />
+        <Stack.Screen name="CustomerProfile" component={CustomerProfileScreen} />
+        <Stack.Screen name="CustomerEditor" component={CustomerEditorScreen} />
+        <Stack.Screen name="AddNote" component={AddNoteScreen} />
+        <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+        <Stack.Screen name="Lead" component={LeadScreen} />
+        <Stack.Screen name="LeadEditor" component={LeadEditorScreen} />
         <Stack.Screen name="SwitchOrganization" component={SwitchOrganizationScreen} />
       </Stack.Navigator>
     </NavigationContainer>

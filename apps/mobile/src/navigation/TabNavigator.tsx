@@ -9,7 +9,10 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TabParams } from '../routes/routes';
+import { LeadsScreen } from '../screens/LeadsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { TasksScreen } from '../screens/TasksScreen';
+import { useOverdueTaskCount } from '../tasks/useOpenTasks';
 import { Icon, type IconName } from '../ui/Icon';
 import { useColors } from '../ui/theme';
 import { InboxNavigator } from './InboxNavigator';
@@ -22,6 +25,7 @@ export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const overdueCount = useOverdueTaskCount();
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -36,6 +40,26 @@ export function TabNavigator(): ReactNode {
         name="Inbox"
         component={InboxNavigator}
         options={buildTabOptions(t('inbox.title'), 'inbox')}
+      />
+      <Tabs.Screen
+        name="Tasks"
+        component={TasksScreen}
+        options={{
+          ...buildTabOptions(t('tasks.title'), 'checkbox-marked-circle-outline'),
+          ...(overdueCount > 0 && {
+            tabBarAccessibilityLabel: t('tasks.tabLabel', { overdueCount }),
+            tabBarBadge: overdueCount,
+            tabBarBadgeStyle: [
+              styles.label,
+              { backgroundColor: colors.danger, color: colors.onAccent },
+            ],
+          }),
+        }}
+      />
+      <Tabs.Screen
+        name="Leads"
+        component={LeadsScreen}
+        options={buildTabOptions(t('leads.title'), 'account-star-outline')}
       />
       <Tabs.Screen
         name="Settings"

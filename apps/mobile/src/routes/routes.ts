@@ -9,6 +9,8 @@ interface ImageParam {
 
 export type TabParams = {
   Inbox: undefined;
+  Tasks: undefined;
+  Leads: undefined;
   Settings: undefined;
 };
 
@@ -23,6 +25,14 @@ export type StackParams = {
   Thread: { conversationId: string; messageId?: string };
   CropPhoto: { conversationId: string; image: ImageParam };
   PhotoViewer: { image: ImageParam; messageId?: string };
+  CustomerProfile: { customerId: string };
+  CustomerEditor: { customerId: string };
+  AddNote: { customerId: string; conversationId?: string };
+  /** Without `taskId`, it creates a task. */
+  TaskEditor: { taskId?: string; customerId?: string };
+  Lead: { leadId: string };
+  /** Without `leadId`, it creates a lead, filled in from the customer if there is one. */
+  LeadEditor: { leadId?: string; customerId?: string };
   SwitchOrganization: undefined;
 };
 

@@ -1,4 +1,9 @@
 export const MAX_MESSAGE_LENGTH = 4096;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_TASK_TITLE_LENGTH = 140;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_TAG_LENGTH = 40;
+export const MAX_TAG_COUNT = 20;
 export const MAX_WHATSAPP_CAPTION_LENGTH = 1024;
 export const MAX_PHOTO_SIDE = 1600;
 

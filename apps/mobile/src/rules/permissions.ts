@@ -14,3 +14,7 @@ export function isAssignedToColleague(conversation: Conversation, member: Member
 export function canReviewDraft(member: Member, conversation: Conversation): boolean {
   return !isAssignedToColleague(conversation, member) || hasPermission(member, 'review_any_draft');
 }
+
+export function canDeleteNoteOrTask(member: Member, authorId: string): boolean {
+  return authorId === member.id || hasPermission(member, 'delete_any_note_or_task');
+}

@@ -27,35 +27,41 @@ export function PagedListView<Item extends { id: string }>({
   emptyState,
   ...props
 }: PagedListViewProps<Item>): ReactNode {
-  const colors = useColors();
-  const refreshControl = (
-    <RefreshControl
-      refreshing={list.isRefreshing}
-      onRefresh={list.refresh}
-      tintColor={colors.textSubtle}
-      colors={[colors.accent]}
-      progressBackgroundColor={colors.surface}
-    />
-  );
-
+  const listProps = usePagedListProps(list);
   if (list.rows.length === 0) {
     return (
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.placeholder}>
+      <ScrollView
+        refreshControl={listProps.refreshControl}
+        contentContainerStyle={styles.placeholder}
+      >
         <ListPlaceholder list={list} emptyState={emptyState} />
       </ScrollView>
     );
   }
-  return (
-    <FlashList
-      data={list.rows}
-      keyExtractor={getItemId}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onEndReached={list.loadMore}
-      refreshControl={refreshControl}
-      ListFooterComponent={<PageStatus list={list} />}
-      {...props}
-    />
-  );
+  return <FlashList {...listProps} {...props} />;
+}
+
+/** The FlashList props that page and refresh `list`. */
+export function usePagedListProps<Item extends { id: string }>(
+  list: PagedList<Item>
+): Omit<FlashListProps<Item>, 'renderItem'> {
+  const colors = useColors();
+  return {
+    data: list.rows,
+    keyExtractor: getItemId,
+    maintainVisibleContentPosition: SCROLL_ANCHORING,
+    onEndReached: list.loadMore,
+    ListFooterComponent: <PageStatus list={list} />,
+    refreshControl: (
+      <RefreshControl
+        refreshing={list.isRefreshing}
+        onRefresh={list.refresh}
+        tintColor={colors.textSubtle}
+        colors={[colors.accent]}
+        progressBackgroundColor={colors.surface}
+      />
+    ),
+  };
 }
 
 /** What a list shows while it has no rows. */

@@ -10,7 +10,7 @@ import { getToneColors, type Tone, useColors } from '../ui/theme';
 import { showToast } from '../ui/toast';
 
 interface BubbleProps {
-  side: 'inbound' | 'outbound';
+  side: 'inbound' | 'outbound' | 'internal';
   tone: Tone;
   author?: { label: string; icon?: IconName };
   /** What a long press copies. */
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   },
   inbound: { alignSelf: 'flex-start', borderBottomLeftRadius: 4 },
   outbound: { alignSelf: 'flex-end', borderBottomRightRadius: 4 },
+  internal: { maxWidth: '100%' },
   author: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
   authorLabel: { flexShrink: 1 },
 });

@@ -16,6 +16,8 @@ interface ComposerInputProps {
   onSend: () => void;
   maxLength?: number;
   autoFocus?: boolean;
+  /** Makes the field and its button unlike those of a reply. */
+  isNote?: boolean;
   leading?: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function ComposerInput({
   onSend,
   maxLength = MAX_MESSAGE_LENGTH,
   autoFocus,
+  isNote,
   leading,
 }: ComposerInputProps): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +49,7 @@ export function ComposerInput({
       )}
       <View style={styles.row}>
         {leading}
-        <View style={styles.field}>
+        <View style={[styles.field, isNote && styles.noteField]}>
           {/* An invisible copy of the text sets the field's height, also after it is cleared. */}
           <Text aria-hidden style={[styles.text, styles.sizer]}>
             {text}{' '}
@@ -65,8 +68,8 @@ export function ComposerInput({
         </View>
         <IconButton
           variant="primary"
-          icon="send"
-          label={t('thread.composer.send')}
+          icon={isNote ? 'check' : 'send'}
+          label={t(isNote ? 'notes.save' : 'thread.composer.send')}
           isDisabled={!canSend || isTooLong}
           onPress={onSend}
         />
@@ -96,5 +99,6 @@ const useStyles = createStyles(colors => ({
     paddingTop: spacing.md,
     textAlignVertical: 'top',
   },
+  noteField: { backgroundColor: colors.warningFill },
   sizer: { opacity: 0 },
 }));

@@ -8,6 +8,7 @@ import { useIsOffline } from '../session/sessionContext';
 import { useRowMutation } from '../session/useRowMutation';
 import { Button } from '../ui/Button';
 import { Composer } from './Composer';
+import { ComposerSwitch } from './ComposerSwitch';
 import { DraftEditor } from './DraftEditor';
 import { TakeControlButton } from './TakeControlButton';
 
@@ -29,7 +30,9 @@ export function ThreadFooter({
     return (
       <>
         {conversation.assignee_id === null && <TakeControlButton conversation={conversation} />}
-        <Composer conversation={conversation} />
+        <ComposerSwitch conversation={conversation}>
+          <Composer conversation={conversation} />
+        </ComposerSwitch>
       </>
     );
   }

@@ -4,23 +4,32 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useStackNavigation } from '../routes/useStackNavigation';
 import { formatCustomerName } from '../rules/customerName';
 import { getFirstName } from '../rules/initials';
 import { useCustomerName, useMemberName, useSession } from '../session/sessionContext';
 import { Avatar } from '../ui/Avatar';
 import { StackHeader } from '../ui/StackHeader';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { ThreadMenu } from './ThreadMenu';
 import { useViewersText } from './useViewers';
 
 export function ThreadHeader({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const name = useCustomerName(conversation);
   const assignmentText = useAssignmentText(conversation.assignee_id);
   const viewersText = useViewersText(conversation.id);
   return (
     <StackHeader trailing={<ThreadMenu conversation={conversation} />}>
-      <View style={styles.customer}>
+      <Touchable
+        accessibilityHint={t('customers.openProfile')}
+        onPress={() =>
+          navigation.navigate('CustomerProfile', { customerId: conversation.customer_id })
+        }
+        style={styles.customer}
+      >
         <Avatar name={name} size={40} channel={conversation.channel_kind} />
         <View style={styles.text}>
           <Text role="heading" variant="rowTitle" numberOfLines={1}>
@@ -30,7 +39,7 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
             {viewersText ? `${assignmentText} · ${viewersText}` : assignmentText}
           </Text>
         </View>
-      </View>
+      </Touchable>
     </StackHeader>
   );
 }

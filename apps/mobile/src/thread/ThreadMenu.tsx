@@ -43,13 +43,11 @@ export function ThreadMenu({ conversation }: { conversation: Conversation }): Re
 
   return (
     <>
-      {items.length > 0 && (
-        <IconButton
-          icon="dots-vertical"
-          label={t('thread.header.menu')}
-          onPress={() => setSheetName('menu')}
-        />
-      )}
+      <IconButton
+        icon="dots-vertical"
+        label={t('thread.header.menu')}
+        onPress={() => setSheetName('menu')}
+      />
       {sheetName === 'menu' && (
         <Sheet title={t('thread.menu.title')} onClose={closeSheet}>
           <OfflineTooltip>
@@ -89,6 +87,7 @@ function useMenuItems(
   const member = useCurrentMember();
   const takeControl = useTakeControl(conversation);
   const close = useCloseConversation(() => navigation.isFocused() && navigation.goBack());
+  const customerId = conversation.customer_id;
   const isOpen = conversation.status === 'open';
   const isHuman = conversation.mode === 'human';
   const belongsToColleague = isAssignedToColleague(conversation, member);
@@ -106,6 +105,19 @@ function useMenuItems(
       title: t('thread.menu.assign'),
       isAvailable: !belongsToColleague || hasPermission(member, 'assign_anyone'),
       onPress: () => openSheet('assign'),
+    },
+    {
+      icon: 'note-plus-outline',
+      title: t('notes.add'),
+      isAvailable: true,
+      onPress: () =>
+        navigation.navigate('AddNote', { customerId, conversationId: conversation.id }),
+    },
+    {
+      icon: 'account-star-outline',
+      title: t('leads.create'),
+      isAvailable: hasPermission(member, 'manage_leads'),
+      onPress: () => navigation.navigate('LeadEditor', { customerId }),
     },
     {
       icon: 'swap-horizontal',

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { defineNoteList } from '../notes/noteLists';
 import { ListPlaceholder } from '../session/PagedListView';
 import { PageStatus } from '../session/PageStatus';
 import { useOrganizationState } from '../session/sessionContext';
@@ -14,6 +15,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { DraftCard } from './DraftCard';
 import { MatchHighlight } from './MatchHighlight';
 import { MessageBubble } from './MessageBubble';
+import { NoteBubble } from './NoteBubble';
 import { defineModeChangeList } from './threadLists';
 import { buildTimelineItems, type HistoryItem, type TimelineItem } from './timelineItems';
 import { DaySeparator, ModeChangeLine } from './TimelineLines';
@@ -39,6 +41,10 @@ export function Timeline({ conversationId, messages, draft, anchor }: TimelinePr
     useShallow(state => state.outbox.filter(entry => entry.conversationId === conversationId))
   );
   useListCoverage(modeChanges, messages);
+  const notes = usePagedList(
+    useMemo(() => defineNoteList('conversation_id', conversationId), [conversationId])
+  );
+  useListCoverage(notes, messages);
 
   // Anything outside these bounds would be drawn without the messages around it.
   const oldestTime = getOldestLoadedTime(messages);
@@ -47,6 +53,7 @@ export function Timeline({ conversationId, messages, draft, anchor }: TimelinePr
     const history: HistoryItem[] = [
       ...messages.rows.map(row => ({ type: 'message', row }) as const),
       ...modeChanges.rows.map(row => ({ type: 'modeChange', row }) as const),
+      ...notes.rows.map(row => ({ type: 'note', row }) as const),
     ];
     const allItems = buildTimelineItems(
       history.filter(({ row }) => row.created_at >= oldestTime),
@@ -56,7 +63,7 @@ export function Timeline({ conversationId, messages, draft, anchor }: TimelinePr
     return lastItemKey
       ? allItems.slice(0, allItems.findIndex(item => item.key === lastItemKey) + 1)
       : allItems;
-  }, [messages.rows, oldestTime, lastItemKey, modeChanges.rows, unsent, draft]);
+  }, [messages.rows, oldestTime, lastItemKey, modeChanges.rows, notes.rows, unsent, draft]);
   const scrollProps = useTimelineScroll(items, unsent.length, anchor);
 
   function renderAnchoredItem({ item }: { item: TimelineItem }): ReactElement {
@@ -101,6 +108,8 @@ function renderItem({ item }: { item: TimelineItem }): ReactElement {
       return <MessageBubble message={item.row} />;
     case 'modeChange':
       return <ModeChangeLine modeChange={item.row} />;
+    case 'note':
+      return <NoteBubble note={item.row} />;
     case 'unsent':
       return <UnsentBubble entry={item.entry} />;
     case 'draft':

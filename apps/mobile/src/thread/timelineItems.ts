@@ -1,10 +1,12 @@
-import type { Draft, Message, ModeChange } from '@baton/contracts';
+import type { Draft, Message, ModeChange, Note } from '@baton/contracts';
 
 import { getCreationKey, sortByKey } from '../rules/sortKey';
 import type { OutboxEntry } from '../state/store';
 
 export type HistoryItem =
-  { type: 'message'; row: Message } | { type: 'modeChange'; row: ModeChange };
+  | { type: 'message'; row: Message }
+  | { type: 'modeChange'; row: ModeChange }
+  | { type: 'note'; row: Note };
 
 export type TimelineItem = { key: string } & (
   | HistoryItem

@@ -36,7 +36,11 @@ export function Chip({
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        <Text variant="detailStrong" color={isSelected ? 'onAccent' : 'textMuted'}>
+        <Text
+          variant="detailStrong"
+          color={isSelected ? 'onAccent' : 'textMuted'}
+          style={styles.label}
+        >
           {label}
         </Text>
         {count > 0 && (
@@ -51,7 +55,12 @@ export function Chip({
 }
 
 const useStyles = createStyles(colors => ({
-  touchTarget: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+  touchTarget: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+  },
   chip: {
     alignItems: 'center',
     borderColor: colors.border,
@@ -63,5 +72,6 @@ const useStyles = createStyles(colors => ({
     minHeight: 34,
     paddingHorizontal: spacing.md,
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

@@ -1,0 +1,38 @@
+import type { Customer } from '@baton/contracts';
+
+import { fetchConversations } from '../api/conversations';
+import { fetchCustomers } from '../api/customers';
+import { buildSortKey, getCreationKey } from '../rules/sortKey';
+import { buildSearchPattern, matchesPattern } from '../rules/textMatching';
+import type { ListDefinition } from '../sync/lists';
+
+type Contact = Pick<Customer, 'name' | 'phone' | 'email'>;
+
+/** Reproduces the `q` parameter of the customer and lead lists. An empty `query` matches all. */
+export function buildContactPredicate(query: string): (contact: Contact) => boolean {
+  const pattern = buildSearchPattern(query);
+  return ({ name, phone, email }) =>
+    query === '' || matchesPattern([name, phone, email].join(' | '), pattern);
+}
+
+export function defineCustomerList(query: string): ListDefinition<'customers'> {
+  return {
+    key: `customers/${query}`,
+    resource: 'customers',
+    fetchPage: (api, cursor) => fetchCustomers(api, query, cursor),
+    includesRow: buildContactPredicate(query),
+    getSortKey: getCreationKey,
+    order: 'descending',
+  };
+}
+
+export function defineHistoryList(customerId: string): ListDefinition<'conversations'> {
+  return {
+    key: `history/${customerId}`,
+    resource: 'conversations',
+    fetchPage: (api, cursor) => fetchConversations(api, { customer_id: customerId }, cursor),
+    includesRow: row => row.customer_id === customerId,
+    getSortKey: row => buildSortKey(row.last_message_at, row.id),
+    order: 'descending',
+  };
+}

@@ -1,0 +1,94 @@
+import type { Lead } from '@baton/contracts';
+import { spacing } from '@baton/design';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { fetchLead, updateLead } from '../api/leads';
+import { ConvertButton, LeadActions } from '../leads/LeadActions';
+import { LeadAvatar } from '../leads/LeadAvatar';
+import { LeadDetails } from '../leads/LeadDetails';
+import { STAGE_TONES } from '../leads/StageBadge';
+import { StageProgress } from '../leads/StageProgress';
+import { useAmountText } from '../leads/useAmountText';
+import type { ScreenProps } from '../routes/routes';
+import { useStackNavigation } from '../routes/useStackNavigation';
+import { canEditLead, isClosedStage, type LeadStage } from '../rules/leadStages';
+import { hasPermission } from '../rules/permissions';
+import { OfflineBanner } from '../session/OfflineBanner';
+import { RowScreen } from '../session/RowScreen';
+import { useCurrentMember } from '../session/sessionContext';
+import { useRowMutation } from '../session/useRowMutation';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { ScrollContent } from '../ui/ScrollContent';
+import { StackHeader } from '../ui/StackHeader';
+import { Text } from '../ui/Text';
+
+export function LeadScreen({ route }: ScreenProps<'Lead'>): ReactNode {
+  return (
+    <RowScreen resource="leads" id={route.params.leadId} fetchRow={fetchLead}>
+      {lead => <LeadContent lead={lead} />}
+    </RowScreen>
+  );
+}
+
+function LeadContent({ lead }: { lead: Lead }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const member = useCurrentMember();
+  const amount = useAmountText(lead.value_cents);
+  const changeStage = useRowMutation('leads', (api, stage: LeadStage) =>
+    updateLead(api, lead.id, { stage })
+  );
+  const canManage = hasPermission(member, 'manage_leads');
+  const canEdit = canEditLead(member, lead);
+
+  return (
+    <>
+      <StackHeader
+        title={t('leads.label')}
+        trailing={
+          canEdit && (
+            <Button
+              variant="link"
+              label={t('forms.edit')}
+              onPress={() => navigation.navigate('LeadEditor', { leadId: lead.id })}
+            />
+          )
+        }
+      />
+      <OfflineBanner detail={t('forms.offline')} />
+      <ScrollContent style={styles.content}>
+        <View style={styles.identity}>
+          <LeadAvatar lead={lead} size={56} />
+          <View style={styles.texts}>
+            <Text variant="heading" selectable>
+              {lead.name}
+            </Text>
+            <Text color="textMuted">
+              {amount ? t('leads.estimate', { amount }) : t('leads.noEstimate')}
+            </Text>
+          </View>
+        </View>
+        <StageProgress stage={lead.stage} onChange={canEdit ? changeStage.run : undefined} />
+        {isClosedStage(lead.stage) && (
+          <Notice
+            icon="lock-outline"
+            tone={STAGE_TONES[lead.stage]}
+            text={t(`leads.${canManage ? 'closedForManager' : 'closed'}.${lead.stage}`)}
+          />
+        )}
+        <LeadDetails lead={lead} />
+        {canEdit && <ConvertButton lead={lead} variant="secondary" />}
+      </ScrollContent>
+      {canManage && <LeadActions lead={lead} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  identity: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,67 @@
+import { spacing } from '@baton/design';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { createStyles } from './theme';
+
+interface AvatarRowProps {
+  avatar: ReactNode;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** A full-width list row. Its divider starts after the avatar. */
+export function AvatarRow({ avatar, onPress, children }: AvatarRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {avatar}
+      <View style={styles.content}>{children}</View>
+    </Pressable>
+  );
+}
+
+/** One line of an AvatarRow. `children` shrinks to leave `trailing` whole. */
+export function RowLine({
+  children,
+  trailing,
+}: {
+  children: ReactNode;
+  trailing?: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <View style={styles.leading}>{children}</View>
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  content: {
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+    flex: 1,
+    gap: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  pressed: { backgroundColor: colors.surfaceRaised },
+  line: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    justifyContent: 'space-between',
+  },
+  leading: { flexShrink: 1 },
+}));
