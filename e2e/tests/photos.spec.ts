@@ -107,6 +107,7 @@ test('a queued photo survives a restart and is sent in order', async ({
   await expect(app.getText('Queued')).toHaveCount(3);
 
   await page.reload();
+  await setDeviceCheckbox(page, 'Airplane mode', false);
 
   await expect
     .poll(() => listMemberMessages(supervisorApi))

@@ -57,6 +57,7 @@ it('builds the upload part that React Native streams from disk', () => {
 });
 
 it('lists the oldest file first', async () => {
+  library.exists.mockResolvedValue(true);
   library.readDir.mockResolvedValue([
     { name: 'new', size: 1, mtime: new Date(2000) },
     { name: 'old', size: 2, mtime: new Date(1000) },

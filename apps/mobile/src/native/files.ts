@@ -82,8 +82,8 @@ function createFileDirectory(directoryPath: string): FileDirectory {
     buildUploadPart: (name, type) => ({ uri: getUri(name), name, type }) as unknown as Blob,
 
     async listFiles() {
-      await ensureDirectory();
-      return (await readDir(directoryPath))
+      const files = (await exists(directoryPath)) ? await readDir(directoryPath) : [];
+      return files
         .sort((first, second) => Number(first.mtime) - Number(second.mtime))
         .map(({ name, size }) => ({ name, sizeBytes: size }));
     },
