@@ -240,6 +240,18 @@ describe('a received photo', () => {
     expect(screen.getByRole('button', { name: 'View photo' })).toBeOnTheScreen();
   });
 
+  it('says so when the server could not fetch it', async () => {
+    const message = buildMessage({
+      conversation_id: conversation.id,
+      kind: 'image',
+      media_state: 'failed',
+    });
+
+    await applyChange(() => environment.server.saveRow('messages', message));
+
+    expect(screen.getByText(/did not arrive/)).toBeOnTheScreen();
+  });
+
   it('loads when the network returns', async () => {
     environment.server.fetchFile.mockRejectedValueOnce(new Error('Connection reset'));
     await receivePhoto();

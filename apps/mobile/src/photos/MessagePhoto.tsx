@@ -29,6 +29,9 @@ export function MessagePhoto({ message }: { message: Message }): ReactNode {
     }
   }
 
+  if (message.media_state === 'failed') {
+    return <Text color="textMuted">{t('photos.download.unavailable')}</Text>;
+  }
   return (
     <PhotoFrame
       uri={uri}
