@@ -1,0 +1,214 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { showToast } from '../src/ui/toast';
+import { createSignedInEnvironment, restartProcess } from './support/environment';
+import { HttpFailure } from './support/FakeServer';
+import { applyChange, fillField, pressButton, renderApp, renderThread } from './support/renderApp';
+
+const CUSTOMER_TEXT = 'Can you deliver on Saturday?';
+
+let environment, device, server;
+
+beforeEach(async () => {
+  environment = await createSignedInEnvironment();
+  ({ device, server } = environment);
+});
+
+function submitPromptResult(result) {
+  return applyChange(() => device.biometrics.openPrompt.getState().submitResult(result));
+}
+
+function lockApp() {
+  return applyChange(() => device.simulateBackground({ minutes: 2 }));
+}
+
+function expectHidden(text: string) {
+  // Queries skip what is hidden from screen readers.
+  expect(screen.queryByText(text)).toBeNull();
+  const [element] = screen.getAllByText(text, { includeHiddenElements: true });
+  expect(element).not.toBeVisible();
+}
+
+describe('with the lock on', () => {
+  let conversation;
+
+  beforeEach(async () => {
+    await environment.account.preferences.updateValues({ isLockEnabled: true });
+    environment.account.lock.recordVerification();
+    conversation = await renderThread(environment, { mode: 'human' });
+  });
+
+  async function failThreePrompts() {
+    await lockApp();
+    await submitPromptResult('failed');
+    await pressButton('Unlock');
+    await submitPromptResult('cancelled');
+    await pressButton('Unlock');
+    await submitPromptResult('failed');
+  }
+
+  it('shows the Lock screen and no data after 2 minutes in the background', async () => {
+    await lockApp();
+
+    expect(screen.getByText('Baton is locked')).toBeVisible();
+    expectHidden(CUSTOMER_TEXT);
+  });
+
+  it('shows the Lock screen and no data at a cold start', async () => {
+    screen.unmount();
+
+    await renderApp(await restartProcess(environment));
+
+    expect(screen.getByText('Baton is locked')).toBeVisible();
+    expectHidden(conversation.customer_name);
+  });
+
+  it.each(['inactive', 'background'])('hides the data while the app is %s', async state => {
+    await applyChange(() => device.lifecycle.setState(state));
+
+    expectHidden(CUSTOMER_TEXT);
+  });
+
+  it('hides an open sheet', async () => {
+    await pressButton('More actions');
+
+    await lockApp();
+
+    expectHidden('Close conversation');
+  });
+
+  it('hides a toast', async () => {
+    await applyChange(() => showToast('Dan took control first.'));
+
+    await lockApp();
+
+    expectHidden('Dan took control first.');
+  });
+
+  it('keeps typed text through an unlock', async () => {
+    await fillField('Message', 'Hola');
+    await lockApp();
+
+    await submitPromptResult('success');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hola');
+  });
+
+  it('leaves a message unread that arrives while locked', async () => {
+    await lockApp();
+
+    await applyChange(() => server.saveRow('conversations', { ...conversation, unread_count: 1 }));
+
+    expect(server.listRequests(`POST /conversations/${conversation.id}/read`)).toEqual([]);
+  });
+
+  it('unlocks with the device passcode after three failed prompts', async () => {
+    await failThreePrompts();
+
+    await pressButton('Use device passcode');
+    expect(device.biometrics.openPrompt.getState().method).toBe('passcode');
+    await submitPromptResult('success');
+
+    expect(screen.getByText(CUSTOMER_TEXT)).toBeOnTheScreen();
+  });
+
+  it('offers the passcode at once when the enrolment was removed', async () => {
+    device.biometrics.availability.biometrics.setState(false);
+
+    await lockApp();
+
+    expect(screen.getByRole('button', { name: 'Use device passcode' })).toBeVisible();
+  });
+
+  describe('where the system has no passcode prompt', () => {
+    beforeEach(async () => {
+      device.biometrics.availability.passcode.setState(false);
+      server.setRoute('POST /auth/confirm-password', ({ body }) => {
+        if (body.password !== 'correct') {
+          throw new HttpFailure(400, { code: 'incorrect_password' });
+        }
+      });
+      await failThreePrompts();
+    });
+
+    async function submitPassword(password: string) {
+      await fillField('Password', password);
+      await pressButton('Unlock');
+    }
+
+    it("unlocks with the account's password", async () => {
+      await submitPassword('correct');
+
+      expect(screen.getByText(CUSTOMER_TEXT)).toBeOnTheScreen();
+    });
+
+    it('stays locked after a wrong password', async () => {
+      await submitPassword('wrong');
+
+      expect(screen.getByText('That password is not right.')).toBeVisible();
+      expectHidden(CUSTOMER_TEXT);
+    });
+
+    it('stays locked when the server is unreachable', async () => {
+      server.failure = new HttpFailure(null);
+
+      await submitPassword('correct');
+
+      expect(screen.getByText(/cannot reach the server/)).toBeVisible();
+      expectHidden(CUSTOMER_TEXT);
+    });
+
+    it('still unlocks with biometrics', async () => {
+      await pressButton('Try biometrics again');
+      await submitPromptResult('success');
+
+      expect(screen.getByText(CUSTOMER_TEXT)).toBeOnTheScreen();
+    });
+  });
+});
+
+describe('the Settings toggle', () => {
+  async function openSettings() {
+    await renderApp(environment);
+    await applyChange(() => fireEvent.press(screen.getByText('Settings')));
+  }
+
+  function getToggle() {
+    return screen.getByLabelText('Biometric lock');
+  }
+
+  it.each([
+    ['success', true],
+    ['cancelled', false],
+    ['failed', false],
+  ])('after the prompt result %s has the value %s', async (result, expected) => {
+    await openSettings();
+
+    await applyChange(() => fireEvent(getToggle(), 'valueChange', true));
+    await submitPromptResult(result);
+
+    expect(environment.account.preferences.store.getState().isLockEnabled).toBe(expected);
+    expect(screen.queryByText('Baton is locked')).toBeNull();
+  });
+
+  describe('with no biometrics enrolled', () => {
+    beforeEach(async () => {
+      device.biometrics.availability.biometrics.setState(false);
+      await openSettings();
+    });
+
+    it('is disabled and shows a hint', () => {
+      expect(getToggle()).toBeDisabled();
+      expect(screen.getByText(/Set up a fingerprint or face/)).toBeOnTheScreen();
+    });
+
+    it('drops the hint when the member returns from enrolling', async () => {
+      await applyChange(() => device.lifecycle.setState('background'));
+      device.biometrics.availability.biometrics.setState(true);
+
+      await applyChange(() => device.lifecycle.setState('active'));
+
+      expect(screen.queryByText(/Set up a fingerprint or face/)).toBeNull();
+    });
+  });
+});
