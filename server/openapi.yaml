@@ -2129,6 +2129,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /messages/{id}:
+    delete:
+      operationId: messages_destroy
+      description: Delete a message that its channel refused.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /messages/{id}/retry:
     post:
       operationId: messages_retry_create
@@ -4561,8 +4591,9 @@ components:
           - message:new
           - message:status
           - message:updated
+          - message:deleted
           type: string
-          x-spec-enum-id: d43d72b7b28fd258
+          x-spec-enum-id: 2f68a5674765592d
         resource:
           enum:
           - messages

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildConversation, buildDraft } from './support/builders';
+import { buildConversation, buildDraft, buildMessage } from './support/builders';
 import { createSignedInEnvironment, restartProcess } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
 import {
@@ -139,6 +139,40 @@ describe('in a thread in human mode', () => {
     await openThread();
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  describe('a message that failed in its channel', () => {
+    async function saveFailedMessage(reason: string) {
+      const message = buildMessage({
+        conversation_id: conversation.id,
+        direction: 'outbound',
+        author_kind: 'member',
+        body: 'Hola',
+        status: 'failed',
+        failure_reason: reason,
+      });
+      await applyChange(() => server.saveRow('messages', message));
+      return message;
+    }
+
+    it('is deleted on a confirmed Discard', async () => {
+      const message = await saveFailedMessage('channel_unavailable');
+      server.setRoute(`DELETE /messages/${message.id}`, () =>
+        server.deleteRow('messages', message)
+      );
+
+      await pressButton('Discard');
+      await pressButton('Discard');
+
+      expect(screen.queryByText('Hola')).toBeNull();
+    });
+
+    it('has no Discard if the customer may have received it', async () => {
+      await saveFailedMessage('outcome_unknown');
+
+      expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+    });
   });
 
   describe('a message that the server refuses', () => {

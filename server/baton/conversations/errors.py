@@ -27,3 +27,7 @@ class ClientIdConflictError(ConflictError):
 
 class ReplyWindowClosedError(ConflictError):
     code = "window_closed"
+
+
+class MessageNotDiscardableError(ConflictError):
+    code = "message_not_discardable"

@@ -10,6 +10,7 @@ class MessageEvent(StrEnum):
     NEW = "message:new"
     STATUS = "message:status"
     UPDATED = "message:updated"
+    DELETED = "message:deleted"
 
 
 class DraftEvent(StrEnum):

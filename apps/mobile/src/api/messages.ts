@@ -19,3 +19,7 @@ export function postMessage(api: ApiClient, request: SendMessageRequest): Promis
 export function retryMessage(api: ApiClient, id: string): Promise<Message> {
   return postJson(api, `/messages/${id}/retry`);
 }
+
+export async function discardMessage(api: ApiClient, id: string): Promise<void> {
+  await api.delete(`/messages/${id}`);
+}

@@ -33,7 +33,10 @@ export async function openDiskCache(
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const unsubscribe = store.subscribe((state, previous) => {
-    if (state.tables !== previous.tables || state.composers !== previous.composers) {
+    // Sent text that a crash restored to the composer would invite a second send.
+    if (Object.keys(previous.composers).some(id => !(id in state.composers))) {
+      void saveNow();
+    } else if (state.tables !== previous.tables || state.composers !== previous.composers) {
       timer ??= setTimeout(() => void saveNow(), SAVE_DELAY_MS);
     }
   });

@@ -2,16 +2,17 @@ import type { Message } from '@baton/contracts';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { retryMessage } from '../api/messages';
+import { discardMessage, retryMessage } from '../api/messages';
 import { MessagePhoto } from '../photos/MessagePhoto';
 import { getFirstName } from '../rules/initials';
-import { useMemberName } from '../session/sessionContext';
+import { useMemberName, useSession } from '../session/sessionContext';
 import { useRowMutation } from '../session/useRowMutation';
 import type { IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Bubble } from './Bubble';
 import { BubbleFailure } from './BubbleFailure';
 import { BubbleStatus } from './BubbleStatus';
+import { useDiscardMessage } from './useDiscardMessage';
 
 const AUTHOR_TONES = { customer: 'neutral', member: 'accent', ai: 'ai' } as const;
 
@@ -46,13 +47,19 @@ export const MessageBubble = memo(function MessageBubble({ message }: MessagePro
 
 function MessageFailure({ message }: MessageProps): ReactNode {
   const { t } = useTranslation();
-  const retry = useRowMutation('messages', api => retryMessage(api, message.id));
+  const retry = useRowMutation('messages', client => retryMessage(client, message.id));
+  const { api, events } = useSession();
+  const discard = useDiscardMessage(async () => {
+    await discardMessage(api, message.id);
+    await events.catchUp();
+  });
+  const canDiscard = message.failure_reason !== 'outcome_unknown';
   // A newer server may send a reason that this version of the app does not know.
   const reason = t(
     `thread.failureReasons.${message.failure_reason ?? 'other'}`,
     t('thread.failureReasons.other')
   );
-  return <BubbleFailure reason={reason} retry={retry} />;
+  return <BubbleFailure reason={reason} retry={retry} discard={canDiscard ? discard : undefined} />;
 }
 
 function useAuthor(message: Message): { label: string; icon?: IconName } | undefined {

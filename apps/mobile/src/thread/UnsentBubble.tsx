@@ -8,32 +8,21 @@ import { getFirstName } from '../rules/initials';
 import { useCurrentMember, useSession } from '../session/sessionContext';
 import { useAction } from '../session/useAction';
 import type { OutboxEntry } from '../state/store';
-import { useConfirmation } from '../ui/confirmation';
 import { Text } from '../ui/Text';
 import { Bubble } from './Bubble';
 import { BubbleActions, BubbleFailure } from './BubbleFailure';
 import { BubbleStatus } from './BubbleStatus';
+import { useDiscardMessage } from './useDiscardMessage';
 
 export function UnsentBubble({ entry }: { entry: OutboxEntry }): ReactNode {
   const { t } = useTranslation();
   const { outbox } = useSession();
-  const requestConfirmation = useConfirmation();
   const author = { label: getFirstName(useCurrentMember().display_name) };
   const { clientId, body, photo, failureCode } = entry;
   const hasUploadFailed = useUploadState(photo)?.status === 'failed';
 
   const retry = useAction(() => outbox.retryEntry(clientId));
-  const discard = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('thread.message.discardTitle'),
-      message: t('thread.message.discardMessage'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await outbox.discardEntry(clientId);
-    }
-  });
+  const discard = useDiscardMessage(() => outbox.discardEntry(clientId));
 
   return (
     <Bubble

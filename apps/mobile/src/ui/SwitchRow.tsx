@@ -22,6 +22,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       trailing={
         <Switch
           aria-label={rowProps.title}
+          aria-disabled={isDisabled}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

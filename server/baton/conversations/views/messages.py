@@ -13,6 +13,7 @@ from baton.conversations.serializers import (
     SendMessageSerializer,
 )
 from baton.conversations.services import outbound
+from baton.conversations.services.discarding import discard_message
 from baton.organizations.api import OrganizationViewSet
 
 
@@ -31,6 +32,11 @@ class MessageViewSet(OrganizationViewSet):
         data = SendMessageSerializer.parse_input(request.data)
         message = outbound.send_member_message(member=self.member, **data)
         return self.render_row(message, HTTPStatus.CREATED)
+
+    def destroy(self, request: Request, pk: UUID) -> Response:
+        """Delete a message that its channel refused."""
+        discard_message(message_id=pk)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="retry")
