@@ -2,10 +2,10 @@ import type { VisitorMessage } from '@baton/contracts';
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/preact';
 import { afterEach, beforeEach, vi } from 'vitest';
 
-import { FakeServer } from './FakeServer';
 import { ChatController } from '../src/chat/ChatController';
 import { Chat } from '../src/chat/components/Chat';
 import type { FrameMessage, StorageEntries } from '../src/protocol';
+import { FakeServer } from './FakeServer';
 
 const socket = vi.hoisted(() => ({
   on: vi.fn(),

@@ -3,7 +3,7 @@ import { hasStatus } from './api';
 const INITIAL_DELAY_MS = 1000;
 const MAX_DELAY_MS = 15_000;
 
-/** Runs an operation, never concurrently with itself, and repeats it with backoff until it succeeds. */
+/** Runs an operation, one run at a time, and repeats it with backoff until it succeeds. */
 export class RetryingTask {
   private isRunning = false;
   private isRequested = false;
