@@ -7,8 +7,8 @@ import { createRoot } from 'react-dom/client';
 
 import { createFakeDevice } from '../fakes/device';
 import { bindTransportToNetwork } from '../fakes/transport';
-import { DevicePanel } from './panel/DevicePanel';
 import { browserPhotoSources, canvasImageEditor } from './browserPhotos';
+import { DevicePanel } from './panel/DevicePanel';
 
 const rootElement = document.getElementById('app');
 const panelElement = document.getElementById('device');
