@@ -64,7 +64,9 @@ async function listNativePlatforms(packageName: string): Promise<Platform[]> {
   const hasNativeCode = {
     // The Podfile adds React Native's own pods.
     ios: hasPodspec && packageName !== 'react-native',
-    android: existsSync(path.join(directory, 'android')),
+    android: ['build.gradle', 'build.gradle.kts'].some(fileName =>
+      existsSync(path.join(directory, 'android', fileName))
+    ),
   };
   return PLATFORMS.filter(platform => hasNativeCode[platform]);
 }

@@ -103,6 +103,10 @@
           color: inherit;
           top: 16px;
           z-index: 1;
+          /* Centers it on the app, which the panel shifts left. */
+          @media (min-width: 760px) {
+            translate: -162px 48px;
+          }
         }
       }
     </style>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -28,8 +28,14 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
           disabled={isDisabled}
           thumbColor={colors.onChannel}
           trackColor={{ false: colors.textSubtle, true: colors.accent }}
+          style={isDisabled && styles.disabled}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Custom colors replace the platform's disabled tint.
+  disabled: { opacity: 0.45 },
+});
