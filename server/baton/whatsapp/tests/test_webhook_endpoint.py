@@ -8,6 +8,7 @@ from baton.assistant.tasks import reply_to_conversation
 from baton.conversations.models import AiDraft, Conversation, Message
 from baton.customers.models import Customer
 from baton.events.models import Event
+from baton.notifications.tests.helpers import list_notifications
 from baton.organizations.context import open_system_context
 from baton.whatsapp.credentials import build_verify_token, encrypt_secret, is_signature_valid
 from baton.whatsapp.tests.factories import BusinessNumberFactory
@@ -128,7 +129,7 @@ def test_standby_and_group_messages_are_ignored(number, field, fields):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_repeated_webhook_has_one_effect(organization, number):
+def test_repeated_webhook_has_one_effect(organization, number, agent):
     post_webhook = partial(post_change, number, messages=[build_text()])
 
     run_concurrently(*[post_webhook] * 10)
@@ -138,6 +139,7 @@ def test_repeated_webhook_has_one_effect(organization, number):
     with open_system_context(organization.id):
         assert Conversation.objects.get().unread_count == 1
         assert Event.objects.filter(type="message:new").count() == 1
+    assert len(list_notifications(agent)) == 1
 
 
 def test_repeated_webhook_keeps_pending_draft(number, time_machine):
