@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: spacing.lg,
   },
-  value: { flex: 1, paddingVertical: spacing.md, textAlign: 'right' },
+  value: { flex: 1, minWidth: 0, paddingVertical: spacing.md, textAlign: 'right' },
 });
