@@ -2,15 +2,15 @@ import type { Conversation } from '@baton/contracts';
 import { spacing } from '@baton/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../native/useNow';
 import { useStackNavigation } from '../routes/useStackNavigation';
 import { formatTimeOrDay } from '../rules/timeFormat';
 import { useCustomerName } from '../session/sessionContext';
 import { Avatar } from '../ui/Avatar';
+import { AvatarRow } from '../ui/AvatarRow';
 import { Text } from '../ui/Text';
-import { createStyles } from '../ui/theme';
 import { ConversationBadges } from './ConversationBadges';
 
 interface ConversationRowLayoutProps {
@@ -33,52 +33,33 @@ export function ConversationRowLayout({
   children,
 }: ConversationRowLayoutProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useStackNavigation();
   const now = useNow('day');
   const name = useCustomerName(conversation);
 
   return (
-    <Pressable
-      role="button"
+    <AvatarRow
+      avatar={<Avatar name={name} channel={conversation.channel_kind} />}
       onPress={() => navigation.navigate('Thread', { conversationId: conversation.id, messageId })}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <Avatar name={name} channel={conversation.channel_kind} />
-      <View style={styles.content}>
-        <View style={styles.line}>
-          <Text variant="rowTitle" numberOfLines={1} style={styles.text}>
-            {title}
-          </Text>
-          <Text
-            variant={isUnread ? 'detailStrong' : 'detail'}
-            color={isUnread ? 'accent' : 'textSubtle'}
-          >
-            {formatTimeOrDay(timestamp, now, t)}
-          </Text>
-        </View>
-        <View style={styles.line}>{children} </View>
-        <ConversationBadges conversation={conversation} />
+      <View style={styles.line}>
+        <Text variant="rowTitle" numberOfLines={1} style={styles.text}>
+          {title}
+        </Text>
+        <Text
+          variant={isUnread ? 'detailStrong' : 'detail'}
+          color={isUnread ? 'accent' : 'textSubtle'}
+        >
+          {formatTimeOrDay(timestamp, now, t)}
+        </Text>
       </View>
-    </Pressable>
+      <View style={styles.line}>{children}</View>
+      <ConversationBadges conversation={conversation} />
+    </AvatarRow>
   );
 }
 
-const useStyles = createStyles(colors => ({
-  row: {
-    alignItems: 'flex-start',
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-  },
-  pressed: { backgroundColor: colors.surfaceRaised },
-  content: {
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
-    flex: 1,
-    paddingBottom: spacing.md,
-  },
+const styles = StyleSheet.create({
   line: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1 },
-}));
+});

@@ -37,7 +37,7 @@ export function Bubble({ side, tone, author, copyText, children }: BubbleProps):
       style={[styles.bubble, styles[side], { backgroundColor }]}
     >
       {author && (
-        <View style={styles.author}>
+        <View style={[styles.author, side === 'internal' && styles.internalAuthor]}>
           {author.icon && <Icon name={author.icon} size={14} color={text} />}
           <Text variant="detailStrong" color={text} style={styles.authorLabel}>
             {author.label}
@@ -62,5 +62,7 @@ const styles = StyleSheet.create({
   outbound: { alignSelf: 'flex-end', borderBottomRightRadius: 4 },
   internal: { maxWidth: '100%' },
   author: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
+  // Clears a note's Delete button.
+  internalAuthor: { paddingRight: spacing.xl },
   authorLabel: { flexShrink: 1 },
 });

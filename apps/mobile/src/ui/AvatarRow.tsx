@@ -53,7 +53,6 @@ const useStyles = createStyles(colors => ({
     borderBottomColor: colors.border,
     borderBottomWidth: 1,
     flex: 1,
-    gap: spacing.xs,
     paddingBottom: spacing.md,
   },
   pressed: { backgroundColor: colors.surfaceRaised },
@@ -62,6 +61,7 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     gap: spacing.sm,
     justifyContent: 'space-between',
+    marginVertical: 2,
   },
   leading: { flexShrink: 1 },
 }));
