@@ -30,6 +30,7 @@ if not _uses_https and _public_host not in {"localhost", "127.0.0.1"}:
 
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[_public_host, "localhost", "127.0.0.1"])
 CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]
+CSRF_FAILURE_VIEW = "baton.console.views.errors.render_csrf_failure"
 CSRF_COOKIE_SECURE = _uses_https
 SESSION_COOKIE_SECURE = _uses_https
 SECURE_SSL_REDIRECT = _uses_https
@@ -77,6 +78,7 @@ INSTALLED_APPS = [
     "baton.webchat",
     "baton.whatsapp",
     "baton.realtime",
+    "baton.console",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -87,7 +89,16 @@ MIDDLEWARE = [
 ]
 ROOT_URLCONF = "baton.config.urls"
 AUTH_USER_MODEL = "accounts.User"
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator"},
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {
+        "NAME": "django.contrib.auth.password_validation.MinimumLengthValidator",
+        "OPTIONS": {"min_length": 10},
+    },
+]
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+MESSAGE_STORAGE = "django.contrib.messages.storage.cookie.CookieStorage"
 LANGUAGE_CODE = "en"
 TIME_ZONE = "UTC"
 STATIC_URL = "/static/"

@@ -16,8 +16,9 @@ urlpatterns = [
     path("", include("baton.saved_replies.urls")),
     path("", include("baton.search.urls")),
     path("", include("baton.webchat.urls")),
+    path("", include("baton.console.urls")),
 ]
 
-handler400 = "baton.common.error_responses.render_bad_request"
-handler404 = "baton.common.error_responses.render_not_found"
-handler500 = "baton.common.error_responses.render_server_error"
+handler400 = "baton.console.views.errors.render_bad_request"
+handler404 = "baton.console.views.errors.render_not_found"
+handler500 = "baton.console.views.errors.render_server_error"

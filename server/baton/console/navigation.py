@@ -1,0 +1,26 @@
+from dataclasses import dataclass
+
+from baton.organizations.models import Membership
+from baton.organizations.permissions import Permission, has_permission
+
+
+@dataclass(frozen=True)
+class NavigationItem:
+    group: str
+    label: str
+    url_name: str
+    icon: str
+    permission: Permission | None = None
+
+
+NAVIGATION_ITEMS = [
+    NavigationItem("", "Home", "home", "home-outline"),
+]
+
+
+def list_navigation_items(member: Membership) -> list[NavigationItem]:
+    return [
+        item
+        for item in NAVIGATION_ITEMS
+        if item.permission is None or has_permission(member, item.permission)
+    ]

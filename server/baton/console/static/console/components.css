@@ -1,0 +1,214 @@
+/* A tone colours a badge, notice, avatar or button. */
+.accent {
+  --tone: var(--color-accent);
+  --tone-fill: var(--color-accent-fill);
+}
+.ai {
+  --tone: var(--color-ai);
+  --tone-fill: var(--color-ai-fill);
+}
+.success {
+  --tone: var(--color-success);
+  --tone-fill: var(--color-success-fill);
+}
+.warning {
+  --tone: var(--color-warning);
+  --tone-fill: var(--color-warning-fill);
+}
+.danger {
+  --tone: var(--color-danger);
+  --tone-fill: var(--color-danger-fill);
+}
+.icon {
+  fill: currentColor;
+  flex: none;
+  height: 20px;
+  width: 20px;
+}
+.avatar {
+  background: var(--tone-fill, var(--color-accent-fill));
+  border-radius: var(--radius-pill);
+  color: var(--tone, var(--color-accent));
+  display: grid;
+  flex: none;
+  font-size: var(--font-size-detail);
+  font-weight: 700;
+  height: 36px;
+  place-items: center;
+  width: 36px;
+}
+.badge {
+  background: var(--tone-fill, var(--color-surface-raised));
+  border-radius: var(--radius-pill);
+  color: var(--tone, var(--color-text-muted));
+  display: inline-block;
+  font-size: var(--font-size-badge);
+  font-weight: 700;
+  padding: 3px var(--spacing-sm);
+  white-space: nowrap;
+}
+.notice {
+  background: var(--tone-fill, var(--color-surface-raised));
+  border-radius: var(--radius-control);
+  color: var(--tone, var(--color-text-muted));
+  display: flex;
+  gap: var(--spacing-sm);
+  padding: var(--spacing-md) var(--spacing-lg);
+  > .icon {
+    margin-top: 1px;
+  }
+  a {
+    color: inherit;
+  }
+}
+.card {
+  background: var(--color-surface);
+  border: var(--line);
+  border-radius: var(--radius-card);
+  min-width: 0;
+  overflow: hidden;
+}
+.card-header,
+.card-body,
+.card-footer,
+.row {
+  padding: var(--spacing-lg) clamp(var(--spacing-lg), 2vw, var(--spacing-xl));
+}
+.card-header {
+  border-bottom: var(--line);
+}
+.card-body {
+  padding-block: clamp(var(--spacing-lg), 2vw, var(--spacing-xl));
+}
+.card-footer {
+  align-items: center;
+  border-top: var(--line);
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--spacing-sm);
+  justify-content: end;
+  padding-block: var(--spacing-md);
+}
+.row {
+  align-items: center;
+  color: inherit;
+  display: flex;
+  gap: var(--spacing-md);
+  outline-offset: -2px;
+  padding-block: var(--spacing-md);
+  text-decoration: none;
+  & + & {
+    border-top: var(--line);
+  }
+  &:any-link:hover {
+    background: var(--color-surface-raised);
+  }
+  > .icon {
+    color: var(--color-text-subtle);
+  }
+  &:has(.button) {
+    flex-wrap: wrap;
+  }
+  &:has(.button) > .grow {
+    flex-basis: 160px;
+  }
+}
+.table-scroll {
+  outline-offset: -2px;
+  overflow-x: auto;
+}
+table {
+  border-collapse: collapse;
+  overflow-wrap: break-word;
+  width: 100%;
+}
+th,
+td {
+  padding: var(--spacing-md);
+  text-align: left;
+  &:first-child {
+    padding-left: clamp(var(--spacing-lg), 2vw, var(--spacing-xl));
+  }
+  &:last-child {
+    padding-right: clamp(var(--spacing-lg), 2vw, var(--spacing-xl));
+  }
+  &.numeric {
+    font-variant-numeric: tabular-nums;
+    text-align: right;
+  }
+}
+th {
+  color: var(--color-text-subtle);
+  font-size: var(--font-size-detail);
+  font-weight: 600;
+}
+td {
+  border-top: var(--line);
+}
+.empty {
+  display: grid;
+  gap: var(--spacing-xs);
+  justify-items: center;
+  margin: 0 auto;
+  max-width: 460px;
+  padding: 48px var(--spacing-lg);
+  text-align: center;
+  .avatar {
+    height: 48px;
+    margin-bottom: var(--spacing-sm);
+    width: 48px;
+  }
+}
+.stats {
+  display: grid;
+  gap: var(--spacing-lg);
+  grid-template-columns: repeat(auto-fit, minmax(110px, 1fr));
+  dt {
+    color: var(--color-text-subtle);
+    font-size: var(--font-size-detail);
+  }
+  dd {
+    font-size: var(--font-size-heading);
+    font-weight: 800;
+  }
+}
+.tabs {
+  border-bottom: var(--line);
+  display: flex;
+  gap: var(--spacing-xl);
+  overflow-x: auto;
+  a {
+    border-bottom: 2px solid transparent;
+    color: var(--color-text-muted);
+    font-weight: 600;
+    line-height: 42px;
+    outline-offset: -2px;
+    text-decoration: none;
+    white-space: nowrap;
+  }
+  a:hover {
+    color: var(--color-text);
+  }
+  a[aria-current] {
+    border-color: currentColor;
+    color: var(--color-accent);
+  }
+}
+.copy-box {
+  align-items: center;
+  background: var(--color-surface-raised);
+  border-radius: var(--radius-control);
+  display: flex;
+  gap: var(--spacing-md);
+  padding: var(--spacing-sm) var(--spacing-sm) var(--spacing-sm) var(--spacing-md);
+  code {
+    flex: 1;
+    user-select: all;
+  }
+}
+.bubble {
+  background: var(--tone-fill, var(--color-surface-raised));
+  border-radius: var(--radius-bubble);
+  padding: var(--spacing-md) var(--spacing-lg);
+  white-space: pre-wrap;
+}

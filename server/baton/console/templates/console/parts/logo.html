@@ -1,0 +1,1 @@
+<svg class="logo" viewBox="0 0 64 64" aria-hidden="true"><rect width="64" height="64" rx="18"/><path d="M32 14a18 18 0 0 1 0 36H18a4 4 0 0 1-4-4V32a18 18 0 0 1 18-18Z"/><line x1="26" y1="38" x2="38" y2="26" stroke-width="5" stroke-linecap="round"/></svg>

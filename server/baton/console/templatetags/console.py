@@ -1,0 +1,27 @@
+from django import template
+from django.templatetags.static import static
+from django.urls import reverse
+from django.utils.html import format_html
+
+register = template.Library()
+
+
+@register.simple_tag(name="console_url", takes_context=True)
+def build_console_url(context: template.Context, url_name: str, *args: object) -> str:
+    """Return the URL of a page of the current organization."""
+    return reverse(f"console:{url_name}", args=[context["organization"].id, *args])
+
+
+@register.simple_tag(name="icon")
+def render_icon(name: str) -> str:
+    """Render the symbol `name` of icons.svg."""
+    return format_html(
+        '<svg class="icon" aria-hidden="true"><use href="{}#{}"/></svg>',
+        static("console/icons.svg"),
+        name,
+    )
+
+
+@register.filter(name="initials")
+def get_initials(name: str) -> str:
+    return "".join(word[0] for word in name.split() if word[0].isalnum())[:2].upper() or "#"

@@ -1,0 +1,26 @@
+from django.urls import include, path
+from django.views.generic import RedirectView
+
+from baton.console.views import home, sign_in
+
+app_name = "console"
+
+# The organization is part of the URL, so that two tabs can never write to each other's.
+organization_patterns = [
+    path("", home.HomeView.as_view(), name="home"),
+]
+
+urlpatterns = [
+    path("console", RedirectView.as_view(pattern_name="console:index")),
+    path(
+        "console/",
+        sign_in.OrganizationListView.as_view(opens_only_organization=True),
+        name="index",
+    ),
+    path("console/organizations", sign_in.OrganizationListView.as_view(), name="organizations"),
+    path("console/sign-in", sign_in.RequestCodeView.as_view(), name="sign-in"),
+    path("console/sign-in/code", sign_in.CodeSignInView.as_view(), name="sign-in-code"),
+    path("console/sign-in/password", sign_in.PasswordSignInView.as_view(), name="sign-in-password"),
+    path("console/sign-out", sign_in.SignOutView.as_view(), name="sign-out"),
+    path("console/<uuid:org_id>/", include(organization_patterns)),
+]
