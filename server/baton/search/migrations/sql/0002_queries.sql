@@ -1,12 +1,11 @@
--- Returns at most 12 evenly spaced n-grams. More cost index reads, and exclude few further rows.
+-- Returns at most 8 n-grams: more would cost index reads, and exclude few further rows. Those that
+-- span two words come first, because they are rare even if both words are common.
 CREATE FUNCTION sample_ngrams(pattern text) RETURNS text[]
 LANGUAGE plpgsql IMMUTABLE STRICT AS $$
-DECLARE
-    ngrams text[] := list_ngrams(pattern);
 BEGIN
     RETURN ARRAY(
-        SELECT DISTINCT ngrams[1 + step * (cardinality(ngrams) - 1) / 11]
-        FROM generate_series(0, 11) AS step WHERE ngrams <> '{}'
+        SELECT ngram FROM unnest(list_ngrams(pattern)) AS ngram GROUP BY ngram
+        ORDER BY ngram NOT LIKE '_ _', hashtext(ngram) LIMIT 8
     );
 END
 $$;
