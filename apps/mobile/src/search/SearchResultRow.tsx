@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ConversationRowLayout } from '../inbox/ConversationRowLayout';
 import { usePreviewText } from '../inbox/usePreviewText';
 import { formatCustomerName } from '../rules/customerName';
+import { formatPhone } from '../rules/phoneFormat';
 import { formatSnippet } from '../rules/snippet';
 import { useCustomerName, useStoredRow } from '../session/sessionContext';
 import { Text } from '../ui/Text';
@@ -26,7 +27,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   const name = formatCustomerName(useCustomerName(conversation), phone, t);
   const previewText = usePreviewText(conversation);
   const { message } = match;
-  const detail = message ? formatSnippet(message.snippet, pattern) : phone;
+  const detail = message ? formatSnippet(message.snippet, pattern) : phone && formatPhone(phone);
 
   return (
     <ConversationRowLayout
