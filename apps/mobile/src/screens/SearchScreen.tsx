@@ -23,6 +23,7 @@ export function SearchScreen(): ReactNode {
         <SearchField
           autoFocus
           label={t('search.label')}
+          placeholder={t('search.placeholder')}
           value={text}
           onChangeText={setText}
           isBusy={search.isLoading}

@@ -19,5 +19,5 @@ export function MatchHighlight({ children }: { children: ReactNode }): ReactNode
 
 const useStyles = createStyles(colors => ({
   container: { marginHorizontal: -spacing.md, paddingHorizontal: spacing.md, paddingVertical: 3 },
-  band: { backgroundColor: colors.accent, inset: 0, opacity: 0.3, position: 'absolute' },
+  band: { backgroundColor: colors.accent, inset: 0, opacity: 0.25, position: 'absolute' },
 }));

@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 
 interface SearchFieldProps {
   label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
   isBusy?: boolean;
