@@ -50,7 +50,7 @@ test('a tap shows the message that arrived in the background', async ({
   startConversation,
 }) => {
   await startConversation('human');
-  await app.signIn(organization.emails.agent);
+  await Promise.all([waitForSubscription(page), app.signIn(organization.emails.agent)]);
   await app.openThread(visitor.name);
   await operateDevicePanel(page, panel => panel.getByLabel('App state').selectOption('background'));
   await visitor.sendMessage('Are you there?');

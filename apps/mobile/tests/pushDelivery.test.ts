@@ -144,6 +144,17 @@ it('reconnects with the sequence of the last notification', async () => {
   expect(findNotificationSocket(environment).auth.cursors).toEqual({ [ORG_ID]: 7, b: 9 });
 });
 
+it('requests no replay after iOS has suspended the socket', async () => {
+  const environment = await createSignedInEnvironment();
+  environment.device.lifecycle.setState('background');
+  await emitNotification(environment, { sequence: 7 });
+  environment.server.sockets.clear();
+
+  environment.device.lifecycle.setState('active');
+
+  expect(findNotificationSocket(environment).auth.cursors).toEqual({});
+});
+
 describe.each([
   ['a sign-out', ({ account }) => account.signOut(confirmDiscard)],
   [

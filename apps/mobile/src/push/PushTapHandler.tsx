@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -75,7 +74,7 @@ export function PushTapHandler(): null {
 
 function navigateToTarget({ conversationId }: PushTarget): void {
   if (conversationId === null) {
-    navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Tasks' }));
+    navigationRef.navigate('Tabs', { screen: 'Tasks' }, { pop: true });
   } else {
     navigationRef.navigate('Thread', { conversationId });
   }

@@ -38,7 +38,7 @@ export function openNotificationSocket({
       hasNetwork = isConnected;
       updateConnection();
     }),
-    device.lifecycle.subscribe(updateConnection),
+    device.lifecycle.subscribe(handleLifecycleChange),
     account.store.subscribe(({ memberships }, previous) => {
       // The server reads the user's memberships during the handshake only.
       if (memberships.length > previous.memberships.length) {
@@ -54,6 +54,14 @@ export function openNotificationSocket({
     } else {
       socket.disconnect();
     }
+  }
+
+  function handleLifecycleChange(): void {
+    // While iOS suspends the socket, the relay delivers. A replay would sound for each one again.
+    if (device.push.platform === 'ios') {
+      auth.cursors = {};
+    }
+    updateConnection();
   }
 
   function handleSubscription({ cursors }: Subscription): void {
