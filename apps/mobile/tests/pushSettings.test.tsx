@@ -15,10 +15,8 @@ async function renderInbox({ isPermitted }) {
 }
 
 async function setSwitch(value) {
-  await pressElement(screen.getByLabelText(/^Settings/));
-  await applyChange(() =>
-    fireEvent(screen.getByRole('switch', { name: 'Notifications' }), 'valueChange', value)
-  );
+  await pressElement(screen.getByText('Settings'));
+  await applyChange(() => fireEvent(screen.getByLabelText('Notifications'), 'valueChange', value));
 }
 
 describe('Inbox hint', () => {
