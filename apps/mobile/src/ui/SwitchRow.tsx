@@ -21,7 +21,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Unlike View, Switch does not convert aria-label for the native view.
+          accessibilityLabel={rowProps.title}
           aria-disabled={isDisabled}
           value={value}
           onValueChange={onChange}
