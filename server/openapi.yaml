@@ -2837,6 +2837,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /template-links:
+    post:
+      operationId: template_links_create
+      description: Create a link to the console's template form. It allows one send
+        within ten minutes.
+      parameters:
+      - in: header
+        name: X-Organization-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - template-links
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTemplateLinkRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TemplateLink'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /webchat/attachments/{id}:
     get:
       operationId: webchat_attachments_retrieve
@@ -4704,6 +4738,18 @@ components:
       - row_id
       - sequence
       - type
+    NewTemplateLinkRequest:
+      type: object
+      properties:
+        conversation_id:
+          type: string
+          format: uuid
+        customer_id:
+          type: string
+          format: uuid
+        lead_id:
+          type: string
+          format: uuid
     Note:
       type: object
       properties:
@@ -5842,6 +5888,14 @@ components:
           type: boolean
       required:
       - title
+    TemplateLink:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
     ThreadViewers:
       type: object
       properties:

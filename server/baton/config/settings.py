@@ -165,6 +165,7 @@ _task_intervals_in_seconds = {
     "baton.assistant.tasks.delete_expired_unanswered_questions": 3600,
     "baton.assistant.tasks.enqueue_overdue_replies": 5,
     "baton.common.tasks.delete_expired_rate_counters": 3600,
+    "baton.console.tasks.delete_expired_template_links": 3600,
     "baton.conversations.tasks.delete_unsent_attachments": 60,
     "baton.conversations.tasks.enqueue_overdue_deliveries": 5,
     "baton.customer_tasks.tasks.enqueue_due_notifications": 10,

@@ -15,6 +15,7 @@ class NavigationItem:
 
 NAVIGATION_ITEMS = [
     NavigationItem("", "Home", "home", "home-outline"),
+    NavigationItem("", "Send a template", "template-replies", "send-outline"),
 ]
 
 

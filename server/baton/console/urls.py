@@ -1,13 +1,19 @@
 from django.urls import include, path
 from django.views.generic import RedirectView
 
-from baton.console.views import home, sign_in
+from baton.console.template_links.api import TemplateLinkViewSet
+from baton.console.views import home, sign_in, template_replies
+from baton.organizations.api import create_router
 
 app_name = "console"
+
+router = create_router()
+router.register("template-links", TemplateLinkViewSet, basename="template-link")
 
 # The organization is part of the URL, so that two tabs can never write to each other's.
 organization_patterns = [
     path("", home.HomeView.as_view(), name="home"),
+    path("templates", template_replies.TemplateReplyView.as_view(), name="template-replies"),
 ]
 
 urlpatterns = [
@@ -23,4 +29,10 @@ urlpatterns = [
     path("console/sign-in/password", sign_in.PasswordSignInView.as_view(), name="sign-in-password"),
     path("console/sign-out", sign_in.SignOutView.as_view(), name="sign-out"),
     path("console/<uuid:org_id>/", include(organization_patterns)),
+    path(
+        "console/<uuid:org_id>/template-links/<slug:token>",
+        template_replies.TemplateLinkView.as_view(),
+        name="template-link",
+    ),
+    *router.urls,
 ]

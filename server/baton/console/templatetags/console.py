@@ -1,3 +1,5 @@
+import phonenumbers
+from babel import Locale, UnknownLocaleError
 from django import template
 from django.templatetags.static import static
 from django.urls import reverse
@@ -25,3 +27,23 @@ def render_icon(name: str) -> str:
 @register.filter(name="initials")
 def get_initials(name: str) -> str:
     return "".join(word[0] for word in name.split() if word[0].isalnum())[:2].upper() or "#"
+
+
+@register.filter
+def humanize_name(identifier: str) -> str:
+    return identifier.replace("_", " ").capitalize()
+
+
+@register.filter(name="language")
+def get_language_name(locale_code: str) -> str:
+    try:
+        return Locale.parse(locale_code).english_name or locale_code
+    except (UnknownLocaleError, ValueError):
+        return locale_code
+
+
+@register.filter(name="phone")
+def format_phone(phone: str) -> str:
+    """Format an E.164 `phone` for reading."""
+    number = phonenumbers.parse(phone)
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)

@@ -109,7 +109,8 @@ class FormPageView(FormMixin[ConsoleForm], PageView):
     error_messages: ClassVar[dict[type[ServiceError], tuple[str | None, str]]] = {}
     """The field name (None for the whole form) and the user's text for each expected error."""
 
-    def submit_form(self, form: ConsoleForm) -> HttpResponseBase:
+    def submit_form(self, form: Any) -> HttpResponseBase:
+        """`form` is a valid instance of `form_class`, whose type each subclass declares."""
         raise NotImplementedError
 
     def post(self, request: HttpRequest) -> HttpResponseBase:

@@ -34,12 +34,25 @@ def set_content_security_policy(response: HttpResponseBase) -> None:
     response.setdefault("Content-Security-Policy", CONTENT_SECURITY_POLICY)
 
 
-def render_error_page(request: HttpRequest, status: HTTPStatus) -> HttpResponse:
-    title, description = TEXT_BY_STATUS[status]
-    context = {"title": title, "description": description}
-    response = render(request, "console/error.html", context, status=status)
+def render_notice_page(
+    request: HttpRequest,
+    *,
+    title: str,
+    description: str,
+    status: HTTPStatus,
+    has_console_link: bool = False,
+) -> HttpResponse:
+    context = {"title": title, "description": description, "has_console_link": has_console_link}
+    response = render(request, "console/notice.html", context, status=status)
     set_content_security_policy(response)
     return response
+
+
+def render_error_page(request: HttpRequest, status: HTTPStatus) -> HttpResponse:
+    title, description = TEXT_BY_STATUS[status]
+    return render_notice_page(
+        request, title=title, description=description, status=status, has_console_link=True
+    )
 
 
 def render_csrf_failure(request: HttpRequest, reason: str = "") -> HttpResponse:

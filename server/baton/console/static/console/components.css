@@ -212,3 +212,48 @@ td {
   padding: var(--spacing-md) var(--spacing-lg);
   white-space: pre-wrap;
 }
+.template-preview {
+  background: var(--color-accent-fill);
+  border-radius: var(--radius-bubble);
+  border-bottom-right-radius: var(--spacing-xs);
+  display: grid;
+  gap: var(--spacing-sm);
+  padding: var(--spacing-md) var(--spacing-lg);
+  .badge {
+    justify-self: start;
+  }
+  small {
+    color: var(--color-text-muted);
+  }
+}
+.template-button {
+  border-top: 1px solid color-mix(in srgb, var(--color-accent) 25%, transparent);
+  color: var(--color-accent);
+  font-weight: 600;
+  padding-top: var(--spacing-sm);
+  text-align: center;
+}
+.widget-preview {
+  border: var(--line);
+  border-radius: var(--radius-card);
+  height: 520px;
+  width: 100%;
+}
+progress {
+  appearance: none;
+  background: var(--color-surface-raised);
+  border: 0;
+  border-radius: var(--radius-pill);
+  height: 6px;
+  overflow: hidden;
+  width: 96px;
+  &::-webkit-progress-bar {
+    background: none;
+  }
+  &::-webkit-progress-value {
+    background: var(--color-success);
+  }
+  &::-moz-progress-bar {
+    background: var(--color-success);
+  }
+}
