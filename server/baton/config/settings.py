@@ -21,6 +21,7 @@ DEBUG = env.bool("DEBUG", default=False)
 SECRET_KEY: str = env.str("SECRET_KEY")
 if len(SECRET_KEY) < 50:
     raise ImproperlyConfigured(f"SECRET_KEY has {len(SECRET_KEY)} characters; the minimum is 50.")
+SECRET_KEY_FALLBACKS: list[str] = env.list("SECRET_KEY_FALLBACKS", default=[])
 
 PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
 _public_host = urlsplit(PUBLIC_URL).hostname
@@ -108,13 +109,31 @@ STORAGES = {
     "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
 }
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+_log_level = env.str("LOG_LEVEL", default="WARNING")
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"line": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "line"}},
-    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
-    "loggers": {"django": {"handlers": []}, "django.request": {"level": "ERROR"}},
+    "formatters": {
+        "line": {
+            "class": "baton.common.log_format.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {
+        "console": {"class": "logging.StreamHandler", "formatter": "line", "level": _log_level}
+    },
+    # Below WARNING, other libraries log signed URLs and socket frames.
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {
+        "baton": {"level": _log_level},
+        "celery": {"level": _log_level},
+        "django": {"handlers": []},
+        "django.request": {"level": "ERROR"},
+        "uvicorn": {"handlers": [], "propagate": True},
+        # Request lines contain search terms and single-use links.
+        "uvicorn.access": {"handlers": [], "propagate": False},
+        "uvicorn.error": {"level": "INFO"},
+    },
 }
 
 # PostgreSQL

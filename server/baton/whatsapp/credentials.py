@@ -4,7 +4,8 @@ import hashlib
 import hmac
 from base64 import urlsafe_b64encode
 
-from cryptography.fernet import Fernet, InvalidToken
+from cryptography.fernet import Fernet, InvalidToken, MultiFernet
+from django.conf import settings
 from django.core.signing import BadSignature, Signer
 from django.utils.crypto import constant_time_compare, salted_hmac
 
@@ -16,7 +17,7 @@ def encrypt_secret(secret: str) -> str:
 
 
 def decrypt_secret(ciphertext: str) -> str | None:
-    """Return None if SECRET_KEY has changed since `ciphertext` was written."""
+    """Return None if neither SECRET_KEY nor a fallback key decrypts `ciphertext`."""
     try:
         return _create_cipher().decrypt(ciphertext).decode()
     except InvalidToken:
@@ -43,6 +44,11 @@ def parse_verify_token(token: str) -> str | None:
         return None
 
 
-def _create_cipher() -> Fernet:
-    key = salted_hmac("baton.whatsapp.credentials", "encryption", algorithm="sha256").digest()
-    return Fernet(urlsafe_b64encode(key))
+def _create_cipher() -> MultiFernet:
+    secret_keys = [settings.SECRET_KEY, *settings.SECRET_KEY_FALLBACKS]
+    return MultiFernet(Fernet(_derive_key(secret_key)) for secret_key in secret_keys)
+
+
+def _derive_key(secret_key: str | bytes) -> bytes:
+    key = salted_hmac("baton.whatsapp.credentials", "encryption", secret_key, algorithm="sha256")
+    return urlsafe_b64encode(key.digest())
