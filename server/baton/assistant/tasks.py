@@ -1,3 +1,4 @@
+from contextlib import suppress
 from uuid import UUID
 
 from celery import shared_task
@@ -11,7 +12,9 @@ from baton.organizations.selectors import list_organization_ids
 
 @shared_task
 def reply_to_conversation(org_id: UUID, conversation_id: UUID) -> None:
-    replies.reply_to_conversation(org_id=org_id, conversation_id=conversation_id)
+    # The customer can be erased while the task waits or runs.
+    with suppress(Conversation.DoesNotExist):
+        replies.reply_to_conversation(org_id=org_id, conversation_id=conversation_id)
 
 
 @shared_task

@@ -58,7 +58,7 @@ def _build_service_error_response(error: ServiceError) -> Response:
 
 
 def _build_validation_response(errors: dict[str, Any]) -> Response:
-    details = {name: list(_flatten_details(value)) for name, value in errors.items()}
+    details = {name: list(flatten_details(value)) for name, value in errors.items()}
     body = {
         "code": "invalid",
         "message": " ".join(f"{name}: {items[0]}" for name, items in details.items()),
@@ -68,10 +68,10 @@ def _build_validation_response(errors: dict[str, Any]) -> Response:
     return Response(body, status=HTTPStatus.BAD_REQUEST)
 
 
-def _flatten_details(value: Any) -> Iterator[exceptions.ErrorDetail]:
+def flatten_details(value: Any) -> Iterator[exceptions.ErrorDetail]:
     """Yield the leaves of `value`. List fields and nested serializers nest their errors."""
     if isinstance(value, exceptions.ErrorDetail):
         yield value
         return
     for child in value.values() if isinstance(value, dict) else value:
-        yield from _flatten_details(child)
+        yield from flatten_details(child)

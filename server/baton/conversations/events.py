@@ -4,6 +4,7 @@ from enum import StrEnum
 class ConversationEvent(StrEnum):
     NEW = "conversation:new"
     UPDATED = "conversation:updated"
+    DELETED = "conversation:deleted"
 
 
 class MessageEvent(StrEnum):

@@ -1,9 +1,10 @@
+from contextlib import suppress
 from uuid import UUID
 
 from celery import shared_task
 
 from baton.attachments.models import Attachment
-from baton.conversations.models import Message
+from baton.conversations.models import Conversation, Message
 from baton.conversations.services import delivery
 from baton.conversations.services.attachments import delete_attachment_if_unsent
 from baton.organizations.context import open_system_context
@@ -12,7 +13,9 @@ from baton.organizations.overdue_work import list_overdue_work
 
 @shared_task
 def deliver_queued_messages(org_id: UUID, conversation_id: UUID) -> None:
-    delivery.deliver_queued_messages(org_id=org_id, conversation_id=conversation_id)
+    # The customer can be erased while the task waits or runs.
+    with suppress(Conversation.DoesNotExist, Message.DoesNotExist):
+        delivery.deliver_queued_messages(org_id=org_id, conversation_id=conversation_id)
 
 
 @shared_task

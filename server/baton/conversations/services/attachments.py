@@ -10,7 +10,8 @@ from baton.organizations.models import Membership
 
 def lock_unsent_upload(*, attachment_id: UUID, uploader: Membership) -> Attachment:
     """Lock an upload for sending, so that no clean-up or other message takes it meanwhile."""
-    attachment = Attachment.objects.lock_rows().filter(id=attachment_id, uploader=uploader).first()
+    photos = Attachment.objects.lock_rows().filter(uploader=uploader, mime="image/jpeg")
+    attachment = photos.filter(id=attachment_id).first()
     if attachment is None or attachment.messages.exists():
         raise AttachmentNotFoundError(
             f"attachment_id {attachment_id} is not an unsent upload of the sender."
