@@ -8,6 +8,8 @@ import { createFakeCamera, createFakeImageEditor, type FakeCamera } from './came
 import { createFakeClock, type FakeClock } from './clock';
 import { fakeDatePicker } from './datePicker';
 import { createFakeFiles } from './files';
+import { createFakeLauncher, type FakeLauncher } from './launcher';
+import { createFakeMediaPlayer, type FakeMediaPlayer } from './mediaPlayer';
 import { createFakeNetwork, type FakeNetwork } from './network';
 import { createObservable, type Observable } from './observable';
 import { createFakePushGateway, type FakePushGateway } from './pushGateway';
@@ -21,7 +23,9 @@ export interface FakeDevice extends Device {
   camera: FakeCamera;
   clipboard: Clipboard & { getText: () => string };
   clock: FakeClock;
+  launcher: FakeLauncher;
   lifecycle: Observable<LifecycleState>;
+  mediaPlayer: FakeMediaPlayer;
   network: FakeNetwork;
   push: FakePushGateway;
 }
@@ -46,7 +50,9 @@ export function createFakeDevice(disk: FakeDisk = {}, fetchFile = fetch): FakeDe
     files: createFakeFiles(disk, network, fetchFile),
     imageEditor: createFakeImageEditor(),
     datePicker: fakeDatePicker,
+    launcher: createFakeLauncher(),
     lifecycle,
+    mediaPlayer: createFakeMediaPlayer(),
     network,
     push: createFakePushGateway(disk, lifecycle),
     secureStorage: createFakeSecureStorage(disk),

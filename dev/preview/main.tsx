@@ -7,7 +7,9 @@ import { createRoot } from 'react-dom/client';
 
 import { createFakeDevice } from '../fakes/device';
 import { bindTransportToNetwork } from '../fakes/transport';
+import { bindLauncherToBrowser } from './browserLauncher';
 import { browserPhotoSources, canvasImageEditor } from './browserPhotos';
+import { BrowserPlayer } from './BrowserPlayer';
 import { DevicePanel } from './panel/DevicePanel';
 
 const rootElement = document.getElementById('app');
@@ -19,6 +21,8 @@ if (!rootElement || !panelElement) {
 const device = createFakeDevice(localStorage);
 device.camera = { ...device.camera, ...browserPhotoSources };
 device.imageEditor = canvasImageEditor;
+device.launcher = bindLauncherToBrowser(device.launcher);
+device.mediaPlayer.Player = BrowserPlayer;
 window.addEventListener('online', () => device.network.setHasNetwork(true));
 window.addEventListener('offline', () => device.network.setHasNetwork(false));
 window.addEventListener('pagehide', () => device.lifecycle.setState('background'));

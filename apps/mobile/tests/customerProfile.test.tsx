@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { buildConversation } from './support/builders';
 import { buildLead, buildNote, renderCustomerThread, selectTab } from './support/customerRecords';
@@ -7,11 +6,12 @@ import { createSignedInEnvironment } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
 import { applyChange, fillField, pressButton } from './support/renderApp';
 
-let server, customer;
+let server, launcher, customer;
 
 async function openProfile(fields = {}, role = 'agent') {
   const environment = await createSignedInEnvironment(role);
   server = environment.server;
+  launcher = environment.device.launcher;
   server.setRoute('GET /customers/tags', () => ({ tags: ['wholesale', 'indoor'] }));
   ({ customer } = await renderCustomerThread(environment, fields));
   await pressButton(/Lucía Fernández/);
@@ -22,21 +22,19 @@ function listSentChanges() {
 }
 
 it('dials the phone on a tap', async () => {
-  jest.mocked(Linking.openURL).mockResolvedValue(undefined);
   await openProfile();
 
   await pressButton(/\+52 55 5550 0142/);
 
-  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+525555500142');
+  expect(launcher.lastTarget.getState()).toBe('tel:+525555500142');
 });
 
 it('keeps an e-mail address from adding mail headers', async () => {
-  jest.mocked(Linking.openURL).mockResolvedValue(undefined);
   await openProfile({ email: 'a?bcc=b@example.com' });
 
   await pressButton(/b@example.com/);
 
-  expect(Linking.openURL).toHaveBeenLastCalledWith('mailto:a%3Fbcc%3Db@example.com');
+  expect(launcher.lastTarget.getState()).toBe('mailto:a%3Fbcc%3Db@example.com');
 });
 
 it("marks a web visitor's phone as unverified", async () => {

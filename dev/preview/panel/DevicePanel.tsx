@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { FakeDevice } from '../../fakes/device';
 import { BiometricPrompt, BiometricsSection } from './BiometricsSection';
 import { CameraSection } from './CameraSection';
+import { LauncherSection } from './LauncherSection';
 import { NotificationsSection } from './NotificationsSection';
 import { SystemSection } from './SystemSection';
 
@@ -18,6 +19,7 @@ export function DevicePanel({ device }: { device: FakeDevice }): ReactNode {
         <BiometricsSection device={device} />
         <CameraSection camera={device.camera} />
         <NotificationsSection device={device} />
+        <LauncherSection launcher={device.launcher} />
       </aside>
       <BiometricPrompt device={device} />
     </>

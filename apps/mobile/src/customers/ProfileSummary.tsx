@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TemplateButton } from '../messages/TemplateButton';
 import { useStackNavigation } from '../routes/useStackNavigation';
 import { formatCustomerName } from '../rules/customerName';
 import { Avatar } from '../ui/Avatar';
@@ -15,6 +16,10 @@ export function ProfileSummary({ customer }: { customer: Customer }): ReactNode 
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { id: customerId, name, phone, tags } = customer;
+  // A web visitor's phone is unverified, so it may belong to someone else.
+  const hasWhatsAppAddress = Boolean(
+    customer.wa_id ?? customer.wa_user_id ?? (phone && !customer.web_visitor_id)
+  );
   return (
     <>
       <View style={styles.identity}>
@@ -46,6 +51,12 @@ export function ProfileSummary({ customer }: { customer: Customer }): ReactNode 
           style={styles.action}
         />
       </View>
+      {hasWhatsAppAddress && (
+        <TemplateButton
+          label={t('messages.templates.start')}
+          recipient={{ customer_id: customerId }}
+        />
+      )}
     </>
   );
 }

@@ -6,6 +6,7 @@ import forms from './en/forms.json';
 import inbox from './en/inbox.json';
 import leads from './en/leads.json';
 import lock from './en/lock.json';
+import messages from './en/messages.json';
 import notes from './en/notes.json';
 import photos from './en/photos.json';
 import push from './en/push.json';
@@ -23,6 +24,7 @@ export const en = {
   forms,
   inbox,
   leads,
+  messages,
   notes,
   photos,
   push,

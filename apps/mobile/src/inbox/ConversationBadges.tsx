@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { WindowBadge } from '../messages/ReplyWindowStatus';
 import { useOrganizationState, useStoredRow } from '../session/sessionContext';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
@@ -26,8 +27,11 @@ export function ConversationBadges({ conversation }: { conversation: Conversatio
         {conversation.handoff_reason && !isClosed && (
           <Badge tone="danger" icon="alert-circle-outline" label={t('inbox.row.needsPerson')} />
         )}
-        {hasFailedMessage && (
+        {(hasFailedMessage || conversation.last_message_failed) && (
           <Badge tone="danger" icon="alert-circle" label={t('thread.message.statuses.failed')} />
+        )}
+        {conversation.reply_window_expires_at !== null && !isClosed && (
+          <WindowBadge conversation={conversation} />
         )}
         {isClosed && <Badge icon="check" label={t('inbox.statuses.closed')} />}
       </View>

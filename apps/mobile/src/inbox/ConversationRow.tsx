@@ -4,8 +4,10 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { KIND_ICONS } from '../messages/messageKinds';
 import { formatCustomerName } from '../rules/customerName';
 import { useCustomerName } from '../session/sessionContext';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
 import { ConversationRowLayout } from './ConversationRowLayout';
@@ -26,6 +28,8 @@ export const ConversationRow = memo(function ConversationRow({
   const previewText = usePreviewText(conversation);
   const count = conversation.unread_count;
   const isUnread = count > 0;
+  const color = isUnread ? 'text' : 'textSubtle';
+  const icon = KIND_ICONS[conversation.last_message_kind];
 
   return (
     <ConversationRowLayout
@@ -34,7 +38,8 @@ export const ConversationRow = memo(function ConversationRow({
       timestamp={conversation.last_message_at}
       isUnread={isUnread}
     >
-      <Text color={isUnread ? 'text' : 'textSubtle'} numberOfLines={1} style={styles.text}>
+      {icon && <Icon name={icon} size={17} color={color} />}
+      <Text color={color} numberOfLines={1} style={styles.text}>
         {previewText}
       </Text>
       {isUnread && (

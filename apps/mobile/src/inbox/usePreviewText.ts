@@ -1,26 +1,20 @@
 import type { Conversation } from '@baton/contracts';
 import { useTranslation } from 'react-i18next';
 
-import { getFirstName } from '../rules/initials';
-import { useMemberName, useSession } from '../session/sessionContext';
+import { summarizeMessage } from '../messages/messageKinds';
+import { useAuthorName } from '../messages/useAuthorName';
+import { stripMarkup } from '../rules/whatsAppMarkup';
 
 /** Returns the last message, prefixed with its author unless the customer wrote it. */
 export function usePreviewText(conversation: Conversation): string {
   const { t } = useTranslation();
-  const isOwn = useSession().membership.id === conversation.last_message_author_id;
-  const memberName = useMemberName(conversation.last_message_author_id);
-  const isPhoto = conversation.last_message_kind === 'image';
-  const text = conversation.last_message_preview || (isPhoto ? t('inbox.row.photo') : '');
-
-  switch (conversation.last_message_author_kind) {
-    case 'customer':
-      return text;
-    case 'ai':
-      return t('inbox.row.preview', { author: t('inbox.row.ai'), text });
-    case 'member':
-      return t('inbox.row.preview', {
-        author: isOwn ? t('inbox.row.you') : getFirstName(memberName),
-        text,
-      });
-  }
+  const { last_message_author_kind: authorKind, last_message_preview: preview } = conversation;
+  const author = useAuthorName(authorKind, conversation.last_message_author_id);
+  const summary = {
+    kind: conversation.last_message_kind,
+    text: conversation.channel_kind === 'whatsapp' ? stripMarkup(preview) : preview,
+    durationMs: conversation.last_message_duration_ms,
+  };
+  const text = summarizeMessage(summary, t);
+  return authorKind === 'customer' ? text : t('inbox.row.preview', { author, text });
 }

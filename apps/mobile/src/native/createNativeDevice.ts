@@ -8,7 +8,9 @@ import { createDatePicker } from './datePicker';
 import type { Device } from './device';
 import { createDeviceFiles } from './files';
 import { systemImageEditor } from './imageEditor';
+import { createLauncher } from './launcher';
 import { appLifecycle } from './lifecycle';
+import { systemMediaPlayer } from './mediaPlayer';
 import { createNetworkMonitor } from './network';
 import { createNotifeePushGateway } from './notifeePushGateway';
 import { keychainStorage } from './secureStorage';
@@ -25,7 +27,9 @@ export function createNativeDevice(): Device {
     datePicker: createDatePicker(Platform.OS),
     files: createDeviceFiles(),
     imageEditor: systemImageEditor,
+    launcher: createLauncher(Platform.OS),
     lifecycle: appLifecycle,
+    mediaPlayer: systemMediaPlayer,
     network: createNetworkMonitor(),
     push: createNotifeePushGateway(storage.settings),
     secureStorage: keychainStorage,

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { AudioPlaybackProvider } from '../messages/AudioPlaybackProvider';
 import { navigationRef, type StackParams } from '../routes/routes';
 import { AddNoteScreen } from '../screens/AddNoteScreen';
 import { CropPhotoScreen } from '../screens/CropPhotoScreen';
@@ -13,22 +14,28 @@ import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { SwitchOrganizationScreen } from '../screens/SwitchOrganizationScreen';
 import { TaskEditorScreen } from '../screens/TaskEditorScreen';
 import { ThreadScreen } from '../screens/ThreadScreen';
+import { VideoPlayerScreen } from '../screens/VideoPlayerScreen';
 import { useColors, useThemeName } from '../ui/theme';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
 // From iOS 26, a swipe anywhere on a screen goes back, which would interrupt a pan.
-const PHOTO_OPTIONS = { animation: 'fade', fullScreenGestureEnabled: false } as const;
+const PAN_OPTIONS = { fullScreenGestureEnabled: false };
+const PHOTO_OPTIONS = { ...PAN_OPTIONS, animation: 'fade' } as const;
 
 export function StackNavigator(): ReactNode {
   const theme = useNavigationTheme();
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ children }) => <AudioPlaybackProvider>{children}</AudioPlaybackProvider>}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Thread" component={ThreadScreen} />
+        <Stack.Screen name="Thread" component={ThreadScreen} options={PAN_OPTIONS} />
         <Stack.Screen name="CropPhoto" component={CropPhotoScreen} options={PHOTO_OPTIONS} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PHOTO_OPTIONS} />
+        <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} options={PHOTO_OPTIONS} />
         <Stack.Screen name="CustomerProfile" component={CustomerProfileScreen} />
         <Stack.Screen name="CustomerEditor" component={CustomerEditorScreen} />
         <Stack.Screen name="AddNote" component={AddNoteScreen} />

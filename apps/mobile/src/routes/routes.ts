@@ -25,6 +25,7 @@ export type StackParams = {
   Thread: { conversationId: string; messageId?: string };
   CropPhoto: { conversationId: string; image: ImageParam };
   PhotoViewer: { image: ImageParam; messageId?: string };
+  VideoPlayer: { messageId: string };
   CustomerProfile: { customerId: string };
   CustomerEditor: { customerId: string };
   AddNote: { customerId: string; conversationId?: string };

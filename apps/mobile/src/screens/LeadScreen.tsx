@@ -11,6 +11,7 @@ import { LeadDetails } from '../leads/LeadDetails';
 import { STAGE_TONES } from '../leads/StageBadge';
 import { StageProgress } from '../leads/StageProgress';
 import { useAmountText } from '../leads/useAmountText';
+import { TemplateButton } from '../messages/TemplateButton';
 import type { ScreenProps } from '../routes/routes';
 import { useStackNavigation } from '../routes/useStackNavigation';
 import { canEditLead, isClosedStage, type LeadStage } from '../rules/leadStages';
@@ -80,6 +81,9 @@ function LeadContent({ lead }: { lead: Lead }): ReactNode {
           />
         )}
         <LeadDetails lead={lead} />
+        {lead.phone && (
+          <TemplateButton label={t('messages.templates.start')} recipient={{ lead_id: lead.id }} />
+        )}
         {canEdit && <ConvertButton lead={lead} variant="secondary" />}
       </ScrollContent>
       {canManage && <LeadActions lead={lead} />}

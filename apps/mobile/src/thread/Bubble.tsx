@@ -15,10 +15,18 @@ interface BubbleProps {
   author?: { label: string; icon?: IconName };
   /** What a long press copies. */
   copyText: string;
+  isTransparent?: boolean;
   children: ReactNode;
 }
 
-export function Bubble({ side, tone, author, copyText, children }: BubbleProps): ReactNode {
+export function Bubble({
+  side,
+  tone,
+  author,
+  copyText,
+  isTransparent,
+  children,
+}: BubbleProps): ReactNode {
   const { t } = useTranslation();
   const { clipboard } = useDevice();
   const { fill, text } = getToneColors(tone);
@@ -34,7 +42,7 @@ export function Bubble({ side, tone, author, copyText, children }: BubbleProps):
     <Pressable
       accessible={false}
       onLongPress={copyText ? copyToClipboard : undefined}
-      style={[styles.bubble, styles[side], { backgroundColor }]}
+      style={[styles.bubble, styles[side], !isTransparent && { backgroundColor }]}
     >
       {author && (
         <View style={[styles.author, side === 'internal' && styles.internalAuthor]}>

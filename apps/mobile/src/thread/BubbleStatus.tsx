@@ -20,14 +20,20 @@ interface BubbleStatusProps {
   timestamp: string;
   /** Omitted for a customer's message. */
   status?: Message['status'];
+  isEdited?: boolean;
 }
 
-export function BubbleStatus({ timestamp, status }: BubbleStatusProps): ReactNode {
+export function BubbleStatus({ timestamp, status, isEdited }: BubbleStatusProps): ReactNode {
   const { t } = useTranslation();
   const statusLabel = status && t(`thread.message.statuses.${status}`);
   const isQueued = status === 'queued';
   return (
     <View style={styles.line}>
+      {isEdited && (
+        <Text variant="caption" color="textMuted">
+          {t('messages.edited')}
+        </Text>
+      )}
       <Text variant="caption" color="textMuted">
         {isQueued ? statusLabel : formatTime(timestamp)}
       </Text>

@@ -2,6 +2,8 @@ import type { Conversation } from '@baton/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WindowClosedNotice } from '../messages/ReplyWindowStatus';
+import { useIsWindowClosed } from '../messages/useReplyWindow';
 import { AttachPhotoButton } from '../photos/AttachPhotoButton';
 import { ComposerPhoto } from '../photos/ComposerPhoto';
 import { MAX_WHATSAPP_CAPTION_LENGTH } from '../rules/limits';
@@ -16,6 +18,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   const { store, outbox } = useSession();
   const conversationId = conversation.id;
   const { text, photo } = useOrganizationState(state => selectComposer(state, conversationId));
+  const isWindowClosed = useIsWindowClosed(conversation);
   const isWhatsAppCaption = photo !== undefined && conversation.channel_kind === 'whatsapp';
 
   function removePhoto(): void {
@@ -30,16 +33,17 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
 
   return (
     <>
+      {isWindowClosed && <WindowClosedNotice conversation={conversation} />}
       <SavedReplyPicker conversation={conversation} text={text} />
       {photo && <ComposerPhoto photo={photo} onRemove={removePhoto} />}
       <ComposerInput
         label={t('thread.composer.label')}
         text={text}
         onChangeText={newText => updateComposer(store, conversationId, { text: newText })}
-        canSend={text.trim() !== '' || photo !== undefined}
+        canSend={!isWindowClosed && (text.trim() !== '' || photo !== undefined)}
         onSend={send.run}
         maxLength={isWhatsAppCaption ? MAX_WHATSAPP_CAPTION_LENGTH : undefined}
-        leading={<AttachPhotoButton conversationId={conversationId} />}
+        leading={<AttachPhotoButton conversationId={conversationId} isDisabled={isWindowClosed} />}
       />
     </>
   );

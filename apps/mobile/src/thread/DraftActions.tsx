@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { approveDraft, rejectDraft } from '../api/drafts';
+import { useIsWindowClosed } from '../messages/useReplyWindow';
 import { OfflineTooltip } from '../session/OfflineTooltip';
-import { useIsOffline, useSession } from '../session/sessionContext';
+import { useIsOffline, useSession, useStoredRow } from '../session/sessionContext';
 import { useRowMutation } from '../session/useRowMutation';
 import { updateComposer } from '../state/composers';
 import { Button } from '../ui/Button';
@@ -16,6 +17,7 @@ export function DraftActions({ draft }: { draft: Draft }): ReactNode {
   const { store } = useSession();
   const approve = useRowMutation('drafts', api => approveDraft(api, draft.id));
   const reject = useRowMutation('drafts', api => rejectDraft(api, draft.id));
+  const isWindowClosed = useIsWindowClosed(useStoredRow('conversations', draft.conversation_id));
   const isDisabled = useIsOffline() || approve.isBusy || reject.isBusy;
 
   function startEditing(): void {
@@ -44,7 +46,7 @@ export function DraftActions({ draft }: { draft: Draft }): ReactNode {
           icon="check"
           label={t('thread.draft.approve')}
           isBusy={approve.isBusy}
-          isDisabled={isDisabled}
+          isDisabled={isDisabled || isWindowClosed}
           onPress={approve.run}
           style={styles.primary}
         />

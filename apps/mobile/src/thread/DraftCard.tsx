@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MessageText } from '../messages/MessageText';
 import { canReviewDraft } from '../rules/permissions';
 import { useCurrentMember, useMemberName, useStoredRow } from '../session/sessionContext';
 import { Badge } from '../ui/Badge';
@@ -30,7 +31,7 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
           {t('thread.draft.notSent')}
         </Text>
       </View>
-      <Text>{draft.body}</Text>
+      <MessageText text={draft.body} conversationId={draft.conversation_id} />
       <View style={styles.line}>
         {draft.is_fallback && (
           <Badge tone="warning" icon="help-circle-outline" label={t('thread.draft.noAnswer')} />

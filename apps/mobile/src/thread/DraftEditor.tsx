@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { editDraft } from '../api/drafts';
+import { WindowClosedNotice } from '../messages/ReplyWindowStatus';
+import { useIsWindowClosed } from '../messages/useReplyWindow';
 import {
   useIsOffline,
   useOrganizationState,
@@ -31,6 +33,7 @@ export function DraftEditor({ conversation, pendingDraft }: DraftEditorProps): R
   const { t } = useTranslation();
   const { store } = useSession();
   const isOffline = useIsOffline();
+  const isWindowClosed = useIsWindowClosed(conversation);
   const confirmDiscard = useDiscardConfirmation();
   const { text, editedDraftId } = useOrganizationState(state =>
     selectComposer(state, conversation.id)
@@ -57,12 +60,15 @@ export function DraftEditor({ conversation, pendingDraft }: DraftEditorProps): R
         <Button variant="subtle" label={t('common.cancel')} onPress={() => void cancelEditing()} />
       </View>
       {isOutdated && <Notice text={t('thread.draft.outdated')} />}
+      {isWindowClosed && <WindowClosedNotice conversation={conversation} />}
       <ComposerInput
         autoFocus
         label={t('thread.draft.editLabel')}
         text={text}
         onChangeText={newText => updateComposer(store, conversation.id, { text: newText })}
-        canSend={!!pendingDraft && text.trim() !== '' && !isOffline && !send.isBusy}
+        canSend={
+          !!pendingDraft && text.trim() !== '' && !isOffline && !isWindowClosed && !send.isBusy
+        }
         onSend={() => pendingDraft && send.run(pendingDraft.id, text)}
       />
       {isOutdated && !pendingDraft && <TakeControlButton conversation={conversation} />}

@@ -3,12 +3,14 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { discardMessage, retryMessage } from '../api/messages';
-import { MessagePhoto } from '../photos/MessagePhoto';
+import { describeFailure } from '../messages/describeFailure';
+import { MessageContent } from '../messages/MessageContent';
+import { MessageOrigin } from '../messages/MessageOrigin';
+import { Reactions } from '../messages/Reactions';
 import { getFirstName } from '../rules/initials';
 import { useMemberName, useSession } from '../session/sessionContext';
 import { useRowMutation } from '../session/useRowMutation';
 import type { IconName } from '../ui/Icon';
-import { Text } from '../ui/Text';
 import { Bubble } from './Bubble';
 import { BubbleFailure } from './BubbleFailure';
 import { BubbleStatus } from './BubbleStatus';
@@ -25,23 +27,28 @@ export const MessageBubble = memo(function MessageBubble({ message }: MessagePro
   const { direction, status, body } = message;
   const isFailed = status === 'failed';
   return (
-    <Bubble
-      side={direction}
-      tone={isFailed ? 'danger' : AUTHOR_TONES[message.author_kind]}
-      author={author}
-      copyText={body}
-    >
-      {message.kind === 'image' && <MessagePhoto message={message} />}
-      {body !== '' && <Text>{body}</Text>}
-      {isFailed ? (
-        <MessageFailure message={message} />
-      ) : (
-        <BubbleStatus
-          timestamp={message.created_at}
-          status={direction === 'outbound' ? status : undefined}
-        />
-      )}
-    </Bubble>
+    <>
+      <Bubble
+        side={direction}
+        tone={isFailed ? 'danger' : AUTHOR_TONES[message.author_kind]}
+        author={author}
+        copyText={body}
+        isTransparent={message.kind === 'sticker' && message.attachment !== null}
+      >
+        <MessageOrigin message={message} />
+        <MessageContent message={message} />
+        {isFailed ? (
+          <MessageFailure message={message} />
+        ) : (
+          <BubbleStatus
+            timestamp={message.created_at}
+            isEdited={message.edited_at !== null && message.kind !== 'deleted'}
+            status={direction === 'outbound' ? status : undefined}
+          />
+        )}
+      </Bubble>
+      {message.reactions.length > 0 && <Reactions message={message} />}
+    </>
   );
 });
 
@@ -54,11 +61,7 @@ function MessageFailure({ message }: MessageProps): ReactNode {
     await events.catchUp();
   });
   const canDiscard = message.failure_reason !== 'outcome_unknown';
-  // A newer server may send a reason that this version of the app does not know.
-  const reason = t(
-    `thread.failureReasons.${message.failure_reason ?? 'other'}`,
-    t('thread.failureReasons.other')
-  );
+  const reason = describeFailure(message, t);
   return <BubbleFailure reason={reason} retry={retry} discard={canDiscard ? discard : undefined} />;
 }
 
@@ -69,7 +72,9 @@ function useAuthor(message: Message): { label: string; icon?: IconName } | undef
     case 'customer':
       return undefined;
     case 'member':
-      return { label: name };
+      return message.content.is_from_business_app
+        ? { icon: 'whatsapp', label: t('messages.businessApp') }
+        : { label: name };
     case 'ai':
       return {
         icon: 'creation',

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { reopenConversation } from '../api/conversations';
+import { WindowClosedNotice, WindowCountdown } from '../messages/ReplyWindowStatus';
+import { useIsWindowClosed } from '../messages/useReplyWindow';
 import { OfflineTooltip } from '../session/OfflineTooltip';
 import { useIsOffline } from '../session/sessionContext';
 import { useRowMutation } from '../session/useRowMutation';
@@ -23,6 +25,7 @@ export function ThreadFooter({
   pendingDraft,
   isEditingDraft,
 }: ThreadFooterProps): ReactNode {
+  const isWindowClosed = useIsWindowClosed(conversation);
   if (conversation.status === 'closed') {
     return <ReopenButton conversationId={conversation.id} />;
   }
@@ -30,7 +33,10 @@ export function ThreadFooter({
     return (
       <>
         {conversation.assignee_id === null && <TakeControlButton conversation={conversation} />}
-        <ComposerSwitch conversation={conversation}>
+        <ComposerSwitch
+          conversation={conversation}
+          trailing={<WindowCountdown conversation={conversation} />}
+        >
           <Composer conversation={conversation} />
         </ComposerSwitch>
       </>
@@ -39,7 +45,12 @@ export function ThreadFooter({
   if (isEditingDraft) {
     return <DraftEditor conversation={conversation} pendingDraft={pendingDraft} />;
   }
-  return <TakeControlButton conversation={conversation} />;
+  return (
+    <>
+      {isWindowClosed && <WindowClosedNotice conversation={conversation} />}
+      <TakeControlButton conversation={conversation} />
+    </>
+  );
 }
 
 function ReopenButton({ conversationId }: { conversationId: string }): ReactNode {

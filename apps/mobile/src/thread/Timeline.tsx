@@ -122,7 +122,7 @@ function getItemKey(item: TimelineItem): string {
 }
 
 function getItemType(item: TimelineItem): string {
-  return item.type;
+  return item.type === 'message' ? item.row.kind : item.type;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeErrorCode } from '../api/describeError';
+import { MessageText } from '../messages/MessageText';
 import { QueuedPhoto } from '../photos/QueuedPhoto';
 import { useUploadState } from '../photos/useUploadState';
 import { getFirstName } from '../rules/initials';
@@ -32,7 +33,7 @@ export function UnsentBubble({ entry }: { entry: OutboxEntry }): ReactNode {
       copyText={body}
     >
       {photo && <QueuedPhoto photo={photo} />}
-      {body !== '' && <Text>{body}</Text>}
+      <MessageText text={body} conversationId={entry.conversationId} />
       {failureCode ? (
         <BubbleFailure reason={describeErrorCode(failureCode, t)} retry={retry} discard={discard} />
       ) : (

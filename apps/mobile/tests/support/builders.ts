@@ -65,6 +65,9 @@ export function buildConversation(fields: Partial<Conversation> = {}): Conversat
     last_message_kind: 'text',
     last_message_author_kind: 'customer',
     last_message_author_id: null,
+    last_message_duration_ms: null,
+    last_message_failed: false,
+    reply_window_expires_at: null,
     ...fields,
   };
 }
@@ -78,6 +81,11 @@ export function buildMessage(fields: Partial<Message> = {}): Message {
     author_id: null,
     kind: 'text',
     body: 'Can you deliver on Saturday?',
+    content: {},
+    quoted_message: null,
+    reactions: [],
+    edited_at: null,
+    media_state: null,
     attachment_id: null,
     attachment: null,
     draft_id: null,
@@ -86,6 +94,7 @@ export function buildMessage(fields: Partial<Message> = {}): Message {
     external_id: null,
     status: 'delivered',
     failure_reason: null,
+    failure_detail: null,
     ...fields,
   };
 }
