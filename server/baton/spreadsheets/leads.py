@@ -1,0 +1,124 @@
+import csv
+import io
+import re
+from collections import defaultdict
+from collections.abc import Iterable
+from decimal import Decimal
+from zoneinfo import ZoneInfo
+
+from django.core.exceptions import ValidationError
+from django.utils import timezone
+from django.utils.translation import gettext
+
+from baton.customers.phones import list_equivalent_phones
+from baton.events.services import record_event
+from baton.leads.events import LeadEvent
+from baton.leads.fields import parse_lead_fields
+from baton.leads.models import CLOSED_STAGES, Lead, LeadSource, LeadStage
+from baton.leads.serializers import LeadFieldsSerializer
+from baton.organizations.models import Membership
+from baton.organizations.permissions import Permission, require_permission
+from baton.organizations.selectors import get_current_organization, list_members
+from baton.spreadsheets.formulas import escape_formulas
+from baton.spreadsheets.importer import BATCH_SIZE, DuplicateKey, Importer, RowValues
+from baton.spreadsheets.reader import TableSchema
+
+HEADINGS = {
+    "name": {"name", "full name", "first name", "nombre", "nombre completo", "nome"},
+    "last_name": {"last name", "surname", "apellido", "apellidos", "sobrenome"},
+    "phone": {"phone", "phone number", "mobile", "whatsapp", "telefono", "telefone", "celular"},
+    "email": {"email", "e mail", "email address", "correo", "correo electronico"},
+    "value": {"value", "amount", "valor", "importe", "monto"},
+    "stage": {"stage", "etapa"},
+    "source": {"source"},
+    "owner": {"owner", "responsable", "responsavel"},
+}
+FOOTER_TEXT = re.compile(r"(grand |sub)?total(s| general| geral)?:?|[-=_*`]+", re.IGNORECASE)
+CHOICES = {"stage": LeadStage.values, "source": LeadSource.values}
+EXPORT_HEADER = ["name", "phone", "email", "stage", "source", "owner", "value", "created"]
+
+
+class LeadImporter(Importer):
+    name = "leads"
+    permission = Permission.MANAGE_LEADS
+    schema = TableSchema(headings=HEADINGS, required_field="name")
+
+    def __init__(self, member: Membership) -> None:
+        super().__init__(member)
+        self._organization = get_current_organization()
+        self._serializer = LeadFieldsSerializer()
+        self._member_ids_by_label: defaultdict[str, set[str]] = defaultdict(set)
+        for candidate in list_members().filter(active=True).select_related("user"):
+            for label in (candidate.display_name, candidate.user.email):
+                self._member_ids_by_label[label.casefold()].add(str(candidate.id))
+
+    def parse_cells(self, cells: dict[str, str]) -> RowValues:
+        choices = {name: _parse_choice(name, cells[name]) for name in CHOICES if name in cells}
+        fields = self._serializer.run_validation(cells | choices | {"name": _parse_name(cells)})
+        values = parse_lead_fields(fields, self._organization)
+        if "owner" in cells:
+            values["owner_id"] = self._find_owner_id(cells["owner"])
+        return values
+
+    def list_stored_values(self) -> Iterable[RowValues]:
+        return map(dict, Lead.objects.values("name", "phone", "email"))
+
+    def list_keys(self, values: RowValues) -> list[DuplicateKey]:
+        phone, email = values.get("phone"), values.get("email")
+        keys = [("phone", spelling) for spelling in list_equivalent_phones(phone)] if phone else []
+        if email:
+            keys.append(("email", email.casefold()))
+        return keys or [("name", values["name"].casefold())]
+
+    def create_records(self, rows: list[RowValues]) -> None:
+        now = timezone.now()
+        active_ids = set().union(*self._member_ids_by_label.values())
+        leads = [Lead(org_id=self.member.org_id, created_at=now, **values) for values in rows]
+        for lead in leads:
+            # The row names no owner, or one who was deactivated after the preview.
+            if lead.owner_id not in active_ids:
+                lead.owner_id = self.member.id
+            if lead.stage in CLOSED_STAGES:
+                lead.closed_at = now
+        Lead.objects.bulk_create(leads, batch_size=BATCH_SIZE)
+        record_event(LeadEvent.IMPORTED, leads[-1].id)
+
+    def _find_owner_id(self, label: str) -> str:
+        member_ids = self._member_ids_by_label.get(label.casefold(), set())
+        if len(member_ids) != 1:
+            message = gettext("Enter the e-mail of an active member, or leave it empty.")
+            raise ValidationError({"owner": message})
+        return next(iter(member_ids))
+
+
+def export_leads(*, member: Membership) -> bytes:
+    """Return all leads as CSV, oldest first. Excel needs the byte-order mark to read UTF-8."""
+    require_permission(member, Permission.MANAGE_LEADS)
+    time_zone = ZoneInfo(get_current_organization().time_zone)
+    email_by_member_id = dict(list_members().values_list("id", "user__email"))
+    leads = Lead.objects.order_by("created_at", "id").values_list(
+        "name", "phone", "email", "stage", "source", "owner_id", "value_cents", "created_at"
+    )
+    output = io.StringIO()
+    writer = csv.writer(output, quoting=csv.QUOTE_ALL)
+    writer.writerow(EXPORT_HEADER)
+    for *texts, owner_id, value_cents, created_at in leads:
+        cells = [escape_formulas(text or "") for text in (*texts, email_by_member_id[owner_id])]
+        value = "" if value_cents is None else Decimal(value_cents).scaleb(-2)
+        writer.writerow([*cells, value, f"{created_at.astimezone(time_zone):%Y-%m-%d %H:%M}"])
+    return output.getvalue().encode("utf-8-sig")
+
+
+def _parse_name(cells: dict[str, str]) -> str:
+    name, last_name = cells.get("name", ""), cells.get("last_name", "")
+    if FOOTER_TEXT.fullmatch(name) and cells.keys().isdisjoint({"phone", "email"}):
+        raise ValidationError({"name": gettext("This looks like a total or a divider.")})
+    full_name = name if name.endswith(f" {last_name}") else f"{name} {last_name}"
+    return " ".join(full_name.split())
+
+
+def _parse_choice(field_name: str, text: str) -> str:
+    if text.casefold() not in CHOICES[field_name]:
+        message = gettext("Enter one of: %(choices)s.")
+        raise ValidationError({field_name: message % {"choices": ", ".join(CHOICES[field_name])}})
+    return text.casefold()
