@@ -16,6 +16,16 @@ class NavigationItem:
 NAVIGATION_ITEMS = [
     NavigationItem("", "Home", "home", "home-outline"),
     NavigationItem("", "Send a template", "template-replies", "send-outline"),
+    NavigationItem(
+        "Data", "Import and export", "import-export", "swap-vertical", Permission.MANAGE_LEADS
+    ),
+    NavigationItem(
+        "Data",
+        "Customer privacy",
+        "privacy",
+        "shield-account-outline",
+        Permission.MANAGE_ORGANIZATION,
+    ),
 ]
 
 

@@ -2,7 +2,7 @@ from django.urls import include, path
 from django.views.generic import RedirectView
 
 from baton.console.template_links.api import TemplateLinkViewSet
-from baton.console.views import home, sign_in, template_replies
+from baton.console.views import home, privacy, sign_in, spreadsheets, template_replies
 from baton.organizations.api import create_router
 
 app_name = "console"
@@ -14,6 +14,21 @@ router.register("template-links", TemplateLinkViewSet, basename="template-link")
 organization_patterns = [
     path("", home.HomeView.as_view(), name="home"),
     path("templates", template_replies.TemplateReplyView.as_view(), name="template-replies"),
+    path("import-export", spreadsheets.OverviewView.as_view(), name="import-export"),
+    path("export/leads", spreadsheets.LeadExportView.as_view(), name="lead-export"),
+    path("import/<slug:importer_name>", spreadsheets.UploadView.as_view(), name="import"),
+    path(
+        "import/<slug:importer_name>/<uuid:preview_id>",
+        spreadsheets.PreviewView.as_view(),
+        name="import-preview",
+    ),
+    path("privacy", privacy.CustomerSearchView.as_view(), name="privacy"),
+    path("privacy/<uuid:customer_id>", privacy.CustomerDataView.as_view(), name="customer-data"),
+    path(
+        "privacy/<uuid:customer_id>/export",
+        privacy.CustomerExportView.as_view(),
+        name="customer-export",
+    ),
 ]
 
 urlpatterns = [
