@@ -64,9 +64,8 @@ async function listNativePlatforms(packageName: string): Promise<Platform[]> {
   const hasNativeCode = {
     // The Podfile adds React Native's own pods.
     ios: hasPodspec && packageName !== 'react-native',
-    android: ['build.gradle', 'build.gradle.kts'].some(fileName =>
-      existsSync(path.join(directory, 'android', fileName))
-    ),
+    // An iOS-only package can ship an example app in android/, but no source set of its own.
+    android: existsSync(path.join(directory, 'android/src')),
   };
   return PLATFORMS.filter(platform => hasNativeCode[platform]);
 }
