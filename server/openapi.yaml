@@ -3449,8 +3449,9 @@ components:
           enum:
           - conversation:new
           - conversation:updated
+          - conversation:deleted
           type: string
-          x-spec-enum-id: 1f59a995fb295def
+          x-spec-enum-id: 180d9f2a8235e07e
         resource:
           enum:
           - conversations
@@ -4084,8 +4085,9 @@ components:
           - lead:new
           - lead:updated
           - lead:deleted
+          - lead:imported
           type: string
-          x-spec-enum-id: 24820a34a824ccb8
+          x-spec-enum-id: edbd952a9ed65729
         resource:
           enum:
           - leads

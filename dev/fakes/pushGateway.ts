@@ -40,10 +40,12 @@ export function createFakePushGateway(
     return Promise.resolve();
   }
 
-  function cancelNotifications(predicate: (target: PushTarget) => boolean): Promise<void> {
+  function cancelNotifications(
+    predicate: (target: PushTarget, id: string) => boolean
+  ): Promise<void> {
     return setValue(
       notifications,
-      notifications.getState().filter(({ target }) => !predicate(target))
+      notifications.getState().filter(({ id, target }) => !predicate(target, id))
     );
   }
 

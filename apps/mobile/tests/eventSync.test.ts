@@ -1,6 +1,7 @@
 import { selectIsOffline } from '../src/state/store';
 import { selectTable } from '../src/state/tables';
 import { buildConversation, buildMessage } from './support/builders';
+import { buildLead } from './support/customerRecords';
 import { advanceTime, createSignedInEnvironment, getSession } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
 
@@ -80,4 +81,22 @@ it('is offline from a 5xx until the server recovers', async () => {
   await advanceTime(30_000);
 
   expect(selectIsOffline(store.getState())).toBe(false);
+});
+
+it('forgets only the ranges of lead lists after an import', async () => {
+  const { store, events } = getSession(await createSignedInEnvironment());
+  const range = { nextCursor: null, boundaryKey: null };
+  store.setState({ listRanges: { 'leads/new': range, 'tasks/open': range } });
+  const row = buildLead();
+  const sequence = store.getState().sequence + 1;
+
+  events.applyLiveEvent({
+    type: 'lead:imported',
+    resource: 'leads',
+    row_id: row.id,
+    row,
+    sequence,
+  });
+
+  expect(store.getState().listRanges).toEqual({ 'tasks/open': range });
 });

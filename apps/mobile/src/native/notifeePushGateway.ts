@@ -146,10 +146,12 @@ function escapeText(text: string): string {
   return IS_ANDROID ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 }
 
-async function cancelNotifications(predicate: (target: PushTarget) => boolean): Promise<void> {
+async function cancelNotifications(
+  predicate: (target: PushTarget, id: string) => boolean
+): Promise<void> {
   for (const { id, notification } of await notifee.getDisplayedNotifications()) {
     const target = parseTarget(notification);
-    if (id && target && predicate(target)) {
+    if (id && target && predicate(target, id)) {
       await notifee.cancelDisplayedNotification(id);
     }
   }

@@ -30,5 +30,5 @@ export interface PushGateway {
   /** Sets the process's only handler. It also receives the tap that launched the app. */
   onTap: (handler: TapHandler) => void;
   showNotification: (notification: LocalNotification) => Promise<void>;
-  cancelNotifications: (predicate: (target: PushTarget) => boolean) => Promise<void>;
+  cancelNotifications: (predicate: (target: PushTarget, id: string) => boolean) => Promise<void>;
 }

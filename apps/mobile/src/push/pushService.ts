@@ -5,6 +5,7 @@ import { i18n } from '../i18n/i18n';
 import type { Device } from '../native/device';
 import type { PushTarget } from '../native/pushGateway';
 import type { Account } from '../session/account';
+import type { OrganizationSession } from '../session/organizationSession';
 import { createSerialQueue } from '../sync/serialQueue';
 import { startRegistration } from './deviceRegistration';
 import { buildLocalNotification } from './notificationContent';
@@ -45,6 +46,9 @@ export function createPushService(account: Account, device: Device): PushService
     updateDelivery();
     if (previous.session && session !== previous.session) {
       cancelOrganizationNotifications(previous.session.membership.org_id);
+    }
+    if (session && session !== previous.session) {
+      trackDeletedSubjects(session);
     }
     if (session && !preferences.store.getState().hasRequestedNotifications) {
       void Promise.allSettled([requestPermission()]);
@@ -110,6 +114,17 @@ export function createPushService(account: Account, device: Device): PushService
     const content = buildLocalNotification(notification, context, i18n.t);
     // In the queue, so that none can appear after a sign-out has removed the rest.
     void runSerially(() => device.push.showNotification(content));
+  }
+
+  function trackDeletedSubjects(session: OrganizationSession): void {
+    session.store.subscribe(({ deletedIds, generation }, previous) => {
+      if (generation !== previous.generation) {
+        // The skipped events may have included deletions.
+        cancelOrganizationNotifications(session.membership.org_id);
+      } else if (deletedIds !== previous.deletedIds) {
+        void runSerially(() => device.push.cancelNotifications((_, id) => deletedIds.has(id)));
+      }
+    });
   }
 
   /** Removes the notifications that may show a customer's name or text. */

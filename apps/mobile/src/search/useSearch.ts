@@ -3,7 +3,7 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 
 import { searchConversations } from '../api/search';
 import { parseSearchQuery, SEARCH_DEBOUNCE_MS } from '../rules/searchQuery';
-import { useIsOffline, useSession } from '../session/sessionContext';
+import { useIsOffline, useOrganizationState, useSession } from '../session/sessionContext';
 import { fetchConsistently, useLoader } from '../session/useLoader';
 import { mergeRows } from '../state/store';
 import { useDebouncedValue } from '../ui/useDebouncedValue';
@@ -42,14 +42,28 @@ export function useSearch(text: string): Search {
         : null,
     [usesCache, store, query]
   );
+  const resultSet = useExistingResults(cachedResultSet ?? serverResultSet);
 
   return {
     hasQuery,
-    resultSet: cachedResultSet ?? serverResultSet,
+    resultSet,
     isLoading: isUnanswered && !usesCache && error === null,
     hasFailed: isUnanswered && !usesCache && error !== null,
     retry,
   };
+}
+
+/** Omits the results of a customer who is erased while they are on screen. */
+function useExistingResults(resultSet: ResultSet | null): ResultSet | null {
+  const deletedIds = useOrganizationState(state => state.deletedIds);
+  return useMemo(
+    () =>
+      resultSet && {
+        ...resultSet,
+        results: resultSet.results.filter(result => !deletedIds.has(result.conversation.id)),
+      },
+    [resultSet, deletedIds]
+  );
 }
 
 function useServerSearch(

@@ -8,6 +8,7 @@ import type { LifecycleState } from '../native/lifecycle';
 import { createOrganizationStore, type OrganizationStore } from '../state/store';
 import { type AttachmentCache, createAttachmentCache } from '../sync/attachmentCache';
 import { openDiskCache } from '../sync/diskCache';
+import { trackErasedConversations } from '../sync/erasedConversations';
 import { createEventSync, type EventSync } from '../sync/eventSync';
 import { openOutbox, type Outbox } from '../sync/outbox';
 import { createPhotoUploads, type PhotoUploads } from '../sync/photoUploads';
@@ -78,6 +79,7 @@ export async function openOrganizationSession(
     signal,
   });
   await trackUnsentPhotos(store, directory, photoUploads);
+  trackErasedConversations({ api, store, outbox, signal });
   const socket = transport.createSocket({
     url: serverUrl,
     auth: { token, org_id: orgId },

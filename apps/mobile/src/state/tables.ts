@@ -53,16 +53,37 @@ export function mergeChanges(state: RowState, changes: RowChange[]): RowState {
     return copy;
   }
 
+  function deleteOrphanedRows(): void {
+    for (const resource of Object.keys(tables) as ResourceName[]) {
+      for (const row of tables[resource]?.values() ?? []) {
+        if (hasDeletedParent(row, deletedIds)) {
+          getWritableTable(resource).delete(row.id);
+        }
+      }
+    }
+  }
+
   for (const { resource, row_id: id, row } of changes) {
-    if (deletedIds.has(id)) {
+    if (deletedIds.has(id) || (row && hasDeletedParent(row, deletedIds))) {
       continue;
     }
     if (row === null) {
       deletedIds = new Set(deletedIds).add(id);
       getWritableTable(resource).delete(id);
+      if (resource === 'customers' || resource === 'conversations') {
+        deleteOrphanedRows();
+      }
     } else if (row.revision > (tables[resource]?.get(id)?.revision ?? 0)) {
       getWritableTable(resource).set(id, row);
     }
   }
   return { tables, deletedIds };
+}
+
+/** Erasing a customer sends no event for each of their messages, drafts and notes. */
+function hasDeletedParent(row: Row, deletedIds: ReadonlySet<string>): boolean {
+  return (
+    ('customer_id' in row && deletedIds.has(row.customer_id ?? '')) ||
+    ('conversation_id' in row && deletedIds.has(row.conversation_id ?? ''))
+  );
 }

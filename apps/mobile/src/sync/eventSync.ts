@@ -4,7 +4,7 @@ import type { ApiClient } from '../api/client';
 import { ApiError, getErrorCode } from '../api/errors';
 import { fetchEvents } from '../api/events';
 import { fetchAllMembers } from '../api/members';
-import { mergeRows, type OrganizationStore } from '../state/store';
+import { mergeRows, type OrganizationState, type OrganizationStore } from '../state/store';
 import { mergeChanges } from '../state/tables';
 import { createRetryingTask } from './retryingTask';
 
@@ -38,6 +38,7 @@ export function createEventSync(
   function applyEvents(events: Event[]): void {
     store.setState(state => ({
       ...mergeChanges(state, events),
+      listRanges: selectValidRanges(state.listRanges, events),
       sequence: Math.max(state.sequence ?? 0, events.at(-1)?.sequence ?? 0),
     }));
   }
@@ -76,6 +77,16 @@ export function createEventSync(
   }
 
   return { applyLiveEvent, catchUp, ensureSequence };
+}
+
+/** An import sends one event for all its leads, so their lists must be loaded again. */
+function selectValidRanges(
+  ranges: OrganizationState['listRanges'],
+  events: Event[]
+): OrganizationState['listRanges'] {
+  return events.some(event => event.type === 'lead:imported')
+    ? Object.fromEntries(Object.entries(ranges).filter(([key]) => !key.startsWith('leads/')))
+    : ranges;
 }
 
 function ignoreExpiry(error: unknown): null {

@@ -1,0 +1,55 @@
+import type { ApiClient } from '../api/client';
+import { fetchConversation } from '../api/conversations';
+import { getErrorCode } from '../api/errors';
+import type { OrganizationState, OrganizationStore } from '../state/store';
+import { mergeChanges } from '../state/tables';
+import type { Outbox } from './outbox';
+import { createRetryingTask } from './retryingTask';
+
+interface TrackerOptions {
+  api: ApiClient;
+  store: OrganizationStore;
+  outbox: Outbox;
+  signal: AbortSignal;
+}
+
+/** Discards the typed text and unsent messages of conversations whose customer was erased. */
+export function trackErasedConversations({ api, store, outbox, signal }: TrackerOptions): void {
+  const findMissedDeletions = createRetryingTask(async () => {
+    await Promise.all(listConversationIdsWithInput(store.getState()).map(checkConversation));
+  }, signal);
+
+  store.subscribe((state, previous) => {
+    if (state.generation !== previous.generation) {
+      void findMissedDeletions();
+    } else if (state.deletedIds !== previous.deletedIds) {
+      discardInput(state);
+    }
+  });
+
+  async function checkConversation(id: string): Promise<void> {
+    try {
+      await fetchConversation(api, id);
+    } catch (error) {
+      if (getErrorCode(error) !== 'not_found') {
+        throw error;
+      }
+      store.setState(state =>
+        mergeChanges(state, [{ resource: 'conversations', row_id: id, row: null }])
+      );
+    }
+  }
+
+  function discardInput({ composers, deletedIds, outbox: entries }: OrganizationState): void {
+    const remainingComposers = Object.entries(composers).filter(([id]) => !deletedIds.has(id));
+    if (remainingComposers.length < Object.keys(composers).length) {
+      store.setState({ composers: Object.fromEntries(remainingComposers) });
+    }
+    const erasedEntries = entries.filter(entry => deletedIds.has(entry.conversationId));
+    void Promise.allSettled(erasedEntries.map(entry => outbox.discardEntry(entry.clientId)));
+  }
+}
+
+function listConversationIdsWithInput({ composers, outbox }: OrganizationState): string[] {
+  return [...new Set([...Object.keys(composers), ...outbox.map(entry => entry.conversationId)])];
+}
