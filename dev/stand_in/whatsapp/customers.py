@@ -39,7 +39,7 @@ class CustomerMessage(Chat):
 class FailureScript(BaseModel, coerce_numbers_to_str=True):
     phone_number_id: str
     call: Literal["messages", "media"] = "messages"
-    failure: str = Field(pattern=r"^([0-9]+|http_503|lost_response|undeliverable)$")
+    failure: str = Field(pattern=r"^([0-9]+|http_503|lost_response|timeout|undeliverable)$")
     count: int = Field(1, ge=0, le=10_000)
 
 

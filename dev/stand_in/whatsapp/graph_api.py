@@ -28,7 +28,9 @@ MAX_PHOTO_BYTES = 5 * 1024 * 1024
 PHOTO_SIGNATURES = {"image/jpeg": b"\xff\xd8\xff", "image/png": b"\x89PNG"}
 # Small, so that a client that does not follow the pages misses templates.
 MAX_TEMPLATE_PAGE_SIZE = 2
-WEBHOOK_RETRY_DELAYS_IN_SECONDS = [1, 2, 4, 8, 16, 32]
+WEBHOOK_RETRY_DELAYS_IN_SECONDS = [1, 2, 4, *[8] * 15]
+# Longer than Baton waits for a response.
+TIMEOUT_DELAY_SECONDS = 20
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
@@ -105,6 +107,8 @@ def post_message(phone_number_id: str) -> Response:
     state.lines_by_customer[message.customer].append(line)
     statuses = _choose_statuses(state, message, failure)
     Thread(target=_post_statuses, args=(account, line, statuses), daemon=True).start()
+    if failure == "timeout":
+        time.sleep(TIMEOUT_DELAY_SECONDS)
     if failure == "lost_response":
         abort(HTTPStatus.BAD_GATEWAY)
     contact = {"input": message.to or message.recipient}
