@@ -1,4 +1,7 @@
+import { randomInt } from 'node:crypto';
 import path from 'node:path';
+
+import getPort, { portNumbers } from 'get-port';
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const PYTHON_PATH = path.join(ROOT_DIRECTORY, 'server/.venv/bin/python');
@@ -29,6 +32,26 @@ export function getDevConfiguration(): StackConfiguration {
   return {
     databaseUrl: process.env.DATABASE_URL ?? 'postgresql:///baton_dev',
     redisUrl: process.env.REDIS_URL ?? 'redis://localhost:6379/0',
+    ports,
+  };
+}
+
+/** Returns a configuration with free ports, for a stack that runs beside `npm run dev`. */
+export async function createIsolatedConfiguration(
+  databaseName: string
+): Promise<StackConfiguration> {
+  const { databaseUrl, redisUrl, ports } = getDevConfiguration();
+  // Below the ephemeral range, where an outgoing connection could take a port before it is bound.
+  const firstPort = randomInt(20_000, 30_000);
+  for (const name of Object.keys(ports) as PortName[]) {
+    ports[name] = await getPort({
+      port: portNumbers(firstPort, firstPort + 100),
+      host: '127.0.0.1',
+    });
+  }
+  return {
+    databaseUrl: replacePath(databaseUrl, databaseName),
+    redisUrl: replacePath(redisUrl, '2'),
     ports,
   };
 }
@@ -72,4 +95,8 @@ export function buildEnvironment(configuration: StackConfiguration): Record<stri
 
 function getDatabaseName(databaseUrl: string): string {
   return new URL(databaseUrl).pathname.slice(1);
+}
+
+function replacePath(url: string, pathname: string): string {
+  return Object.assign(new URL(url), { pathname }).href;
 }

@@ -1,14 +1,10 @@
-import { randomInt } from 'node:crypto';
 import { rm } from 'node:fs/promises';
-
-import getPort, { portNumbers } from 'get-port';
 
 import {
   buildLocalUrl,
+  createIsolatedConfiguration,
   getDataDirectory,
   getDevConfiguration,
-  type PortName,
-  type StackConfiguration,
 } from '../../dev/launcher/configuration';
 import { runManagementCommand, runPython } from '../../dev/launcher/python';
 import { prepareDatabase, startStack } from '../../dev/launcher/stack';
@@ -20,7 +16,7 @@ export default async function startTestStack() {
     return;
   }
 
-  const configuration = await createTestConfiguration();
+  const configuration = await createIsolatedConfiguration(`baton_e2e_${process.pid}`);
   process.env.E2E_STACK = JSON.stringify(configuration);
   await prepareDatabase(configuration);
   await runManagementCommand(configuration, 'seed');
@@ -36,25 +32,4 @@ export default async function startTestStack() {
     await runPython(configuration, '-m', 'dev.database', 'drop');
     await rm(getDataDirectory(configuration), { recursive: true });
   };
-}
-
-async function createTestConfiguration(): Promise<StackConfiguration> {
-  const { databaseUrl, redisUrl, ports } = getDevConfiguration();
-  // Below the ephemeral range, where an outgoing connection could take a port before it is bound.
-  const firstPort = randomInt(20_000, 30_000);
-  for (const name of Object.keys(ports) as PortName[]) {
-    ports[name] = await getPort({
-      port: portNumbers(firstPort, firstPort + 100),
-      host: '127.0.0.1',
-    });
-  }
-  return {
-    databaseUrl: replacePath(databaseUrl, `baton_e2e_${process.pid}`),
-    redisUrl: replacePath(redisUrl, '2'),
-    ports,
-  };
-}
-
-function replacePath(url: string, pathname: string): string {
-  return Object.assign(new URL(url), { pathname }).href;
 }

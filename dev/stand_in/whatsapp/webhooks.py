@@ -26,7 +26,8 @@ def build_webhook(account: Account, field: str, **value: Any) -> tuple[bytes, di
     return body, {"Content-Type": "application/json", "X-Hub-Signature-256": f"sha256={signature}"}
 
 
-def post_webhook(account: Account, field: str, **value: Any) -> httpx.Response:
+def build_webhook(account: Account, field: str, **value: Any) -> tuple[bytes, dict[str, str]]:
+    """Return the body and the headers of a signed webhook."""
     body, headers = build_webhook(account, field, **value)
     return get_baton_client().post(WEBHOOK_PATH, content=body, headers=headers)
 
