@@ -26,8 +26,7 @@ def build_webhook(account: Account, field: str, **value: Any) -> tuple[bytes, di
     return body, {"Content-Type": "application/json", "X-Hub-Signature-256": f"sha256={signature}"}
 
 
-def build_webhook(account: Account, field: str, **value: Any) -> tuple[bytes, dict[str, str]]:
-    """Return the body and the headers of a signed webhook."""
+def post_webhook(account: Account, field: str, **value: Any) -> httpx.Response:
     body, headers = build_webhook(account, field, **value)
     return get_baton_client().post(WEBHOOK_PATH, content=body, headers=headers)
 
