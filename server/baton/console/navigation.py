@@ -16,6 +16,28 @@ class NavigationItem:
 NAVIGATION_ITEMS = [
     NavigationItem("", "Home", "home", "home-outline"),
     NavigationItem("", "Send a template", "template-replies", "send-outline"),
+    NavigationItem("", "Your account", "account", "account-circle-outline"),
+    NavigationItem(
+        "Replies", "Knowledge", "knowledge", "book-open-outline", Permission.MANAGE_KNOWLEDGE
+    ),
+    NavigationItem("Replies", "Assistant", "assistant", "creation", Permission.MANAGE_KNOWLEDGE),
+    NavigationItem("Replies", "Readiness", "readiness", "chart-bar", Permission.MANAGE_KNOWLEDGE),
+    NavigationItem(
+        "Replies",
+        "Saved replies",
+        "saved-replies",
+        "lightning-bolt-outline",
+        Permission.MANAGE_SAVED_REPLIES,
+    ),
+    NavigationItem(
+        "Settings", "Members", "members", "account-multiple-outline", Permission.MANAGE_ORGANIZATION
+    ),
+    NavigationItem(
+        "Settings", "Channels", "channels", "forum-outline", Permission.MANAGE_ORGANIZATION
+    ),
+    NavigationItem(
+        "Settings", "Organization", "organization", "domain", Permission.MANAGE_ORGANIZATION
+    ),
     NavigationItem(
         "Data", "Import and export", "import-export", "swap-vertical", Permission.MANAGE_LEADS
     ),

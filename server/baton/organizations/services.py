@@ -4,6 +4,7 @@ from baton.accounts.services.users import get_or_create_user
 from baton.organizations.context import get_current_org_id, open_system_context
 from baton.organizations.errors import MemberExistsError
 from baton.organizations.models import Membership, Organization, Role
+from baton.organizations.permissions import Permission, require_permission
 
 
 def create_organization(*, name: str, country: str, time_zone: str, currency: str) -> Organization:
@@ -11,6 +12,14 @@ def create_organization(*, name: str, country: str, time_zone: str, currency: st
     with open_system_context(organization.id):
         organization.save(force_insert=True)
     return organization
+
+
+def update_organization(
+    *, member: Membership, name: str, country: str, time_zone: str, currency: str
+) -> None:
+    require_permission(member, Permission.MANAGE_ORGANIZATION)
+    organizations = Organization.objects.filter(id=member.org_id)
+    organizations.update(name=name, country=country, time_zone=time_zone, currency=currency)
 
 
 @transaction.atomic

@@ -1,4 +1,6 @@
 from django.contrib.auth import authenticate
+from django.contrib.auth.password_validation import validate_password
+from django.core.exceptions import ValidationError
 
 from baton.accounts.errors import IncorrectPasswordError, InvalidCredentialsError
 from baton.accounts.models import User
@@ -24,3 +26,13 @@ def confirm_password(*, user: User, password: str, client_address: str) -> None:
         verify_password(email=user.email, password=password, client_address=client_address)
     except InvalidCredentialsError as error:
         raise IncorrectPasswordError("The password is incorrect.") from error
+
+
+def set_password(*, user: User, password: str) -> None:
+    """Raises ValidationError on `password` if AUTH_PASSWORD_VALIDATORS refuse it."""
+    try:
+        validate_password(password, user)
+    except ValidationError as error:
+        raise ValidationError({"password": error}) from None
+    user.set_password(password)
+    user.save(update_fields=["password"])

@@ -17,6 +17,7 @@ def create_session_token(*, user: User, device_name: str = "") -> str:
     """Return a new token. Only its hash is stored."""
     token = generate_token()
     SessionToken.objects.create(user=user, token_hash=hash_token(token), device_name=device_name)
+    User.objects.filter(id=user.id).update(last_login=timezone.now())
     return token
 
 

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from django.db.models import F, QuerySet
 
+from baton.assistant.choices import ProposalState
 from baton.assistant.models import KnowledgeEntry, KnowledgeProposal, LearnedExample
 
 
@@ -22,3 +23,7 @@ def list_learned_examples() -> QuerySet[LearnedExample]:
 
 def list_proposals() -> QuerySet[KnowledgeProposal]:
     return KnowledgeProposal.objects.select_related("draft", "proposed_by")
+
+
+def list_pending_proposals() -> QuerySet[KnowledgeProposal]:
+    return list_proposals().filter(state=ProposalState.PENDING)

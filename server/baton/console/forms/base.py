@@ -1,8 +1,10 @@
+from collections.abc import Mapping
 from typing import Any
 
 from django import forms
 from django.core.exceptions import ValidationError
 from django.forms.renderers import DjangoTemplates
+from django.utils.html import format_html
 from django.utils.text import normalize_newlines
 
 
@@ -37,3 +39,26 @@ class MultilineField(forms.CharField):
 
 class SearchForm(forms.Form):
     q = forms.CharField(max_length=200, required=False)
+
+
+class LinesField(MultilineField):
+    """Cleans to the list of its non-blank lines."""
+
+    def prepare_value(self, value: list[str] | str | None) -> str | None:
+        return "\n".join(value) if isinstance(value, list) else value
+
+    def clean(self, value: str | None) -> list[str]:
+        return [line.strip() for line in super().clean(value).split("\n") if line.strip()]
+
+
+class DescribedChoiceField(forms.ChoiceField):
+    """Radio buttons that show a description under each choice's label."""
+
+    widget = forms.RadioSelect
+
+    def __init__(self, descriptions: Mapping[Any, str], **options: Any) -> None:
+        choices = [
+            (choice.value, format_html("<strong>{}</strong> <small>{}</small>", choice.label, text))
+            for choice, text in descriptions.items()
+        ]
+        super().__init__(choices=choices, **options)

@@ -1,9 +1,14 @@
+import math
+
 import phonenumbers
 from babel import Locale, UnknownLocaleError
 from django import template
 from django.templatetags.static import static
 from django.urls import reverse
 from django.utils.html import format_html
+
+from baton.accounts.models import SessionToken
+from baton.console.sessions import DEVICE_NAME
 
 register = template.Library()
 
@@ -22,6 +27,11 @@ def render_icon(name: str) -> str:
         static("console/icons.svg"),
         name,
     )
+
+
+@register.filter(name="device_icon")
+def get_device_icon(session: SessionToken) -> str:
+    return "monitor" if session.device_name == DEVICE_NAME else "cellphone"
 
 
 @register.filter(name="initials")
@@ -47,3 +57,9 @@ def format_phone(phone: str) -> str:
     """Format an E.164 `phone` for reading."""
     number = phonenumbers.parse(phone)
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+
+
+@register.filter(name="percent")
+def format_percentage(ratio: float) -> str:
+    """Round down, so that a ratio just under a target never reads as the target."""
+    return f"{math.floor(round(ratio * 100, 6))}%"

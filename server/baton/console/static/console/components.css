@@ -1,4 +1,8 @@
 /* A tone colours a badge, notice, avatar or button. */
+.neutral {
+  --tone: var(--color-text-muted);
+  --tone-fill: var(--color-surface-raised);
+}
 .accent {
   --tone: var(--color-accent);
   --tone-fill: var(--color-accent-fill);
@@ -91,7 +95,6 @@
 }
 .row {
   align-items: center;
-  color: inherit;
   display: flex;
   gap: var(--spacing-md);
   outline-offset: -2px;
@@ -99,6 +102,12 @@
   text-decoration: none;
   & + & {
     border-top: var(--line);
+  }
+  &:any-link {
+    color: inherit;
+  }
+  strong + .badge {
+    margin-left: var(--spacing-xs);
   }
   &:any-link:hover {
     background: var(--color-surface-raised);
@@ -234,9 +243,9 @@ td {
   text-align: center;
 }
 .widget-preview {
-  border: var(--line);
-  border-radius: var(--radius-card);
-  height: 520px;
+  border: 0;
+  display: block;
+  height: 440px;
   width: 100%;
 }
 progress {
@@ -246,7 +255,7 @@ progress {
   border-radius: var(--radius-pill);
   height: 6px;
   overflow: hidden;
-  width: 96px;
+  width: 48px;
   &::-webkit-progress-bar {
     background: none;
   }
@@ -255,5 +264,23 @@ progress {
   }
   &::-moz-progress-bar {
     background: var(--color-success);
+  }
+}
+.dialog {
+  color: inherit;
+  padding: 0;
+  width: min(420px, 100% - 2 * var(--spacing-lg));
+  &::backdrop {
+    background: var(--color-scrim);
+  }
+}
+.steps {
+  color: var(--color-text-muted);
+  display: grid;
+  gap: var(--spacing-md);
+  margin: 0 0 0 var(--spacing-lg);
+  ::marker {
+    color: var(--color-accent);
+    font-weight: 700;
   }
 }

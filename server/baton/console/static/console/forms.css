@@ -176,3 +176,43 @@ input[type='color'] {
     padding-left: 40px;
   }
 }
+.color-field {
+  align-items: start;
+  display: grid;
+  gap: var(--spacing-sm);
+  grid-template-columns: 1fr auto;
+  > input {
+    height: var(--control-height);
+    margin-top: 25.5px;
+  }
+}
+.switch {
+  background: none;
+  border: 0;
+  cursor: pointer;
+  flex: none;
+  height: 44px;
+  padding: 0;
+  position: relative;
+  width: 48px;
+  &::before,
+  &::after {
+    border-radius: var(--radius-pill);
+    content: '';
+    position: absolute;
+  }
+  &::before {
+    background: var(--color-text-subtle);
+    inset: 8px 0;
+  }
+  &::after {
+    background: var(--color-surface);
+    inset: 11px 23px 11px 3px;
+  }
+  &[aria-checked='true']::before {
+    background: var(--color-accent);
+  }
+  &[aria-checked='true']::after {
+    translate: 20px;
+  }
+}

@@ -1,0 +1,1 @@
+<svg class="chart-bar" aria-hidden="true">{% for segment in segments %}<rect class="{{ segment.state }}" x="{{ segment.offset|floatformat:'2u' }}%" width="{{ segment.length|floatformat:'2u' }}%" height="100%"/>{% endfor %}</svg>

@@ -1,0 +1,14 @@
+{% load console %}
+<section class="card">
+  <header class="card-header"><h2>Devices</h2><small>Sign out a lost device. It loses access at once, and clears its conversations when it next connects.</small></header>
+  {% for session in sessions %}
+  <form class="row" method="post" action="{% console_url 'session-revoke' target.id session.id %}">
+    {% csrf_token %}
+    <span class="avatar neutral">{% icon session|device_icon %}</span>
+    <span class="grow"><strong>{{ session.device_name|default:"Unnamed device" }}</strong><small>Signed in {{ session.created_at|date:"j M Y, H:i" }} · Last used {{ session.last_used_at|date:"j M" }}</small></span>
+    {% if session == view.session %}<span class="badge accent">This browser</span>{% else %}<button class="button">Sign out device</button>{% endif %}
+  </form>
+  {% empty %}
+  <p class="row muted">Not signed in on any device.</p>
+  {% endfor %}
+</section>

@@ -1,0 +1,1 @@
+{% load console %}<form method="post" action="{% console_url url_name row_id %}">{% csrf_token %}<button class="button {{ tone }}">{{ label }}</button></form>

@@ -1,0 +1,1 @@
+{% load console %}<a href="{% console_url url_name %}"{% if view.request.resolver_match.url_name == url_name %} aria-current="page"{% endif %}>{{ label }}{% if count %} <span class="badge accent">{{ count }}</span>{% endif %}</a>

@@ -1,0 +1,5 @@
+{% extends "console/layouts/form.html" %}
+{% block back %}{% include "console/parts/back.html" with url_name="saved-replies" label="Saved replies" %}{% endblock %}
+{% block description %}Everyone on the team can use it.{% endblock %}
+{% block actions %}{% if view.reply %}{% include "console/parts/confirm.html" with url_name="saved-reply-delete" row_id=view.reply.id label="Delete" question="Delete this saved reply?" consequence="It is removed for the whole team. This can’t be undone." %}{% endif %}{% endblock %}
+{% block buttons %}<button class="button primary">Save reply</button>{% endblock %}

@@ -1,0 +1,5 @@
+from baton.common.errors import ConflictError
+
+
+class LastAdminError(ConflictError):
+    code = "last_admin"

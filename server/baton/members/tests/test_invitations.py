@@ -1,0 +1,131 @@
+from datetime import timedelta
+from smtplib import SMTPException
+from unittest.mock import patch
+
+import pytest
+from django.core.management import CommandError, call_command
+from django.utils import timezone
+
+from baton.common.errors import RateLimitError
+from baton.members.models import Invitation
+from baton.members.services.invitations import MAX_ATTEMPT_COUNT, invite_member, resend_invitation
+from baton.members.tasks import send_invitation
+from baton.organizations.context import open_system_context
+from baton.organizations.errors import RoleForbiddenError
+from baton.organizations.models import Membership, Organization, Role
+from baton.organizations.overdue_work import list_overdue_work
+from baton.organizations.selectors import list_organization_ids
+from tests.clients import list_event_rows
+
+INVITEE = {"email": "nara@example.com", "display_name": "Nara", "role": Role.AGENT}
+COMMAND_OPTIONS = {
+    "name": "Sol & Luna",
+    "country": "BR",
+    "time_zone": "America/Sao_Paulo",
+    "currency": "BRL",
+    "admin_name": "Olga",
+    "admin_email": "Olga@example.com",
+}
+
+
+@pytest.fixture
+def send_overdue_invitations(time_machine):
+    def send_overdue_invitations():
+        time_machine.move_to(timezone.now() + timedelta(minutes=2))
+        for org_id, invitation_id in list_overdue_work(Invitation, due_column="send_due_at"):
+            send_invitation(org_id, invitation_id)
+
+    return send_overdue_invitations
+
+
+@pytest.fixture
+def invitee(admin):
+    with open_system_context(admin.org_id):
+        return invite_member(member=admin, **INVITEE)
+
+
+def test_invitation_gives_server_address(invitee, send_overdue_invitations, mailoutbox):
+    send_overdue_invitations()
+
+    assert mailoutbox[0].to == ["nara@example.com"]
+    assert "Server address: http://localhost:8000\n" in mailoutbox[0].body
+
+
+def test_invitation_records_member_event(invitee, agent_client):
+    assert [row["id"] for row in list_event_rows(agent_client, "member:new")] == [str(invitee.id)]
+
+
+def test_repeated_task_sends_one_email(invitee, mailoutbox):
+    send_invitation(invitee.org_id, invitee.invitation.id)
+    send_invitation(invitee.org_id, invitee.invitation.id)
+
+    assert len(mailoutbox) == 1
+
+
+def test_invitation_is_retried_after_smtp_failure(invitee, send_overdue_invitations, mailoutbox):
+    with (
+        patch("django.core.mail.EmailMessage.send", side_effect=SMTPException),
+        pytest.raises(SMTPException),
+    ):
+        send_overdue_invitations()
+
+    send_overdue_invitations()
+
+    assert len(mailoutbox) == 1
+
+
+def test_retries_stop_at_attempt_limit(invitee, send_overdue_invitations):
+    Invitation.objects.update(attempt_count=MAX_ATTEMPT_COUNT)
+
+    send_overdue_invitations()
+
+    assert Invitation.objects.values_list("send_due_at", "sent_at").get() == (None, None)
+
+
+def test_organization_name_stays_text_in_email(invitee, send_overdue_invitations, mailoutbox):
+    Organization.objects.update(name="Sol &\nLuna")
+
+    send_overdue_invitations()
+
+    assert mailoutbox[0].subject == "Join Sol & Luna on Baton"
+    assert "Sol & Luna" in mailoutbox[0].body
+
+
+def test_resend_sends_second_email(admin, invitee, send_overdue_invitations, mailoutbox):
+    send_overdue_invitations()
+
+    resend_invitation(member=admin, member_id=invitee.id)
+    send_overdue_invitations()
+
+    assert len(mailoutbox) == 2
+
+
+def test_resend_is_throttled(admin, invitee, settings):
+    settings.RATE_LIMITS = settings.RATE_LIMITS | {"invitation_per_member": "1/3600"}
+    resend_invitation(member=admin, member_id=invitee.id)
+
+    with pytest.raises(RateLimitError):
+        resend_invitation(member=admin, member_id=invitee.id)
+
+
+def test_supervisor_cannot_invite(supervisor):
+    with pytest.raises(RoleForbiddenError):
+        invite_member(member=supervisor, **INVITEE)
+
+
+def test_command_creates_organization_and_invites_admin(db, send_overdue_invitations, mailoutbox):
+    call_command("create_organization", **COMMAND_OPTIONS)
+    send_overdue_invitations()
+
+    [org_id] = list_organization_ids()
+    with open_system_context(org_id):
+        assert Membership.objects.get().role == Role.ADMIN
+    assert mailoutbox[0].to == ["olga@example.com"]
+
+
+@pytest.mark.parametrize("option", ["country", "time_zone", "currency", "admin_email"])
+def test_command_names_invalid_option(db, option):
+    with pytest.raises(CommandError, match=f"--{option.replace('_', '-')}: "):
+        call_command("create_organization", **COMMAND_OPTIONS | {option: "unknown"})
+
+    assert list_organization_ids() == []
