@@ -13,6 +13,7 @@ export interface TestOrganization {
   password: string;
   emails: Record<Role, string>;
   widget_key: string;
+  whatsapp: { phone_number_id: string };
 }
 
 export const TEST_PASSWORD = 'baton-dev';

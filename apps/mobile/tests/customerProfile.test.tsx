@@ -37,6 +37,14 @@ it('keeps an e-mail address from adding mail headers', async () => {
   expect(launcher.lastTarget.getState()).toBe('mailto:a%3Fbcc%3Db@example.com');
 });
 
+it('requests a template link for the customer', async () => {
+  await openProfile();
+
+  await pressButton('Message on WhatsApp');
+
+  expect(server.listRequests('POST /template-links')[0].body).toEqual({ customer_id: customer.id });
+});
+
 it("marks a web visitor's phone as unverified", async () => {
   await openProfile({ wa_id: null, web_visitor_id: 'visitor' });
 

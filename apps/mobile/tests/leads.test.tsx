@@ -152,3 +152,17 @@ it("fills in a lead that is created from a thread with the customer's details", 
     customer_id: customer.id,
   });
 });
+
+it('requests a template link for a lead with a phone', async () => {
+  await openLead('agent', { phone: '+525555500142' });
+
+  await pressButton('Message on WhatsApp');
+
+  expect(server.listRequests('POST /template-links')[0].body).toEqual({ lead_id: lead.id });
+});
+
+it('offers no WhatsApp message for a lead without a phone', async () => {
+  await openLead('agent', { phone: null });
+
+  expect(screen.queryByRole('button', { name: 'Message on WhatsApp' })).toBeNull();
+});

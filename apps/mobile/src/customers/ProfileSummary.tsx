@@ -16,10 +16,7 @@ export function ProfileSummary({ customer }: { customer: Customer }): ReactNode 
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { id: customerId, name, phone, tags } = customer;
-  // A web visitor's phone is unverified, so it may belong to someone else.
-  const hasWhatsAppAddress = Boolean(
-    customer.wa_id ?? customer.wa_user_id ?? (phone && !customer.web_visitor_id)
-  );
+  const hasWhatsAppAddress = Boolean(phone ?? customer.wa_id ?? customer.wa_user_id);
   return (
     <>
       <View style={styles.identity}>

@@ -37,7 +37,7 @@ export function summarizeMessage({ kind, text, durationMs }: MessageSummary, t: 
     return text;
   }
   // A newer server may send a kind that this version of the app does not know.
-  const label = kind === 'text' ? '' : t(`messages.kinds.${kind}`, t('messages.kinds.unsupported'));
+  const label = kind === 'text' ? '' : t([`messages.kinds.${kind}`, 'messages.kinds.unsupported']);
   return durationMs
     ? t('messages.withDuration', { label, duration: formatDuration(durationMs) })
     : label;
