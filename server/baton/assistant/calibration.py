@@ -8,11 +8,13 @@ from typing import NamedTuple
 
 TARGET_PRECISION = 0.9
 EXACT_MATCH_CONFIDENCE = 1.0
-CALIBRATION_CONFIDENCE_LEVEL = 0.9
+CALIBRATION_CONFIDENCE_LEVEL = 0.85
+MIN_CALIBRATION_REVIEW_COUNT = 30
 MAX_CALIBRATION_REVIEW_COUNT = 1000
 MIN_REFUTING_REVIEW_COUNT = 10
-# In right answers. Without it, many easy questions would admit a range of mostly wrong drafts.
-WRONG_ANSWER_COST = 6
+# In right answers. It makes a lower threshold useful only if the drafts that it adds meet
+# TARGET_PRECISION themselves, so that many easy questions cannot hide a range of wrong drafts.
+WRONG_ANSWER_COST = 9
 
 
 class ReviewOutcome(NamedTuple):
@@ -32,6 +34,8 @@ def compute_lower_bound(*, success_count: int, total_count: int, confidence_leve
 
 def calibrate_threshold(outcomes: list[ReviewOutcome]) -> float | None:
     """Return the most useful confidence from which drafts meet TARGET_PRECISION, if one does."""
+    if len(outcomes) < MIN_CALIBRATION_REVIEW_COUNT:
+        return None
     threshold = None
     approved_count = total_count = best_utility = 0
     for confidence, ties in groupby(sorted(outcomes, reverse=True), attrgetter("confidence")):

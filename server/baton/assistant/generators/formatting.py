@@ -14,7 +14,9 @@ BULLET_PATTERN = re.compile(r"^( *)[*+] +", re.MULTILINE)
 LINK_PATTERN = re.compile(r"!?\[([^\[\]\n]*)\]\(([^\s)]+)\)")
 SPAN_PATTERN = re.compile(
     r"https?://\S+"
-    r"|(?<![\w*])(?P<marker>\*{1,3}|_{1,2}|~~|`)(?=\S)(?P<text>.+?)(?<=\S)(?P=marker)(?![\w*])"
+    r"|(?<![\w*])(?P<marker>\*{1,3}|_{1,2}|~~|`)"
+    r"(?=\S)(?P<text>.{1,300}?)(?<=\S)"  # The limit bounds the depth of nested spans.
+    r"(?P=marker)(?![\w*])"
 )
 
 

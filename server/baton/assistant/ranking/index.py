@@ -6,7 +6,8 @@ from baton.assistant.ranking.common_phrases import FUNCTION_WORDS
 from baton.assistant.ranking.features import FEATURE_COUNT, NGRAM_FEATURE_COUNT, extract_features
 
 STEM_WEIGHT = 2
-# A few entries cannot show which words are common, so function words start with this frequency.
+# A small index cannot show which words are common, so it counts extra rows of function words.
+SMALL_INDEX_ROW_COUNT = 200
 PRIOR_ROW_COUNT = 10
 MIN_DENSE_FREQUENCY = 20
 
@@ -29,8 +30,9 @@ class TextIndex:
             shape=(len(rows), FEATURE_COUNT),
         )
         frequencies = np.ones(len(rows), dtype=np.float32) @ self._matrix
-        frequencies[extract_features(FUNCTION_WORDS)] += PRIOR_ROW_COUNT
-        self._weights = np.log((1 + len(rows) + PRIOR_ROW_COUNT) / (1 + frequencies)) + 1
+        prior_row_count = PRIOR_ROW_COUNT if len(rows) < SMALL_INDEX_ROW_COUNT else 0
+        frequencies[extract_features(FUNCTION_WORDS)] += prior_row_count
+        self._weights = np.log((1 + len(rows) + prior_row_count) / (1 + frequencies)) + 1
         self._weights[NGRAM_FEATURE_COUNT:] *= STEM_WEIGHT
         # Every weight is at least 1, so the floor changes only the norm of an empty text.
         self._norms = np.sqrt(np.maximum(self._matrix @ self._weights**2, 1))

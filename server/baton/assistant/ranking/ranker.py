@@ -47,15 +47,17 @@ class EntryRanker:
         }
         # Entries are read first, so an example can belong to an entry that is not among them.
         self._examples = [item for item in knowledge.examples if item.entry_id in entry_indexes]
-        written_rows = [
-            (index, text)
-            for index, entry in enumerate(self._entries)
-            for text in _list_entry_texts(entry)
-        ]
-        rows = written_rows + [(entry_indexes[item.entry_id], item.text) for item in self._examples]
-        self._written_count = len(written_rows)
-        self._texts = [text for _, text in rows]
-        self._entry_indexes = np.array([index for index, _ in rows])
+        self._texts: list[str] = []
+        row_entry_indexes: list[int] = []
+        for index, entry in enumerate(self._entries):
+            texts = _list_entry_texts(entry)
+            self._texts += texts
+            row_entry_indexes += [index] * len(texts)
+        self._written_count = len(self._texts)
+
+        self._texts += [example.text for example in self._examples]
+        row_entry_indexes += [entry_indexes[example.entry_id] for example in self._examples]
+        self._entry_indexes = np.array(row_entry_indexes)
         self._is_positive = np.array(
             [True] * self._written_count
             + [example.kind == ExampleKind.POSITIVE for example in self._examples]
@@ -134,7 +136,7 @@ def rank_entries(knowledge: KnowledgeSnapshot, question: str, *, limit: int) -> 
 
 
 def _list_entry_texts(entry: EntrySnapshot) -> list[str]:
-    return list(dict.fromkeys([entry.title, entry.answer[:ANSWER_PREFIX_LENGTH], *entry.questions]))
+    return [*dict.fromkeys([entry.title, entry.answer[:ANSWER_PREFIX_LENGTH]]), *entry.questions]
 
 
 def _compute_kernel(similarities: FloatArray, is_between_customers: BoolArray) -> FloatArray:

@@ -3,6 +3,7 @@ from datetime import timedelta
 
 from django.utils import timezone
 
+from baton.assistant.handoff_phrases import detect_handoff_reason
 from baton.assistant.models import UnansweredQuestion
 from baton.assistant.selectors.readiness import MAX_DAY_COUNT
 from baton.assistant.text import normalize_text, truncate_question
@@ -11,7 +12,9 @@ from baton.conversations.models import Conversation
 
 def record_unanswered_question(conversation: Conversation, question: str) -> None:
     text = truncate_question(question)
-    if normalized_text := normalize_text(text):
+    normalized_text = normalize_text(text)
+    # No entry can settle a complaint or a request for a person.
+    if normalized_text and detect_handoff_reason(text) is None:
         UnansweredQuestion.objects.create(
             org_id=conversation.org_id,
             conversation=conversation,

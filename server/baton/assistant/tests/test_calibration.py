@@ -28,7 +28,7 @@ def test_lower_bound_agrees_with_scipy(success_count, total_count):
 
 @pytest.mark.parametrize(("confidence", "expected"), [(0.99, False), (1, True)])
 def test_few_reviews_allow_only_exact_match(confidence, expected):
-    assert is_confident(confidence, build_outcomes(0.5, approved=5)) is expected
+    assert is_confident(confidence, build_outcomes(0.5, approved=29)) is expected
 
 
 def test_threshold_is_lowest_reliable_confidence():

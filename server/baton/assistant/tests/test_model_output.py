@@ -61,3 +61,7 @@ def test_new_fact_is_unsupported(fact):
 def test_markdown_is_converted_per_channel(markdown, expected_whatsapp, expected_web):
     assert convert_markdown(markdown, "whatsapp") == expected_whatsapp
     assert convert_markdown(markdown, "web") == expected_web
+
+
+def test_run_of_markers_keeps_surrounding_text():
+    assert convert_markdown(f"Open {'_' * 4000} today", "web").endswith(" today")

@@ -97,6 +97,12 @@ def test_similar_unanswered_questions_are_counted_together(agent_client):
     assert [question["conversation_count"] for question in questions] == [2, 1]
 
 
+def test_request_for_person_is_no_unanswered_question(agent_client):
+    record_questions("Can I talk to a person?")
+
+    assert get_report(agent_client)["unanswered_questions"] == []
+
+
 def test_new_entry_resolves_unanswered_question(supervisor_client):
     record_questions("are you HIRING")
 
