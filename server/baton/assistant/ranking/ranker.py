@@ -47,27 +47,28 @@ class EntryRanker:
         }
         # Entries are read first, so an example can belong to an entry that is not among them.
         self._examples = [item for item in knowledge.examples if item.entry_id in entry_indexes]
-        self._texts: list[str] = []
+        written_texts: list[str] = []
         row_entry_indexes: list[int] = []
         for index, entry in enumerate(self._entries):
             texts = _list_entry_texts(entry)
-            self._texts += texts
+            written_texts += texts
             row_entry_indexes += [index] * len(texts)
-        self._written_count = len(self._texts)
+        self._written_count = len(written_texts)
 
-        self._texts += [example.text for example in self._examples]
+        learned_texts = [example.text for example in self._examples]
+        self._texts = written_texts + learned_texts
         row_entry_indexes += [entry_indexes[example.entry_id] for example in self._examples]
         self._entry_indexes = np.array(row_entry_indexes)
         self._is_positive = np.array(
             [True] * self._written_count
             + [example.kind == ExampleKind.POSITIVE for example in self._examples]
         )
-        self._index = TextIndex(self._texts)
+        self._index = TextIndex(tuple(written_texts), tuple(learned_texts))
 
     def rank_entries(self, question: str, limit: int) -> list[EntryMatch]:
         similarities = self._index.compute_similarities(question)
         neighbors = np.argsort(-similarities, kind="stable")[:NEIGHBOR_COUNT]
-        scores = self._predict_scores(neighbors, similarities[neighbors])
+        scores = self._predict_scores(np.sort(neighbors), similarities)
         ranking = np.argsort(-scores, kind="stable")[:limit]
 
         confidences = scores.clip(0, MAX_INEXACT_CONFIDENCE)
@@ -98,7 +99,7 @@ class EntryRanker:
             targets = np.where(is_known, targets, kernel[:, is_positive] @ coefficients)
 
         scores = np.zeros(len(self._entries))
-        row_weights = np.linalg.solve(kernel, _compute_kernel(similarities, is_learned))
+        row_weights = np.linalg.solve(kernel, _compute_kernel(similarities[rows], is_learned))
         scores[candidates] = row_weights @ targets
         return scores
 

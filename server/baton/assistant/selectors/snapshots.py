@@ -44,7 +44,7 @@ def get_knowledge_snapshot() -> KnowledgeSnapshot:
     with cache.lock:
         entries = _refresh_rows(cache.entries, KnowledgeEntry.objects.order_by("id"), _copy_entry)
         examples = _refresh_rows(cache.examples, newest_examples, _copy_example)
-        if entries.keys() != cache.entries.keys() or examples.keys() != cache.examples.keys():
+        if entries is not cache.entries or examples is not cache.examples:
             cache.entries, cache.examples = entries, examples
             cache.snapshot = KnowledgeSnapshot(tuple(entries.values()), tuple(examples.values()))
         return cache.snapshot
@@ -60,8 +60,11 @@ def _refresh_rows(
     rows: QuerySet[RecordT],
     copy_row: Callable[[RecordT], SnapshotT],
 ) -> dict[RowKey, SnapshotT]:
+    """Return `cached` itself if no row was added, changed or deleted."""
     # Ids are read as text, because constructing thousands of UUIDs takes longer than the query.
     keys = list(rows.values_list(Cast("id", TextField()), "revision"))
+    if keys == list(cached):
+        return cached
     changed_rows = rows.model.objects.in_bulk([key[0] for key in keys if key not in cached])
     refreshed = {}
     for key in keys:

@@ -4,8 +4,8 @@ from baton.assistant.ranking.index import MIN_DENSE_FREQUENCY, TextIndex
 
 
 def test_pairwise_similarities_agree_with_single_queries():
-    texts = ["", *(f"Where is order {index * 37}?" for index in range(2 * MIN_DENSE_FREQUENCY))]
-    index = TextIndex(texts)
+    texts = ("", *(f"Where is order {index * 37}?" for index in range(2 * MIN_DENSE_FREQUENCY)))
+    index = TextIndex(texts[:10], texts[10:])
 
     pairwise = index.compute_pairwise_similarities(np.arange(len(texts)))
 
