@@ -86,11 +86,11 @@ class EntryRanker:
         is_learned, is_positive = rows >= self._written_count, self._is_positive[rows]
         kernel = _compute_kernel(
             self._index.compute_pairwise_similarities(rows), np.outer(is_learned, is_learned)
-        ) + REGULARIZATION * np.eye(len(rows))
+        ) + REGULARIZATION * np.eye(len(rows), dtype=np.float32)
 
         candidates = np.unique(self._entry_indexes[rows[is_positive]])
         is_answer, is_known = self._build_labels(rows, candidates)
-        targets = is_answer.astype(float)
+        targets = is_answer.astype(np.float32)
         if not is_known.all():
             # An unknown label takes the value that the positive rows predict, which has no effect.
             coefficients = np.linalg.solve(
@@ -141,5 +141,5 @@ def _list_entry_texts(entry: EntrySnapshot) -> list[str]:
 
 
 def _compute_kernel(similarities: FloatArray, is_between_customers: BoolArray) -> FloatArray:
-    weights = np.where(is_between_customers, CUSTOMER_KERNEL_WEIGHT, 1)
+    weights = np.where(is_between_customers, CUSTOMER_KERNEL_WEIGHT, 1).astype(np.float32)
     return weights * (similarities + similarities**2) / 2 + KERNEL_BIAS
