@@ -1,4 +1,4 @@
-import type { Draft } from '@baton/contracts';
+import type { Draft, RejectDraftRequest } from '@baton/contracts';
 
 import { type ApiClient, postJson } from './client';
 import { fetchPage, type Page } from './pages';
@@ -15,6 +15,10 @@ export function editDraft(api: ApiClient, id: string, body: string): Promise<Dra
   return postJson(api, `/drafts/${id}/edit`, { body });
 }
 
-export function rejectDraft(api: ApiClient, id: string): Promise<Draft> {
-  return postJson(api, `/drafts/${id}/reject`);
+export function rejectDraft(
+  api: ApiClient,
+  id: string,
+  reason?: RejectDraftRequest['reason']
+): Promise<Draft> {
+  return postJson(api, `/drafts/${id}/reject`, { reason });
 }

@@ -10,6 +10,7 @@ import messages from './en/messages.json';
 import notes from './en/notes.json';
 import photos from './en/photos.json';
 import push from './en/push.json';
+import review from './en/review.json';
 import savedReplies from './en/savedReplies.json';
 import search from './en/search.json';
 import settings from './en/settings.json';
@@ -28,6 +29,7 @@ export const en = {
   notes,
   photos,
   push,
+  review,
   savedReplies,
   search,
   lock,

@@ -8,9 +8,14 @@ import { AddNoteScreen } from '../screens/AddNoteScreen';
 import { CropPhotoScreen } from '../screens/CropPhotoScreen';
 import { CustomerEditorScreen } from '../screens/CustomerEditorScreen';
 import { CustomerProfileScreen } from '../screens/CustomerProfileScreen';
+import { EntryPickerScreen } from '../screens/EntryPickerScreen';
 import { LeadEditorScreen } from '../screens/LeadEditorScreen';
 import { LeadScreen } from '../screens/LeadScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
+import { ProposalEditorScreen } from '../screens/ProposalEditorScreen';
+import { ProposalsScreen } from '../screens/ProposalsScreen';
+import { ReadinessScreen } from '../screens/ReadinessScreen';
+import { RememberAnswerScreen } from '../screens/RememberAnswerScreen';
 import { SwitchOrganizationScreen } from '../screens/SwitchOrganizationScreen';
 import { TaskEditorScreen } from '../screens/TaskEditorScreen';
 import { ThreadScreen } from '../screens/ThreadScreen';
@@ -42,6 +47,11 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
         <Stack.Screen name="Lead" component={LeadScreen} />
         <Stack.Screen name="LeadEditor" component={LeadEditorScreen} />
+        <Stack.Screen name="Readiness" component={ReadinessScreen} />
+        <Stack.Screen name="EntryPicker" component={EntryPickerScreen} />
+        <Stack.Screen name="RememberAnswer" component={RememberAnswerScreen} />
+        <Stack.Screen name="Proposals" component={ProposalsScreen} />
+        <Stack.Screen name="ProposalEditor" component={ProposalEditorScreen} />
         <Stack.Screen name="SwitchOrganization" component={SwitchOrganizationScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -8,16 +8,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { fetchReviewCount } from '../api/reviewQueue';
 import type { TabParams } from '../routes/routes';
 import { LeadsScreen } from '../screens/LeadsScreen';
+import { ReviewScreen } from '../screens/ReviewScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TasksScreen } from '../screens/TasksScreen';
+import { useLiveSummary } from '../session/useLiveSummary';
 import { useOverdueTaskCount } from '../tasks/useOpenTasks';
 import { Icon, type IconName } from '../ui/Icon';
 import { useColors } from '../ui/theme';
 import { InboxNavigator } from './InboxNavigator';
 
 const TAB_BAR_HEIGHT = 56;
+const MAX_BADGE_COUNT = 99;
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -26,6 +30,7 @@ export function TabNavigator(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const overdueCount = useOverdueTaskCount();
+  const draftCount = useLiveSummary('conversations', fetchReviewCount) ?? 0;
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -40,6 +45,21 @@ export function TabNavigator(): ReactNode {
         name="Inbox"
         component={InboxNavigator}
         options={buildTabOptions(t('inbox.title'), 'inbox')}
+      />
+      <Tabs.Screen
+        name="Review"
+        component={ReviewScreen}
+        options={{
+          ...buildTabOptions(t('review.title'), 'creation'),
+          ...(draftCount > 0 && {
+            tabBarAccessibilityLabel: t('review.tabLabel', { count: draftCount }),
+            tabBarBadge: draftCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : draftCount,
+            tabBarBadgeStyle: [
+              styles.label,
+              { backgroundColor: colors.accent, color: colors.onAccent },
+            ],
+          }),
+        }}
       />
       <Tabs.Screen
         name="Tasks"

@@ -1,3 +1,4 @@
+import type { KnowledgeProposal } from '@baton/contracts';
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -9,6 +10,7 @@ interface ImageParam {
 
 export type TabParams = {
   Inbox: undefined;
+  Review: undefined;
   Tasks: undefined;
   Leads: undefined;
   Settings: undefined;
@@ -34,6 +36,11 @@ export type StackParams = {
   Lead: { leadId: string };
   /** Without `leadId`, it creates a lead, filled in from the customer if there is one. */
   LeadEditor: { leadId?: string; customerId?: string };
+  Readiness: undefined;
+  EntryPicker: { draftId: string };
+  RememberAnswer: { draftId: string; answer: string; customerName: string };
+  Proposals: undefined;
+  ProposalEditor: { proposal: KnowledgeProposal };
   SwitchOrganization: undefined;
 };
 

@@ -1,6 +1,7 @@
 export const MAX_MESSAGE_LENGTH = 4096;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_TASK_TITLE_LENGTH = 140;
+export const MAX_ENTRY_TITLE_LENGTH = 140;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_TAG_LENGTH = 40;
 export const MAX_TAG_COUNT = 20;

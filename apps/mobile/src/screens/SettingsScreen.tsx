@@ -7,7 +7,9 @@ import { AppearanceRow } from '../account/AppearanceRow';
 import { useSignOut } from '../account/useSignOut';
 import { LockRow } from '../lock/LockRow';
 import { NotificationsRow } from '../push/NotificationsRow';
+import { AutomationPauseRow } from '../review/AutomationPause';
 import { useStackNavigation } from '../routes/useStackNavigation';
+import { hasPermission } from '../rules/permissions';
 import { useAccountState } from '../session/accountContext';
 import { useCurrentMember, useMembership } from '../session/sessionContext';
 import { TabHeader } from '../session/TabHeader';
@@ -54,6 +56,7 @@ export function SettingsScreen(): ReactNode {
               </Text>
             }
           />
+          {hasPermission(member, 'pause_automation') && <AutomationPauseRow />}
         </Card>
 
         <SectionLabel label={t('settings.device')} />

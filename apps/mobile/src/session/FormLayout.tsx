@@ -20,6 +20,7 @@ import { useAction } from './useAction';
 
 interface FormLayoutProps<Values extends FieldValues> {
   title: string;
+  saveLabel?: string;
   form: UseFormReturn<Values>;
   /**
    * An edit sends only `changes`, so that it keeps a colleague's changes to other fields. The
@@ -34,6 +35,7 @@ interface FormLayoutProps<Values extends FieldValues> {
 /** A form screen's header, content and Save button. Leaving with unsaved edits asks first. */
 export function FormLayout<Values extends FieldValues>({
   title,
+  saveLabel,
   form,
   onSave,
   deletion,
@@ -73,7 +75,7 @@ export function FormLayout<Values extends FieldValues>({
       {/* The open keyboard covers the bottom inset, which BottomBar includes. */}
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <BottomBar>
-          <Button label={t('common.save')} isBusy={save.isBusy} onPress={save.run} />
+          <Button label={saveLabel ?? t('common.save')} isBusy={save.isBusy} onPress={save.run} />
         </BottomBar>
       </KeyboardStickyView>
     </>

@@ -40,6 +40,12 @@ export interface ComposerState {
   editedDraftId: string | null;
 }
 
+export interface SentEdit {
+  draftId: string;
+  conversationId: string;
+  text: string;
+}
+
 export interface OrganizationState extends RowState {
   /** The rows include every event up to this sequence number. Null before the first contact. */
   sequence: number | null;
@@ -49,6 +55,8 @@ export interface OrganizationState extends RowState {
   outbox: OutboxEntry[];
   /** Unsent input, by conversation id. */
   composers: Record<string, ComposerState>;
+  /** The member's latest edit of a draft, while the app offers to learn from it. */
+  lastEdit: SentEdit | null;
   /** The members who are viewing the open thread. */
   viewers: ThreadViewers | null;
   hasNetwork: boolean;
@@ -67,6 +75,7 @@ export function createOrganizationStore(): OrganizationStore {
     listRanges: {},
     outbox: [],
     composers: {},
+    lastEdit: null,
     viewers: null,
     hasNetwork: true,
     isSocketLost: false,

@@ -7,14 +7,20 @@ import {
   mergeChanges,
   type ResourceName,
   type Row,
+  type RowChange,
   type Table,
 } from '../state/tables';
+
+interface ListPage<Name extends ResourceName> extends Page<Row<Name>> {
+  /** Rows of other resources that the response includes. */
+  relatedChanges?: RowChange[];
+}
 
 /** A server list, with the filter and the order that reproduce it from the rows in the store. */
 export interface ListDefinition<Name extends ResourceName> {
   key: string;
   resource: Name;
-  fetchPage: (api: ApiClient, cursor: string | null) => Promise<Page<Row<Name>>>;
+  fetchPage: (api: ApiClient, cursor: string | null) => Promise<ListPage<Name>>;
   includesRow: (row: Row<Name>) => boolean;
   getSortKey: (row: Row<Name>) => string;
   order: SortOrder;
@@ -23,12 +29,12 @@ export interface ListDefinition<Name extends ResourceName> {
 export function mergePage<Name extends ResourceName>(
   store: OrganizationStore,
   list: ListDefinition<Name>,
-  { rows, nextCursor }: Page<Row<Name>>
+  { rows, nextCursor, relatedChanges = [] }: ListPage<Name>
 ): void {
   const lastRow = rows.at(-1);
   const boundaryKey = nextCursor && lastRow ? list.getSortKey(lastRow) : null;
   store.setState(state => ({
-    ...mergeChanges(state, buildRowChanges(list.resource, rows)),
+    ...mergeChanges(state, [...buildRowChanges(list.resource, rows), ...relatedChanges]),
     listRanges: { ...state.listRanges, [list.key]: { nextCursor, boundaryKey } },
   }));
 }

@@ -6,19 +6,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { approveDraft, rejectDraft } from '../api/drafts';
 import { useIsWindowClosed } from '../messages/useReplyWindow';
+import { useDraftReview } from '../review/useDraftReview';
 import { OfflineTooltip } from '../session/OfflineTooltip';
 import { useIsOffline, useSession, useStoredRow } from '../session/sessionContext';
-import { useRowMutation } from '../session/useRowMutation';
 import { updateComposer } from '../state/composers';
 import { Button } from '../ui/Button';
 
-export function DraftActions({ draft }: { draft: Draft }): ReactNode {
+export interface DraftProps {
+  draft: Draft;
+  /** Disables the actions, for a draft that has only just appeared. */
+  isGuarded?: boolean;
+}
+
+export function DraftActions({ draft, isGuarded = false }: DraftProps): ReactNode {
   const { t } = useTranslation();
   const { store } = useSession();
-  const approve = useRowMutation('drafts', api => approveDraft(api, draft.id));
-  const reject = useRowMutation('drafts', api => rejectDraft(api, draft.id));
+  const approve = useDraftReview(api => approveDraft(api, draft.id));
+  const reject = useDraftReview(api => rejectDraft(api, draft.id));
   const isWindowClosed = useIsWindowClosed(useStoredRow('conversations', draft.conversation_id));
-  const isDisabled = useIsOffline() || approve.isBusy || reject.isBusy;
+  const isDisabled = useIsOffline() || isGuarded || approve.isBusy || reject.isBusy;
 
   function startEditing(): void {
     updateComposer(store, draft.conversation_id, { text: draft.body, editedDraftId: draft.id });

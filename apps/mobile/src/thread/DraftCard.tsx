@@ -1,4 +1,3 @@
-import type { Draft } from '@baton/contracts';
 import { radius, spacing } from '@baton/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +8,12 @@ import { canReviewDraft } from '../rules/permissions';
 import { useCurrentMember, useMemberName, useStoredRow } from '../session/sessionContext';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
-import { DraftActions } from './DraftActions';
+import { DraftActions, type DraftProps } from './DraftActions';
 
-export function DraftCard({ draft }: { draft: Draft }): ReactNode {
+export function DraftCard({ draft, isGuarded }: DraftProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const member = useCurrentMember();
@@ -21,7 +21,7 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
   const assigneeName = useMemberName(conversation?.assignee_id ?? null);
 
   return (
-    <View style={styles.card}>
+    <DraftFrame>
       <View style={styles.line}>
         <Icon name="creation" size={18} color="ai" />
         <Text role="heading" variant="detailStrong" color="ai" style={styles.title}>
@@ -32,6 +32,11 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
         </Text>
       </View>
       <MessageText text={draft.body} conversationId={draft.conversation_id} />
+      {draft.unsupported_facts.length > 0 && (
+        <Notice
+          text={t('thread.draft.unsupportedFacts', { facts: draft.unsupported_facts.join(' · ') })}
+        />
+      )}
       <View style={styles.line}>
         {draft.is_fallback && (
           <Badge tone="warning" icon="help-circle-outline" label={t('thread.draft.noAnswer')} />
@@ -45,10 +50,15 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
           {t('thread.draft.colleagueReviews', { name: assigneeName })}
         </Text>
       ) : (
-        <DraftActions draft={draft} />
+        <DraftActions draft={draft} isGuarded={isGuarded} />
       )}
-    </View>
+    </DraftFrame>
   );
+}
+
+export function DraftFrame({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.card}>{children}</View>;
 }
 
 const useStyles = createStyles(colors => ({

@@ -39,9 +39,10 @@ export function DraftEditor({ conversation, pendingDraft }: DraftEditorProps): R
     selectComposer(state, conversation.id)
   );
   const originalText = useStoredRow('drafts', editedDraftId)?.body;
-  const send = useRowMutation('drafts', editDraft, () =>
-    clearComposer(store, conversation.id, text)
-  );
+  const send = useRowMutation('drafts', editDraft, draft => {
+    clearComposer(store, conversation.id, text);
+    store.setState({ lastEdit: { draftId: draft.id, conversationId: conversation.id, text } });
+  });
   const isOutdated = pendingDraft?.id !== editedDraftId && !send.isBusy;
 
   async function cancelEditing(): Promise<void> {

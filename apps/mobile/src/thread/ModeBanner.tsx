@@ -2,6 +2,7 @@ import type { Conversation } from '@baton/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AutomationPauseBanner } from '../review/AutomationPause';
 import { getFirstName } from '../rules/initials';
 import { useMemberName, useSession } from '../session/sessionContext';
 import { Banner } from '../ui/Banner';
@@ -22,9 +23,12 @@ export function ModeBanner({ conversation }: { conversation: Conversation }): Re
       />
     );
   }
+  const modeBanner = (
+    <Banner {...MODE_APPEARANCE[mode]} label={t(`common.modes.${mode}`)} detail={detail} />
+  );
   return (
     <>
-      <Banner {...MODE_APPEARANCE[mode]} label={t(`common.modes.${mode}`)} detail={detail} />
+      {mode === 'automation' ? <AutomationPauseBanner fallback={modeBanner} /> : modeBanner}
       {handoffReason && (
         <Banner
           icon="alert-circle-outline"

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSuppressNotification } from '../push/useSuppressNotification';
+import { LearningPrompt } from '../review/LearningPrompt';
 import { OfflineBanner } from '../session/OfflineBanner';
 import { useOrganizationState } from '../session/sessionContext';
 import { selectComposer } from '../state/composers';
@@ -28,6 +29,7 @@ export function ThreadView({ conversation, messageId }: ThreadViewProps): ReactN
   const isEditingDraft = useOrganizationState(
     state => selectComposer(state, conversation.id).editedDraftId !== null
   );
+  const lastEdit = useOrganizationState(state => state.lastEdit);
   const isVisible = useIsScreenVisible();
   useMarkRead(conversation);
   useReportViewing(conversation.id, isVisible);
@@ -51,6 +53,9 @@ export function ThreadView({ conversation, messageId }: ThreadViewProps): ReactN
         />
       </View>
       <BottomBar>
+        {lastEdit?.conversationId === conversation.id && !isEditingDraft && (
+          <LearningPrompt edit={lastEdit} />
+        )}
         <ThreadFooter
           conversation={conversation}
           pendingDraft={pendingDraft}

@@ -30,6 +30,7 @@ export class FakeServer implements Transport {
   constructor() {
     this.setRoute('GET /events', request => this.listEvents(request));
     this.setRoute('GET /conversations/counts', () => ({}));
+    this.setRoute('GET /review-queue/count', () => ({ count: 0 }));
     this.setRoute('POST /attachments', () => buildAttachment());
     this.setRoute('POST /device-tokens', ({ body, orgId }) => ({
       ...body,

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { fetchReadinessSummary } from '../api/assistant';
+import { AutomationPauseBanner } from '../review/AutomationPause';
+import { LearningPrompt } from '../review/LearningPrompt';
+import { ProposalsChip } from '../review/ProposalsChip';
+import { ReadinessCard } from '../review/ReadinessCard';
+import { ReviewItemView } from '../review/ReviewItemView';
+import { useReviewCursor } from '../review/useReviewCursor';
+import { useReviewQueue } from '../review/useReviewQueue';
+import { hasPermission } from '../rules/permissions';
+import { OfflineBanner } from '../session/OfflineBanner';
+import { ListPlaceholder } from '../session/PagedListView';
+import { useCurrentMember, useOrganizationState } from '../session/sessionContext';
+import { TabHeader } from '../session/TabHeader';
+import { useLiveSummary } from '../session/useLiveSummary';
+import { Badge } from '../ui/Badge';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
+
+export function ReviewScreen(): ReactNode {
+  const { t } = useTranslation();
+  const canManageKnowledge = hasPermission(useCurrentMember(), 'manage_knowledge');
+  const lastEdit = useOrganizationState(state => state.lastEdit);
+  const summary = useLiveSummary('drafts', fetchReadinessSummary);
+  const queue = useReviewQueue();
+  const cursor = useReviewCursor(queue);
+  const position = cursor ? cursor.index + 1 : 0;
+  const positionKey = queue.hasMore ? 'review.positionWithMore' : 'review.position';
+
+  return (
+    <Screen>
+      <TabHeader
+        title={t('review.title')}
+        trailing={
+          <>
+            {canManageKnowledge && <ProposalsChip />}
+            {position > 0 && (
+              <Badge label={t(positionKey, { position, total: queue.rows.length })} />
+            )}
+          </>
+        }
+      />
+      <OfflineBanner detail={t('review.offline')} />
+      <AutomationPauseBanner />
+      {/* The key resets the scroll position, so that each draft is read from its start. */}
+      <ScrollContent key={cursor?.conversation.id}>
+        {lastEdit ? <LearningPrompt edit={lastEdit} /> : <ReadinessCard summary={summary} />}
+        {cursor ? (
+          <ReviewItemView cursor={cursor} />
+        ) : (
+          <ListPlaceholder
+            list={queue}
+            emptyState={
+              <EmptyState
+                icon="check-all"
+                tone="success"
+                title={t('review.empty.title')}
+                message={t('review.empty.message')}
+              />
+            }
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
