@@ -1,5 +1,6 @@
 """The web process: Socket.IO on the event loop, and Django's WSGI handler on a thread pool."""
 
+from concurrent.futures import ThreadPoolExecutor
 from typing import cast
 
 from a2wsgi import WSGIMiddleware
@@ -11,8 +12,15 @@ from baton.config.wsgi import application as django_application
 from baton.organizations.isolation import verify_row_level_security
 from baton.realtime.server import create_socket_application
 
-verify_row_level_security()
-connection.close()
+
+def _verify_database() -> None:
+    verify_row_level_security()
+    connection.close()
+
+
+# With --workers, uvicorn imports this module on its event loop, where Django refuses to query.
+with ThreadPoolExecutor() as executor:
+    executor.submit(_verify_database).result()
 
 application = create_socket_application(
     http_application=WSGIMiddleware(cast(WSGIApp, django_application), workers=settings.WEB_THREADS)
