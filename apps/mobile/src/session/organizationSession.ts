@@ -12,6 +12,7 @@ import { trackErasedConversations } from '../sync/erasedConversations';
 import { createEventSync, type EventSync } from '../sync/eventSync';
 import { openOutbox, type Outbox } from '../sync/outbox';
 import { createPhotoUploads, type PhotoUploads } from '../sync/photoUploads';
+import { createRowRetention, type RowRetention } from '../sync/rowRetention';
 import { trackUnsentPhotos } from '../sync/unsentPhotos';
 
 /**
@@ -22,6 +23,7 @@ export interface OrganizationSession {
   membership: Membership;
   api: ApiClient;
   store: OrganizationStore;
+  retention: RowRetention;
   events: EventSync;
   outbox: Outbox;
   attachments: AttachmentCache;
@@ -64,6 +66,7 @@ export async function openOrganizationSession(
     signal,
     onResult: handleResult,
   });
+  const retention = createRowRetention(store);
   const events = createEventSync(api, store, signal);
   const cache = await openDiskCache(device.storage.cache, scope, store);
   const attachments = createAttachmentCache({ api, files: device.files, store, signal });
@@ -150,5 +153,16 @@ export async function openOrganizationSession(
     await Promise.all([cache.close(), outbox.waitForWrites(), attachments.waitForWrites()]);
   }
 
-  return { membership, api, store, events, outbox, attachments, photoUploads, socket, close };
+  return {
+    membership,
+    api,
+    store,
+    retention,
+    events,
+    outbox,
+    attachments,
+    photoUploads,
+    socket,
+    close,
+  };
 }

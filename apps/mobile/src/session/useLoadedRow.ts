@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import type { ApiClient } from '../api/client';
 import { mergeRows } from '../state/store';
@@ -21,6 +21,10 @@ export function useLoadedRow<Name extends ResourceName>(
 ): LoadedRow<Name> {
   const session = useSession();
   const row = useStoredRow(resource, id);
+  useEffect(
+    () => session.retention.retainRows({ resource, getRowIds: () => [id] }),
+    [session, resource, id]
+  );
   const loadRow = useCallback(async () => {
     mergeRows(session.store, resource, [
       await fetchConsistently(session, api => fetchRow(api, id)),

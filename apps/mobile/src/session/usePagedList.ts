@@ -1,7 +1,7 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
-import { type ResourceName, type Row, selectTable } from '../state/tables';
-import { type ListDefinition, mergePage, selectListRows } from '../sync/lists';
+import type { ResourceName, Row } from '../state/tables';
+import { createListSelector, type ListDefinition, mergePage } from '../sync/lists';
 import type { LoadErrorKind } from '../ui/LoadError';
 import { useOrganizationState, useSession } from './sessionContext';
 import { useAction } from './useAction';
@@ -25,13 +25,23 @@ export function usePagedList<Name extends ResourceName>(
   list: ListDefinition<Name>
 ): PagedList<Row<Name>> {
   const session = useSession();
-  const table = useOrganizationState(state => selectTable(state, list.resource));
+  const selectRows = useMemo(() => createListSelector(list), [list]);
+  const rows = useOrganizationState(selectRows);
   const range = useOrganizationState(state => state.listRanges[list.key]);
-  const rows = useMemo(() => selectListRows(table, list, range), [table, list, range]);
   const [rangeToExtend, setRangeToExtend] = useState<typeof range>();
   const hasMore = !!range?.nextCursor;
   // Events can remove every loaded row, and an empty list cannot be scrolled to its end.
   const isExtending = hasMore && (rangeToExtend === range || rows.length === 0);
+
+  useEffect(
+    () =>
+      session.retention.retainRows({
+        resource: list.resource,
+        listKey: list.key,
+        getRowIds: () => selectRows(session.store.getState()).map(row => row.id),
+      }),
+    [session, list, selectRows]
+  );
 
   const loadPage = useCallback(
     async (cursor: string | null) => {

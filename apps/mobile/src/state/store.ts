@@ -11,6 +11,7 @@ import {
 
 /** How far a paged list has been loaded. Events keep that range current. */
 export interface ListRange {
+  resource: ResourceName;
   nextCursor: string | null;
   /** The sort key of the last loaded row, or null once every page is loaded. */
   boundaryKey: string | null;

@@ -1,4 +1,4 @@
-import { getCreationKey, sortByKey } from '../rules/sortKey';
+import { buildSortKey, getCreationKey, sortByKey } from '../rules/sortKey';
 import type { OrganizationState } from '../state/store';
 import {
   buildRowChanges,
@@ -21,11 +21,8 @@ export function selectCacheContents(state: OrganizationState): Map<string, RowCh
 
   for (const resource of Object.keys(state.tables) as ResourceName[]) {
     if (!THREAD_RESOURCES.some(name => name === resource)) {
-      const rows = sortByKey(selectTable(state, resource).values(), getActivityKey, 'descending');
-      contents.set(
-        `table/${resource}`,
-        buildRowChanges(resource, rows.slice(0, MAX_TABLE_ROW_COUNT))
-      );
+      const rows = selectRecentRows(state, resource, MAX_TABLE_ROW_COUNT);
+      contents.set(`table/${resource}`, buildRowChanges(resource, rows));
     }
   }
 
@@ -50,6 +47,17 @@ export function selectCacheContents(state: OrganizationState): Map<string, RowCh
   return contents;
 }
 
+export function selectRecentRows(
+  state: OrganizationState,
+  resource: ResourceName,
+  rowCount: number
+): Row[] {
+  return sortByKey(selectTable(state, resource).values(), getActivityKey, 'descending').slice(
+    0,
+    rowCount
+  );
+}
+
 function getActivityKey(row: Row): string {
-  return 'last_message_at' in row ? row.last_message_at : row.created_at;
+  return buildSortKey('last_message_at' in row ? row.last_message_at : row.created_at, row.id);
 }

@@ -1,13 +1,16 @@
+import { shallow } from 'zustand/shallow';
+
 import type { ApiClient } from '../api/client';
 import type { Page } from '../api/pages';
 import { sortByKey, type SortOrder } from '../rules/sortKey';
-import type { ListRange, OrganizationStore } from '../state/store';
+import type { ListRange, OrganizationState, OrganizationStore } from '../state/store';
 import {
   buildRowChanges,
   mergeChanges,
   type ResourceName,
   type Row,
   type RowChange,
+  selectTable,
   type Table,
 } from '../state/tables';
 
@@ -36,11 +39,42 @@ export function mergePage<Name extends ResourceName>(
   store.setState(state => ({
     ...mergeChanges(state, [...buildRowChanges(list.resource, rows), ...relatedChanges]),
     listRanges: { ...state.listRanges, [list.key]: { nextCursor, boundaryKey } },
+    ...mergeChanges(state, buildRowChanges(list.resource, rows)),
+    listRanges: {
+      ...state.listRanges,
+      [list.key]: { resource: list.resource, nextCursor, boundaryKey },
+    },
   }));
 }
 
+/** Returns a selector of the list's rows, whose result keeps its identity while they are unchanged. */
+export function createListSelector<Name extends ResourceName>(
+  list: ListDefinition<Name>
+): (state: OrganizationState) => Row<Name>[] {
+  let inputs: unknown[] = [];
+  let unsortedRows: Row<Name>[] = [];
+  let sortedRows: Row<Name>[] = [];
+
+  return state => {
+    const table = selectTable(state, list.resource);
+    const range = state.listRanges[list.key];
+    if (!shallow(inputs, [table, range])) {
+      inputs = [table, range];
+      const rows = filterListRows(table, list, range);
+      if (
+        rows.length !== unsortedRows.length ||
+        rows.some((row, index) => row !== unsortedRows[index])
+      ) {
+        unsortedRows = rows;
+        sortedRows = sortByKey(rows, list.getSortKey, list.order);
+      }
+    }
+    return sortedRows;
+  };
+}
+
 /** Omits rows beyond the loaded range, since rows between them may be missing. */
-export function selectListRows<Name extends ResourceName>(
+function filterListRows<Name extends ResourceName>(
   table: Table<Name>,
   list: ListDefinition<Name>,
   range: ListRange | undefined
@@ -55,6 +89,5 @@ export function selectListRows<Name extends ResourceName>(
     return list.order === 'ascending' ? key <= boundaryKey : key >= boundaryKey;
   }
 
-  const rows = Array.from(table.values()).filter(row => list.includesRow(row) && isInRange(row));
-  return sortByKey(rows, list.getSortKey, list.order);
+  return Array.from(table.values()).filter(row => list.includesRow(row) && isInRange(row));
 }
