@@ -36,3 +36,13 @@ test('a typed reply reaches the visitor', async ({ app, visitor }) => {
 
   await expect.poll(visitor.listReplies).toContain('Anything else?');
 });
+
+test('Jump to latest returns from older history', async ({ app, page }) => {
+  await app.getText('Reply 70').hover();
+  await page.mouse.wheel(0, -900);
+
+  await app.getButton('Jump to latest').click();
+
+  await expect(app.getText('Reply 70')).toBeInViewport();
+  await expect(app.getButton('Jump to latest')).toBeHidden();
+});

@@ -6,8 +6,8 @@ import { PagedListView } from '../session/PagedListView';
 import { useSession } from '../session/sessionContext';
 import { usePagedList } from '../session/usePagedList';
 import { EmptyState } from '../ui/EmptyState';
-import { ConversationRow } from './ConversationRow';
 import { defineInboxList, hasExtraFilters, type InboxQuery } from './inboxList';
+import { SwipeableConversationRow } from './SwipeableConversationRow';
 
 interface ConversationListProps {
   query: InboxQuery;
@@ -48,5 +48,5 @@ export function ConversationList({ query, onClearFilters }: ConversationListProp
 }
 
 function renderRow({ item }: { item: Conversation }): ReactElement {
-  return <ConversationRow conversation={item} />;
+  return <SwipeableConversationRow conversation={item} />;
 }

@@ -1,15 +1,14 @@
 import type { Draft } from '@baton/contracts';
-import { radius, spacing } from '@baton/design';
 import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStackNavigation } from '../routes/useStackNavigation';
 import { useSession } from '../session/sessionContext';
 import { usePagedList } from '../session/usePagedList';
-import { Button } from '../ui/Button';
-import { createStyles } from '../ui/theme';
+import { JumpToLatestButton } from './JumpToLatestButton';
 import { defineMessageList } from './threadLists';
 import { Timeline } from './Timeline';
+import { useFirstUnreadId } from './useFirstUnreadId';
+import { useMessageAnnouncement } from './useMessageAnnouncement';
 import { useMessageRange } from './useMessageRange';
 
 interface ThreadHistoryProps {
@@ -22,16 +21,16 @@ interface ThreadHistoryProps {
 export function ThreadHistory({ messageId, ...props }: ThreadHistoryProps): ReactNode {
   const { conversationId } = props;
   const latest = usePagedList(useMemo(() => defineMessageList(conversationId), [conversationId]));
+  const firstUnreadId = useFirstUnreadId(conversationId, latest.rows);
+  useMessageAnnouncement(latest);
   return messageId ? (
     <AnchoredTimeline key={messageId} messageId={messageId} {...props} />
   ) : (
-    <Timeline messages={latest} {...props} />
+    <Timeline messages={latest} firstUnreadId={firstUnreadId} {...props} />
   );
 }
 
 function AnchoredTimeline({ messageId, ...props }: Required<ThreadHistoryProps>): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
   const { store } = useSession();
   const navigation = useStackNavigation();
   const { messages, newerMessages } = useMessageRange(props.conversationId, messageId);
@@ -61,26 +60,8 @@ function AnchoredTimeline({ messageId, ...props }: Required<ThreadHistoryProps>)
         {...props}
       />
       {(newerMessages.hasMore || !isEndVisible || hasFailed) && (
-        <Button
-          variant="secondary"
-          icon="arrow-down"
-          label={t('search.showLatest')}
-          onPress={showLatest}
-          style={styles.button}
-        />
+        <JumpToLatestButton onPress={showLatest} />
       )}
     </>
   );
 }
-
-const useStyles = createStyles(colors => ({
-  button: {
-    alignSelf: 'center',
-    backgroundColor: colors.surface,
-    borderRadius: radius.pill,
-    bottom: spacing.md,
-    boxShadow: [{ offsetX: 0, offsetY: 4, blurRadius: 12, color: colors.shadow }],
-    paddingHorizontal: spacing.lg,
-    position: 'absolute',
-  },
-}));

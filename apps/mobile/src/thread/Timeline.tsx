@@ -1,10 +1,10 @@
 import type { Draft, Message } from '@baton/contracts';
 import { spacing } from '@baton/design';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
+import { shallow, useShallow } from 'zustand/shallow';
 
 import { defineNoteList } from '../notes/noteLists';
 import { ListPlaceholder } from '../session/PagedListView';
@@ -13,12 +13,13 @@ import { useOrganizationState } from '../session/sessionContext';
 import { type PagedList, usePagedList } from '../session/usePagedList';
 import { EmptyState } from '../ui/EmptyState';
 import { DraftCard } from './DraftCard';
+import { JumpToLatestButton } from './JumpToLatestButton';
 import { MatchHighlight } from './MatchHighlight';
 import { MessageBubble } from './MessageBubble';
 import { NoteBubble } from './NoteBubble';
 import { defineModeChangeList } from './threadLists';
 import { buildTimelineItems, type HistoryItem, type TimelineItem } from './timelineItems';
-import { DaySeparator, ModeChangeLine } from './TimelineLines';
+import { DaySeparator, ModeChangeLine, UnreadDivider } from './TimelineLines';
 import { UnsentBubble } from './UnsentBubble';
 import { getOldestLoadedTime, useListCoverage } from './useListCoverage';
 import { type TimelineAnchor, useTimelineScroll } from './useTimelineScroll';
@@ -29,10 +30,17 @@ interface TimelineProps {
   conversationId: string;
   messages: PagedList<Message>;
   draft: Draft | undefined;
+  firstUnreadId?: string;
   anchor?: TimelineAnchor;
 }
 
-export function Timeline({ conversationId, messages, draft, anchor }: TimelineProps): ReactNode {
+export function Timeline({
+  conversationId,
+  messages,
+  draft,
+  firstUnreadId,
+  anchor,
+}: TimelineProps): ReactNode {
   const { t } = useTranslation();
   const modeChanges = usePagedList(
     useMemo(() => defineModeChangeList(conversationId), [conversationId])
@@ -58,13 +66,27 @@ export function Timeline({ conversationId, messages, draft, anchor }: TimelinePr
     const allItems = buildTimelineItems(
       history.filter(({ row }) => row.created_at >= oldestTime),
       unsent,
-      draft
+      draft,
+      firstUnreadId
     );
     return lastItemKey
       ? allItems.slice(0, allItems.findIndex(item => item.key === lastItemKey) + 1)
       : allItems;
-  }, [messages.rows, oldestTime, lastItemKey, modeChanges.rows, notes.rows, unsent, draft]);
-  const scrollProps = useTimelineScroll(items, unsent.length, anchor);
+  }, [
+    messages.rows,
+    oldestTime,
+    lastItemKey,
+    modeChanges.rows,
+    notes.rows,
+    unsent,
+    draft,
+    firstUnreadId,
+  ]);
+  const { scrollProps, isFarFromEnd, scrollToEnd } = useTimelineScroll(
+    items,
+    unsent.length,
+    anchor
+  );
 
   function renderAnchoredItem({ item }: { item: TimelineItem }): ReactElement {
     const element = renderItem({ item });
@@ -82,28 +104,42 @@ export function Timeline({ conversationId, messages, draft, anchor }: TimelinePr
     return <ListPlaceholder list={messages} emptyState={emptyState} />;
   }
   return (
-    <FlashList
-      {...scrollProps}
-      data={items}
-      renderItem={anchor ? renderAnchoredItem : renderItem}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onStartReached={messages.loadMore}
-      onEndReached={anchor?.newerMessages.loadMore}
-      ListHeaderComponent={<PageStatus list={messages} />}
-      ListFooterComponent={anchor && <PageStatus list={anchor.newerMessages} />}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <FlashList
+        {...scrollProps}
+        data={items}
+        renderItem={anchor ? renderAnchoredItem : renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={messages.loadMore}
+        onEndReached={anchor?.newerMessages.loadMore}
+        ListHeaderComponent={<PageStatus list={messages} />}
+        ListFooterComponent={anchor && <PageStatus list={anchor.newerMessages} />}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isFarFromEnd && !anchor && <JumpToLatestButton onPress={scrollToEnd} />}
+    </>
   );
 }
 
+// Items are rebuilt whenever the history changes, but the rows inside them keep their identity.
+const MemoizedTimelineRow = memo(TimelineRow, (previous, next) =>
+  shallow(previous.item, next.item)
+);
+
 function renderItem({ item }: { item: TimelineItem }): ReactElement {
+  return <MemoizedTimelineRow item={item} />;
+}
+
+function TimelineRow({ item }: { item: TimelineItem }): ReactElement {
   switch (item.type) {
     case 'day':
       return <DaySeparator timestamp={item.timestamp} />;
+    case 'unread':
+      return <UnreadDivider />;
     case 'message':
       return <MessageBubble message={item.row} />;
     case 'modeChange':

@@ -11,6 +11,7 @@ export type HistoryItem =
 export type TimelineItem = { key: string } & (
   | HistoryItem
   | { type: 'day'; timestamp: string }
+  | { type: 'unread' }
   | { type: 'unsent'; entry: OutboxEntry }
   | { type: 'draft'; draft: Draft }
 );
@@ -19,7 +20,8 @@ export type TimelineItem = { key: string } & (
 export function buildTimelineItems(
   history: HistoryItem[],
   unsent: OutboxEntry[],
-  draft: Draft | undefined
+  draft: Draft | undefined,
+  firstUnreadId?: string
 ): TimelineItem[] {
   const items: TimelineItem[] = [];
   let previousDay = '';
@@ -29,6 +31,9 @@ export function buildTimelineItems(
     if (day !== previousDay) {
       items.push({ type: 'day', key: `day/${item.key}`, timestamp });
       previousDay = day;
+    }
+    if (item.key === firstUnreadId) {
+      items.push({ type: 'unread', key: 'unread' });
     }
     items.push(item);
   }

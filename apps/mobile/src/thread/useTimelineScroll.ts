@@ -1,11 +1,12 @@
 import type { Message } from '@baton/contracts';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useEffect, useRef } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 
 import type { PagedList } from '../session/usePagedList';
 import type { TimelineItem } from './timelineItems';
 
 const END_THRESHOLD = 48;
+const JUMP_BUTTON_DISTANCE = 120;
 // Leaves the messages just before the anchor in view.
 const ANCHOR_SCROLL_PARAMS = { viewOffset: -120 };
 
@@ -28,6 +29,12 @@ interface ScrollProps extends Pick<
   ref: RefObject<FlashListRef<TimelineItem> | null>;
 }
 
+interface TimelineScroll {
+  scrollProps: ScrollProps;
+  isFarFromEnd: boolean;
+  scrollToEnd: () => void;
+}
+
 /**
  * Keeps the newest item in view as items arrive and the keyboard opens, unless the member has
  * scrolled up. Sending a message returns to it.
@@ -36,11 +43,12 @@ export function useTimelineScroll(
   items: TimelineItem[],
   unsentCount: number,
   anchor?: TimelineAnchor
-): ScrollProps {
+): TimelineScroll {
   const hasAnchor = anchor !== undefined;
   const ref = useRef<FlashListRef<TimelineItem>>(null);
   const isFollowingEnd = useRef(!hasAnchor);
-  const previousOffset = useRef(0);
+  const previousScroll = useRef({ offset: 0, maxOffset: 0 });
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
   useEffect(() => {
     if (unsentCount > 0 && !hasAnchor) {
@@ -54,7 +62,12 @@ export function useTimelineScroll(
     }
   }
 
-  return {
+  function scrollToEnd(): void {
+    isFollowingEnd.current = true;
+    followEnd();
+  }
+
+  const scrollProps: ScrollProps = {
     ref,
     ...(anchor && {
       initialScrollIndex: items.findIndex(item => item.key === anchor.messageId),
@@ -65,12 +78,19 @@ export function useTimelineScroll(
     onLayout: followEnd,
     onContentSizeChange: followEnd,
     onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-      if (contentSize.height - layoutMeasurement.height - contentOffset.y < END_THRESHOLD) {
+      const offset = contentOffset.y;
+      const maxOffset = contentSize.height - layoutMeasurement.height;
+      const previous = previousScroll.current;
+      // Content that shrinks lowers the offset too, but by no more than it shrank.
+      const hasScrolledUp = previous.offset - offset > Math.abs(previous.maxOffset - maxOffset);
+      if (maxOffset - offset < END_THRESHOLD) {
         isFollowingEnd.current = !anchor?.newerMessages.hasMore;
-      } else if (contentOffset.y < previousOffset.current) {
+      } else if (hasScrolledUp) {
         isFollowingEnd.current = false;
       }
-      previousOffset.current = contentOffset.y;
+      previousScroll.current = { offset, maxOffset };
+      setIsFarFromEnd(!isFollowingEnd.current && maxOffset - offset > JUMP_BUTTON_DISTANCE);
     },
   };
+  return { scrollProps, isFarFromEnd, scrollToEnd };
 }
