@@ -38,8 +38,6 @@ export function mergePage<Name extends ResourceName>(
   const boundaryKey = nextCursor && lastRow ? list.getSortKey(lastRow) : null;
   store.setState(state => ({
     ...mergeChanges(state, [...buildRowChanges(list.resource, rows), ...relatedChanges]),
-    listRanges: { ...state.listRanges, [list.key]: { nextCursor, boundaryKey } },
-    ...mergeChanges(state, buildRowChanges(list.resource, rows)),
     listRanges: {
       ...state.listRanges,
       [list.key]: { resource: list.resource, nextCursor, boundaryKey },
