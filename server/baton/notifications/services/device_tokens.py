@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db import IntegrityError, transaction
+from django.db import IntegrityError, connection, transaction
 
 from baton.accounts.models import SessionToken
 from baton.common.errors import ConflictError
@@ -13,8 +13,10 @@ def register_device_token(
     *, session: SessionToken, org_id: UUID, token: str, platform: Platform, language: str
 ) -> DeviceToken:
     """Create or replace the device token of `session`."""
-    # A device that signed out offline is still registered to its previous session.
-    DeviceToken.objects.filter(token=token).exclude(session=session).delete()
+    # A device that signed out offline is still registered to its previous session. That row may
+    # belong to another user, whose rows the policy hides.
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT release_device_token(%s, %s)", [token, session.id])
     fields = {"active_org_id": org_id, "token": token, "platform": platform, "language": language}
     try:
         device, _ = DeviceToken.objects.update_or_create(session=session, defaults=fields)

@@ -38,10 +38,11 @@ def relay_notifications(*, org_id: UUID) -> None:
         cursor.save_changes(relay_due_at=now + RELAY_LEASE)
         until = cursor.latest_sequence
         by_user = group_notifications_by_user(after=cursor.relayed_sequence, until=until)
+        devices = list(list_relay_devices(user_ids=by_user))
 
     items = [
         build_relay_item(notification, device)
-        for device in list_relay_devices(user_ids=by_user)
+        for device in devices
         for notification in by_user[device.session.user_id]
     ]
     try:
@@ -49,9 +50,9 @@ def relay_notifications(*, org_id: UUID) -> None:
     except RelayError as error:
         logger.warning("Relaying notifications failed for org_id=%s: %s", org_id, error)
         return
-    DeviceToken.objects.filter(token__in=expired_tokens).delete()
 
     with open_system_context(org_id):
+        DeviceToken.objects.filter(token__in=expired_tokens).delete()
         cursor = NotificationCursor.objects.lock_rows().get()
         cursor.save_changes(relayed_sequence=max(until, cursor.relayed_sequence), relay_due_at=None)
         schedule_relay(cursor)
