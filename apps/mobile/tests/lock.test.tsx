@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { showToast } from '../src/ui/toast';
-import { createSignedInEnvironment, restartProcess } from './support/environment';
+import { createSignedInEnvironment, CREDENTIALS, restartProcess } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
 import { applyChange, fillField, pressButton, renderApp, renderThread } from './support/renderApp';
 
@@ -118,6 +118,37 @@ describe('with the lock on', () => {
     await lockApp();
 
     expect(screen.getByRole('button', { name: 'Use device passcode' })).toBeVisible();
+  });
+
+  describe('after a sign-out from the Lock screen', () => {
+    beforeEach(async () => {
+      device.biometrics.nextResult.setState('failed');
+      await lockApp();
+      await pressButton('Can’t unlock?');
+      await pressButton('Sign out');
+      await fillField('Work e-mail', CREDENTIALS.email);
+    });
+
+    it('unlocks at sign-in with a password', async () => {
+      server.setRoute('POST /auth/password', () => CREDENTIALS);
+
+      await pressButton('Use a password');
+      await fillField('Password', 'correct');
+      await pressButton('Sign in');
+
+      expect(screen.getByText(conversation.customer_name)).toBeOnTheScreen();
+    });
+
+    it('stays locked at sign-in with an e-mailed code', async () => {
+      server.setRoute('POST /auth/code', () => undefined);
+      server.setRoute('POST /auth/verify', () => CREDENTIALS);
+
+      await pressButton('E-mail me a code');
+      await fillField('6-digit code', '123456');
+      await pressButton('Sign in');
+
+      expect(screen.getByText('Baton is locked')).toBeVisible();
+    });
   });
 
   describe('where the system has no passcode prompt', () => {

@@ -43,7 +43,9 @@ export function CredentialsForm({
     try {
       if (usesPassword) {
         const request = { email, password, device_name: device.name };
-        await account.signIn(await verifyPassword(account.createClient(), request));
+        const credentials = await verifyPassword(account.createClient(), request);
+        account.lock.recordVerification();
+        await account.signIn(credentials);
       } else {
         await requestSignInCode(account.createClient(), email);
         onCodeRequested(email.trim());

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLockStatus } from '../session/accountContext';
+import { DialogProvider } from '../ui/confirmation';
 import { Logo } from '../ui/Logo';
 
 interface LockGateProps {
@@ -22,7 +23,11 @@ export function LockGate({ lockScreen, children }: LockGateProps): ReactNode {
       >
         {children}
       </View>
-      {status === 'locked' && <View style={StyleSheet.absoluteFill}>{lockScreen}</View>}
+      {status === 'locked' && (
+        <View style={StyleSheet.absoluteFill}>
+          <DialogProvider>{lockScreen}</DialogProvider>
+        </View>
+      )}
       {status === 'covered' && (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>
           <Logo />

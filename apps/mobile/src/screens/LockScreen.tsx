@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
+import { LockRecoveryButton } from '../lock/LockRecoveryButton';
 import { PasswordUnlockForm } from '../lock/PasswordUnlockForm';
 import { useHasBiometrics } from '../lock/useHasBiometrics';
 import { useUnlock } from '../lock/useUnlock';
@@ -45,6 +46,7 @@ export function LockScreen(): ReactNode {
         {method === 'password' && hasBiometrics && (
           <Button variant="link" label={t('lock.retryBiometrics')} onPress={prompt.run} />
         )}
+        {hasFailed && <LockRecoveryButton />}
       </ScrollContent>
     </Screen>
   );

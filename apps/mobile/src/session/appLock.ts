@@ -11,7 +11,7 @@ export type LockStatus = 'unlocked' | 'covered' | 'locked';
 
 export interface AppLock {
   store: StoreApi<{ status: LockStatus }>;
-  /** Unlocks. Sign-in does not call it, because an e-mailed code is readable on the same phone. */
+  /** Unlocks. Sign-in by code does not call it, because e-mail is readable on the same phone. */
   recordVerification: () => void;
   waitUntilUnlocked: () => Promise<void>;
 }
