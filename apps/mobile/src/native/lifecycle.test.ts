@@ -27,3 +27,13 @@ it('removes the native subscription on unsubscribe', () => {
 
   expect(remove).toHaveBeenCalled();
 });
+
+it.each([
+  ['active', 'active'],
+  ['background', 'background'],
+  [null, 'inactive'],
+])('maps the initial status %s to %s', (status, expected) => {
+  AppState.currentState = status;
+
+  expect(appLifecycle.getState()).toBe(expected);
+});

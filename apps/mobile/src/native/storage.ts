@@ -1,5 +1,6 @@
 import { type AsyncStorage, createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+/** The native module runs calls concurrently, so the caller must order its writes to one key. */
 export type KeyValueStorage = AsyncStorage;
 
 /** Separate databases, so that a corrupt cache takes neither settings nor unsent messages with it. */

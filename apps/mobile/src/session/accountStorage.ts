@@ -42,7 +42,8 @@ export async function deleteAccount(device: Device): Promise<void> {
 
 /** Deletes everything on the device that came from the server. */
 export async function deleteCachedData(device: Device): Promise<void> {
-  await device.storage.cache.clear();
+  // A corrupt database rejects every call. Its scope keeps it from loading for anyone else.
+  await Promise.allSettled([device.storage.cache.clear()]);
   await device.files.downloads.clear();
 }
 

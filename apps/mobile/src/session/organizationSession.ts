@@ -43,7 +43,7 @@ interface SessionOptions {
   onAccessLost: (error: ApiError) => void;
 }
 
-export function buildStorageScope(serverUrl: string, userId: string, orgId = ''): string {
+export function buildStorageScope(serverUrl: string, userId: string, orgId: string): string {
   return `${serverUrl} ${userId} ${orgId}`;
 }
 

@@ -2,6 +2,7 @@ import type { ThemeName } from '@baton/design';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '../native/storage';
+import { createSerialQueue } from '../sync/serialQueue';
 
 const PREFERENCES_KEY = 'preferences';
 
@@ -31,6 +32,7 @@ export function createPreferences(storage: KeyValueStorage, defaultServerUrl: st
     hasRequestedNotifications: false,
     isNotificationHintDismissed: false,
   }));
+  const runWrite = createSerialQueue();
 
   return {
     store,
@@ -40,7 +42,7 @@ export function createPreferences(storage: KeyValueStorage, defaultServerUrl: st
     },
     updateValues(changes) {
       store.setState(changes);
-      return storage.setItem(PREFERENCES_KEY, JSON.stringify(store.getState()));
+      return runWrite(() => storage.setItem(PREFERENCES_KEY, JSON.stringify(store.getState())));
     },
   };
 }
