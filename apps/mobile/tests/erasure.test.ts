@@ -1,4 +1,4 @@
-import { updateComposer } from '../src/state/composers';
+import { buildNoteKey, updateComposer } from '../src/state/composers';
 import { mergeRows } from '../src/state/store';
 import { buildAttachment, buildConversation, buildDraft, buildMessage } from './support/builders';
 import { buildCustomer, buildLead, buildNote, buildTask } from './support/customerRecords';
@@ -26,6 +26,7 @@ beforeEach(async () => {
   server.setRoute('POST /messages', () => Promise.reject(new HttpFailure(429)));
   await session.outbox.enqueueMessage({ conversationId: conversation.id, body: TEXT });
   updateComposer(session.store, conversation.id, { text: TEXT });
+  updateComposer(session.store, buildNoteKey(conversation.id), { text: TEXT });
   await emitNotification(environment, { conversation_id: conversation.id });
   await emitNotification(environment, { subject_id: task.id, conversation_id: null });
   await advanceTime(1000);
@@ -95,12 +96,13 @@ describe.each([
   it('keeps the unsent input of another conversation', async () => {
     const { id } = environment.server.saveRow('conversations', buildConversation());
     updateComposer(session.store, id, { text: 'Typed' });
+    updateComposer(session.store, buildNoteKey(id), { text: 'Note' });
     await session.outbox.enqueueMessage({ conversationId: id, body: 'Queued' });
 
     await runErasure();
 
     expect(session.store.getState()).toMatchObject({
-      composers: { [id]: { text: 'Typed' } },
+      composers: { [id]: { text: 'Typed' }, [buildNoteKey(id)]: { text: 'Note' } },
       outbox: [{ body: 'Queued' }],
     });
   });

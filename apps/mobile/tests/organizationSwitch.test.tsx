@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { updateComposer } from '../src/state/composers';
 import { buildConversation, buildMembership } from './support/builders';
-import { createDeferred, createSignedInEnvironment, restartProcess } from './support/environment';
+import {
+  createDeferred,
+  createSignedInEnvironment,
+  getSession,
+  restartProcess,
+} from './support/environment';
 import { applyChange, pressButton, renderApp, selectOption } from './support/renderApp';
 
 const rowOfA = buildConversation({ customer_name: 'Customer of A' });
@@ -56,4 +62,22 @@ it('discards a slow response for the previous organization', async () => {
 
   expect(screen.queryByText('Customer of A')).toBeNull();
   expect(JSON.stringify(environment.device.disk)).not.toContain('Customer of A');
+});
+
+it('asks before it discards typed text', async () => {
+  updateComposer(getSession(environment).store, rowOfA.id, { text: 'Half a reply' });
+  await renderApp(environment);
+
+  await switchToB();
+
+  expect(screen.getByText('1 message has not been sent')).toBeOnTheScreen();
+});
+
+it('switches although the cache database is corrupt', async () => {
+  await renderApp(environment);
+  environment.device.storage.cache.clear = () => Promise.reject(new Error('SQLITE_CORRUPT'));
+
+  await switchToB();
+
+  expect(screen.getByText('Customer of B')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { ApiError } from '../api/errors';
 import { fetchMemberships, revokeSession } from '../api/sessions';
 import type { Transport } from '../api/transport';
 import type { Device } from '../native/device';
+import { countNonEmptyComposers } from '../state/composers';
 import { createSerialQueue } from '../sync/serialQueue';
 import {
   deleteAccount,
@@ -28,7 +29,7 @@ export interface AccountState {
   lostAccess: 'token' | 'membership' | null;
 }
 
-/** Asks whether to discard messages that could not be sent. */
+/** Asks whether to discard messages that could not be sent, or are still in a composer. */
 export type ConfirmDiscard = (unsentCount: number) => Promise<boolean>;
 
 interface AccountOptions {
@@ -193,7 +194,8 @@ export function createAccount({
   async function resolveUnsentMessages(confirmDiscard: ConfirmDiscard): Promise<boolean> {
     const { session } = store.getState();
     await session?.outbox.flush();
-    const unsentCount = session?.store.getState().outbox.length ?? 0;
+    const state = session?.store.getState();
+    const unsentCount = state ? state.outbox.length + countNonEmptyComposers(state) : 0;
     return unsentCount === 0 || confirmDiscard(unsentCount);
   }
 

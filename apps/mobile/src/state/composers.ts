@@ -1,6 +1,9 @@
+import type { Draft } from '@baton/contracts';
+
 import type { ComposerState, OrganizationState, OrganizationStore } from './store';
 
 const EMPTY_COMPOSER: ComposerState = { text: '', editedDraftId: null };
+const NOTE_KEY_PREFIX = 'note/';
 
 export function selectComposer(state: OrganizationState, conversationId: string): ComposerState {
   return state.composers[conversationId] ?? EMPTY_COMPOSER;
@@ -19,16 +22,43 @@ export function updateComposer(
   }));
 }
 
-/** Empties the composer, except for its photo and for text typed after `submittedText`. */
+/** Puts the draft's text in the composer. Any unsent text returns when the edit ends. */
+export function startDraftEdit(store: OrganizationStore, draft: Draft): void {
+  const { text } = selectComposer(store.getState(), draft.conversation_id);
+  updateComposer(store, draft.conversation_id, {
+    text: draft.body,
+    editedDraftId: draft.id,
+    textBeforeEdit: text,
+  });
+}
+
+/** Removes `submittedText`, and ends any edit of a draft. The photo and all other text remain. */
 export function clearComposer(
   store: OrganizationStore,
   conversationId: string,
   submittedText: string
 ): void {
   const { [conversationId]: composer = EMPTY_COMPOSER, ...composers } = store.getState().composers;
-  const remainingText = composer.text.replace(submittedText, '');
-  store.setState({ composers });
-  if (remainingText || composer.photo) {
-    updateComposer(store, conversationId, { text: remainingText, photo: composer.photo });
+  const { textBeforeEdit = '', photo } = composer;
+  const text = textBeforeEdit + composer.text.replace(submittedText, '');
+  if (text || photo) {
+    composers[conversationId] = { ...EMPTY_COMPOSER, text, photo };
   }
+  // One update, because a photo's file is deleted as soon as no composer refers to it.
+  store.setState({ composers });
+}
+
+export function countNonEmptyComposers(state: OrganizationState): number {
+  return Object.values(state.composers).filter(
+    ({ text, textBeforeEdit = '', photo }) => (textBeforeEdit + text).trim() !== '' || photo
+  ).length;
+}
+
+/** A note's text has its own composer, so that switching to Reply can never send it. */
+export function buildNoteKey(conversationId: string): string {
+  return NOTE_KEY_PREFIX + conversationId;
+}
+
+export function parseConversationId(composerKey: string): string {
+  return composerKey.replace(NOTE_KEY_PREFIX, '');
 }

@@ -39,6 +39,8 @@ export interface ComposerState {
   photo?: UnsentPhoto;
   /** Set while `text` is an edit of that draft. */
   editedDraftId: string | null;
+  /** The unsent text that the edit replaced. */
+  textBeforeEdit?: string;
 }
 
 export interface SentEdit {
@@ -54,7 +56,7 @@ export interface OrganizationState extends RowState {
   generation: number;
   listRanges: Record<string, ListRange>;
   outbox: OutboxEntry[];
-  /** Unsent input, by conversation id. */
+  /** Unsent input, by conversation id. A note's key comes from `buildNoteKey`. */
   composers: Record<string, ComposerState>;
   /** The member's latest edit of a draft, while the app offers to learn from it. */
   lastEdit: SentEdit | null;

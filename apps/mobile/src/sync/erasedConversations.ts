@@ -1,6 +1,7 @@
 import type { ApiClient } from '../api/client';
 import { fetchConversation } from '../api/conversations';
 import { getErrorCode } from '../api/errors';
+import { parseConversationId } from '../state/composers';
 import type { OrganizationState, OrganizationStore } from '../state/store';
 import { mergeChanges } from '../state/tables';
 import type { Outbox } from './outbox';
@@ -41,7 +42,9 @@ export function trackErasedConversations({ api, store, outbox, signal }: Tracker
   }
 
   function discardInput({ composers, deletedIds, outbox: entries }: OrganizationState): void {
-    const remainingComposers = Object.entries(composers).filter(([id]) => !deletedIds.has(id));
+    const remainingComposers = Object.entries(composers).filter(
+      ([key]) => !deletedIds.has(parseConversationId(key))
+    );
     if (remainingComposers.length < Object.keys(composers).length) {
       store.setState({ composers: Object.fromEntries(remainingComposers) });
     }
@@ -51,5 +54,6 @@ export function trackErasedConversations({ api, store, outbox, signal }: Tracker
 }
 
 function listConversationIdsWithInput({ composers, outbox }: OrganizationState): string[] {
-  return [...new Set([...Object.keys(composers), ...outbox.map(entry => entry.conversationId)])];
+  const composerIds = Object.keys(composers).map(parseConversationId);
+  return [...new Set([...composerIds, ...outbox.map(entry => entry.conversationId)])];
 }

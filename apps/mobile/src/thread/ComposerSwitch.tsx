@@ -8,7 +8,7 @@ import { createNote } from '../api/notes';
 import { MAX_NOTE_LENGTH } from '../rules/limits';
 import { useOrganizationState, useSession } from '../session/sessionContext';
 import { useRowMutation } from '../session/useRowMutation';
-import { clearComposer, selectComposer, updateComposer } from '../state/composers';
+import { buildNoteKey, clearComposer, selectComposer, updateComposer } from '../state/composers';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ComposerInput } from './ComposerInput';
@@ -32,7 +32,7 @@ export function ComposerSwitch({
   const { t } = useTranslation();
   const { store } = useSession();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>(() =>
-    selectComposer(store.getState(), getNoteKey(conversation)).text ? 'note' : 'reply'
+    selectComposer(store.getState(), buildNoteKey(conversation.id)).text ? 'note' : 'reply'
   );
   const isNote = tabName === 'note';
 
@@ -73,7 +73,7 @@ export function ComposerSwitch({
 function NoteComposer({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const { store } = useSession();
-  const key = getNoteKey(conversation);
+  const key = buildNoteKey(conversation.id);
   const body = useOrganizationState(state => selectComposer(state, key).text);
   const fields = { customer_id: conversation.customer_id, conversation_id: conversation.id, body };
   const save = useRowMutation(
@@ -92,11 +92,6 @@ function NoteComposer({ conversation }: { conversation: Conversation }): ReactNo
       onSend={save.run}
     />
   );
-}
-
-/** A note's text has its own composer, so that switching to Reply can never send it. */
-function getNoteKey(conversation: Conversation): string {
-  return `note/${conversation.id}`;
 }
 
 const styles = StyleSheet.create({
