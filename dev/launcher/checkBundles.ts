@@ -13,6 +13,7 @@ const PLATFORMS = ['ios', 'android'] as const;
 const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
 const MODULES_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules');
 const FORBIDDEN_DIRECTORIES = ['dev', 'node_modules/react-native-web', 'node_modules/react-dom'];
+const FORBIDDEN_ENTRY_PATH = 'dev/fakes/observable.ts';
 const HERMESC_PATH = path.join(
   MODULES_DIRECTORY,
   'hermes-compiler/hermesc',
@@ -33,6 +34,7 @@ const outputDirectory = await mkdtemp(path.join(tmpdir(), 'baton-bundles-'));
 try {
   await checkAutolinking();
   await checkCodegen();
+  await checkForbiddenPathDetection();
   for (const platform of PLATFORMS) {
     await checkReleaseBundle(platform);
   }
@@ -76,17 +78,35 @@ async function checkCodegen(): Promise<void> {
   console.log('codegen: passed');
 }
 
+/** Returns the paths of the bundle's modules, relative to the repository. */
+async function buildBundle(
+  platform: Platform,
+  entryPath: string,
+  bundlePath: string
+): Promise<string[]> {
+  await runInApp`react-native bundle --platform ${platform} --dev false --minify false
+    --entry-file ${path.join(ROOT_DIRECTORY, entryPath)}
+    --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`;
+  const { sources } = await readJson<{ sources: string[] }>(`${bundlePath}.map`);
+  return sources.map(source => path.relative(ROOT_DIRECTORY, source));
+}
+
+function isForbiddenPath(modulePath: string): boolean {
+  return FORBIDDEN_DIRECTORIES.some(directory => modulePath.startsWith(`${directory}/`));
+}
+
+/** Fails if a change in Metro's source map format would let every bundle pass. */
+async function checkForbiddenPathDetection(): Promise<void> {
+  const bundlePath = path.join(outputDirectory, 'forbidden.bundle');
+  const modulePaths = await buildBundle('ios', FORBIDDEN_ENTRY_PATH, bundlePath);
+  assert.deepEqual(modulePaths.filter(isForbiddenPath), [FORBIDDEN_ENTRY_PATH]);
+  console.log('forbidden path detection: passed');
+}
+
 async function checkReleaseBundle(platform: Platform): Promise<void> {
   const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
-  await runInApp`react-native bundle --platform ${platform} --dev false --minify false
-    --entry-file index.js --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`;
-
-  const { sources } = await readJson<{ sources: string[] }>(`${bundlePath}.map`);
-  const modulePaths = sources.map(source => path.relative(ROOT_DIRECTORY, source));
-  assert(modulePaths.includes('apps/mobile/index.js'), 'The source map lacks the entry file');
-  const forbiddenPaths = modulePaths.filter(modulePath =>
-    FORBIDDEN_DIRECTORIES.some(directory => modulePath.startsWith(`${directory}/`))
-  );
+  const modulePaths = await buildBundle(platform, 'apps/mobile/index.js', bundlePath);
+  const forbiddenPaths = modulePaths.filter(isForbiddenPath);
   assert(
     forbiddenPaths.length === 0,
     `The ${platform} bundle contains development modules:\n${forbiddenPaths.join('\n')}`
