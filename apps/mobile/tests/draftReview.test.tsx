@@ -15,6 +15,12 @@ beforeEach(async () => {
   await applyChange(() => server.saveRow('drafts', draft));
 });
 
+function setMode(mode: string) {
+  return applyChange(() => {
+    conversation = server.saveRow('conversations', { ...conversation, mode });
+  });
+}
+
 async function typeEdit() {
   await pressButton('Edit then send');
   await fillField('Edited reply', 'My own words');
@@ -46,7 +52,7 @@ it('keeps an edit when its draft expires', async () => {
 it('moves an edit to the composer when the mode becomes human', async () => {
   await typeEdit();
 
-  await applyChange(() => server.saveRow('conversations', { ...conversation, mode: 'human' }));
+  await setMode('human');
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('My own words');
 });
@@ -59,4 +65,16 @@ it('names the colleague who reviewed first, and keeps the edit', async () => {
 
   expect(screen.getByText('Dan Kim already reviewed this draft.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Edited reply')).toHaveDisplayValue('My own words');
+});
+
+it('restores unsent text when an edit ends', async () => {
+  await setMode('human');
+  await fillField('Message', 'Half a reply');
+  await setMode('training');
+
+  await pressButton('Edit then send');
+  await pressButton('Cancel');
+  await setMode('human');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a reply');
 });

@@ -9,7 +9,7 @@ import { useIsWindowClosed } from '../messages/useReplyWindow';
 import { useDraftReview } from '../review/useDraftReview';
 import { OfflineTooltip } from '../session/OfflineTooltip';
 import { useIsOffline, useSession, useStoredRow } from '../session/sessionContext';
-import { updateComposer } from '../state/composers';
+import { startDraftEdit } from '../state/composers';
 import { Button } from '../ui/Button';
 
 export interface DraftProps {
@@ -26,10 +26,6 @@ export function DraftActions({ draft, isGuarded = false }: DraftProps): ReactNod
   const isWindowClosed = useIsWindowClosed(useStoredRow('conversations', draft.conversation_id));
   const isDisabled = useIsOffline() || isGuarded || approve.isBusy || reject.isBusy;
 
-  function startEditing(): void {
-    updateComposer(store, draft.conversation_id, { text: draft.body, editedDraftId: draft.id });
-  }
-
   return (
     <OfflineTooltip>
       <View style={styles.actions}>
@@ -45,7 +41,7 @@ export function DraftActions({ draft, isGuarded = false }: DraftProps): ReactNod
           variant="secondary"
           label={t('thread.draft.edit')}
           isDisabled={isDisabled}
-          onPress={startEditing}
+          onPress={() => startDraftEdit(store, draft)}
           style={styles.secondary}
         />
         <Button
