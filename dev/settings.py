@@ -3,4 +3,4 @@
 from baton.config.settings import *  # noqa: F403 (Django reads settings from module attributes)
 from baton.config.settings import INSTALLED_APPS
 
-INSTALLED_APPS.extend(["dev.sample_data", "bench.dataset", "bench.drafts"])
+INSTALLED_APPS.extend(["dev.sample_data", "bench.dataset", "bench.drafts", "bench.speed"])
