@@ -36,3 +36,27 @@ test('empty and offline inbox', async ({ app, page, context }) => {
   await app.getText('Offline').waitFor();
   await captureScreen(page, 'inbox-offline');
 });
+
+test('inbox with a refused message', async ({
+  app,
+  page,
+  context,
+  organization,
+  supervisorApi,
+  visitor,
+  startConversation,
+}) => {
+  const id = await startConversation('human');
+  await app.signIn(organization.emails.agent);
+  await app.openThread(visitor.name);
+  await context.setOffline(true);
+  await app.sendMessage('Hola');
+  await app.getButton('Back').click();
+  await supervisorApi.post(`/conversations/${id}/close`);
+  await context.setOffline(false);
+  await app.getRow('1 message has not been sent').waitFor();
+  await captureScreen(page, 'inbox-refused-message');
+
+  await app.openThread('1 message has not been sent');
+  await captureScreen(page, 'thread-refused-message');
+});

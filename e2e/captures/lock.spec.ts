@@ -22,6 +22,9 @@ test('lock', async ({ app, page }) => {
   await app.getButton('No match').click();
   await app.getButton('Unlock').click();
   await captureScreen(page, 'lock-password');
+
+  await app.getButton('Can’t unlock?').click();
+  await captureScreen(page, 'lock-recovery');
 });
 
 test('settings with no biometrics enrolled', async ({ app, page }) => {

@@ -233,3 +233,19 @@ describe('offline with a pending draft', () => {
     expect(screen.getByText('This needs a connection')).toBeOnTheScreen();
   });
 });
+
+it('leads from the Inbox to a message that failed because its conversation was closed', async () => {
+  const conversation = await renderThread(environment, { mode: 'human' });
+  await setHasNetwork(false);
+  await sendMessage('Hola');
+  await pressButton('Back');
+  server.saveRow('conversations', { ...conversation, status: 'closed' });
+  server.setRoute('POST /messages', () =>
+    Promise.reject(new HttpFailure(409, { code: 'conversation_closed' }))
+  );
+  await setHasNetwork(true);
+
+  await pressButton(/1 message has not been sent/);
+
+  expect(screen.getByText(/This conversation is closed/)).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ import { InboxFilterSheet } from '../inbox/InboxFilterSheet';
 import { DEFAULT_INBOX_QUERY, hasExtraFilters } from '../inbox/inboxList';
 import { NotificationHint } from '../push/NotificationHint';
 import { InboxSearchButton } from '../search/InboxSearchButton';
+import { FailedMessageBanner } from '../session/FailedMessageBanner';
 import { OfflineBanner } from '../session/OfflineBanner';
 import { TabHeader } from '../session/TabHeader';
 import { IconButton } from '../ui/IconButton';
@@ -32,6 +33,7 @@ export function InboxScreen(): ReactNode {
       <InboxSearchButton />
       <InboxFilterBar query={query} onChange={setQuery} />
       <OfflineBanner />
+      <FailedMessageBanner />
       <NotificationHint />
       <ConversationList query={query} onClearFilters={() => setQuery(DEFAULT_INBOX_QUERY)} />
       {isFilterSheetOpen && (
