@@ -1,3 +1,4 @@
+import hmac
 from http import HTTPStatus
 from typing import Any, NoReturn
 
@@ -49,6 +50,9 @@ def authenticate_request(
     account = Account(token_number_id)
     if phone_number_id not in (None, token_number_id) or waba_id not in (None, account.waba_id):
         refuse_request(100, "The object does not exist, or the token has no permission for it.")
+    proof = hmac.new(account.app_secret.encode(), account.access_token.encode(), "sha256")
+    if request.args.get("appsecret_proof") not in (None, proof.hexdigest()):
+        refuse_request(100, "Invalid appsecret_proof provided in the API argument")
     return account
 
 

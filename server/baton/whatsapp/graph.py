@@ -1,5 +1,6 @@
 """The Graph API calls. Make them with no transaction open: each can take many seconds."""
 
+import hmac
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
@@ -89,6 +90,7 @@ class GraphClient:
     phone_number_id: str
     waba_id: str
     access_token: str | None = field(repr=False)
+    app_secret: str | None = field(repr=False)
 
     def fetch_number_profile(self) -> NumberProfile:
         params = {"fields": ",".join(NumberProfile.model_fields)}
@@ -149,6 +151,7 @@ class GraphClient:
     ) -> ResponseT:
         url = f"{settings.WHATSAPP_GRAPH_URL}/{path}"
         headers = self._build_headers()
+        options["params"] = {**options.get("params", {}), "appsecret_proof": self._build_proof()}
         with _translate_errors():
             response = get_http_client().request(method, url, headers=headers, **options)
             if response.is_success:
@@ -158,10 +161,12 @@ class GraphClient:
         raise GraphError(error.reason, error.description.replace(str(self.access_token), "[token]"))
 
     def _build_headers(self) -> dict[str, str]:
-        if self.access_token is None:
-            detail = "The access token was encrypted under another SECRET_KEY."
-            raise GraphError(FailureReason.CREDENTIALS_INVALID, detail)
-        return {"Authorization": f"Bearer {self.access_token}"}
+        return {"Authorization": f"Bearer {_require_secret(self.access_token)}"}
+
+    def _build_proof(self) -> str:
+        """Meta refuses a call with this value unless `app_secret` belongs to the token's app."""
+        key, message = _require_secret(self.app_secret), _require_secret(self.access_token)
+        return hmac.new(key.encode(), message.encode(), "sha256").hexdigest()
 
 
 def create_graph_client(number: BusinessNumber) -> GraphClient:
@@ -169,7 +174,15 @@ def create_graph_client(number: BusinessNumber) -> GraphClient:
         phone_number_id=number.channel.external_id,
         waba_id=number.waba_id,
         access_token=decrypt_secret(number.encrypted_access_token),
+        app_secret=decrypt_secret(number.encrypted_app_secret),
     )
+
+
+def _require_secret(secret: str | None) -> str:
+    if secret is None:
+        detail = "The credentials were encrypted under another SECRET_KEY."
+        raise GraphError(FailureReason.CREDENTIALS_INVALID, detail)
+    return secret
 
 
 @contextmanager

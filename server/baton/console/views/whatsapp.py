@@ -22,8 +22,8 @@ from baton.whatsapp.services.health import ADVICE_BY_PROBLEM
 from baton.whatsapp.services.numbers import check_number, connect_number, sync_templates
 
 REFUSED_TEXT = (
-    "Meta refused the credentials. Check both IDs, and that the token has not expired and has "
-    "both WhatsApp permissions."
+    "Meta refused the credentials. Check both IDs and the app secret, and that the token has not "
+    "expired and has both WhatsApp permissions."
 )
 UNAVAILABLE_TEXT = "WhatsApp could not be reached. Try again in a minute."
 

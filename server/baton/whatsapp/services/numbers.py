@@ -52,7 +52,10 @@ def connect_number(
     _require_format(ID_PATTERN, phone_number_id=phone_number_id, waba_id=waba_id)
     _require_format(SECRET_PATTERN, access_token=access_token, app_secret=app_secret)
     client = GraphClient(
-        phone_number_id=phone_number_id, waba_id=waba_id, access_token=access_token
+        phone_number_id=phone_number_id,
+        waba_id=waba_id,
+        access_token=access_token,
+        app_secret=app_secret,
     )
     return save_number(
         label=label,

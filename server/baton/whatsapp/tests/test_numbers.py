@@ -1,3 +1,5 @@
+import hmac
+
 import pytest
 from django.core.exceptions import ValidationError
 
@@ -34,6 +36,13 @@ def test_connecting_subscribes_app_to_account(submit_credentials, graph):
     submit_credentials()
 
     assert graph.requests[-1].url.path.endswith("/456/subscribed_apps")
+
+
+def test_connecting_proves_app_secret_to_meta(submit_credentials, graph):
+    submit_credentials()
+
+    expected = hmac.new(b"new-app-secret", b"new-access-token", "sha256").hexdigest()
+    assert {request.url.params["appsecret_proof"] for request in graph.requests} == {expected}
 
 
 def test_secrets_are_encrypted_at_rest(submit_credentials):
