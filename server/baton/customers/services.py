@@ -1,18 +1,17 @@
 from typing import TypedDict, Unpack
 from uuid import UUID
 
-from django.core.exceptions import ValidationError
 from django.db import transaction
 
 from baton.customers.errors import CustomerExistsError
 from baton.customers.events import CustomerEvent
+from baton.customers.fields import parse_phone_field
 from baton.customers.locks import lock_identifiers
 from baton.customers.models import Customer
-from baton.customers.phones import list_equivalent_phones, parse_phone
+from baton.customers.phones import list_equivalent_phones
 from baton.customers.selectors import find_customer_by_phone, lock_customer
 from baton.events.services import record_event
 from baton.organizations.context import get_current_org_id
-from baton.organizations.selectors import get_current_organization
 
 
 class CustomerFields(TypedDict, total=False):
@@ -43,11 +42,8 @@ def update_customer(*, customer_id: UUID, **changes: Unpack[CustomerFields]) -> 
 @transaction.atomic
 def register_customer(**fields: Unpack[CustomerFields]) -> Customer:
     """Create a customer from a typed `phone`. Raises CustomerExistsError if one has that phone."""
-    typed_phone, country = fields.get("phone"), get_current_organization().country
-    try:
-        fields["phone"] = parse_phone(typed_phone, country=country) if typed_phone else None
-    except ValidationError as error:
-        raise ValidationError({"phone": error}) from error
+    typed_phone = fields.get("phone")
+    fields["phone"] = parse_phone_field(typed_phone) if typed_phone else None
     customer, is_created = find_or_create_customer(**fields)
     if not is_created:
         raise CustomerExistsError(f"Customer {customer.id} has the same phone.")

@@ -1,7 +1,6 @@
 import secrets
 from uuid import UUID
 
-from django.core.exceptions import ValidationError
 from django.db import transaction
 
 from baton.common.identifiers import generate_id, generate_token, hash_token
@@ -9,12 +8,11 @@ from baton.common.rate_limits import consume_rate_limit
 from baton.conversations.choices import ChannelKind
 from baton.conversations.models import Channel, Message
 from baton.conversations.services.inbound import InboundMessage, receive_message
-from baton.customers.phones import parse_phone
+from baton.customers.fields import parse_phone_field
 from baton.customers.services import CustomerFields, create_customer, update_customer
 from baton.organizations.context import open_system_context
 from baton.organizations.models import Membership
 from baton.organizations.permissions import Permission, require_permission
-from baton.organizations.selectors import get_current_organization
 from baton.webchat.models import Visitor, WidgetSettings
 from baton.webchat.selectors import get_widget, get_widget_settings
 from baton.webchat.sites import normalize_site, require_allowed_origin
@@ -82,7 +80,7 @@ def update_visitor_profile(
     if email is not None:
         changes["email"] = email or None
     if phone is not None:
-        changes["phone"] = _parse_phone_field(phone) if phone else None
+        changes["phone"] = parse_phone_field(phone) if phone else None
     update_customer(customer_id=visitor.customer_id, **changes)
 
 
@@ -94,10 +92,3 @@ def receive_visitor_message(*, visitor: Visitor, client_id: str, body: str) -> M
     return receive_message(
         channel=visitor.channel, customer_id=visitor.customer_id, inbound=inbound
     )
-
-
-def _parse_phone_field(text: str) -> str:
-    try:
-        return parse_phone(text, country=get_current_organization().country)
-    except ValidationError as error:
-        raise ValidationError({"phone": error}) from error

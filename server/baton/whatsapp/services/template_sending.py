@@ -11,12 +11,11 @@ from baton.conversations.services.attachments import lock_unsent_upload
 from baton.conversations.services.inbound import lock_or_create_open_conversation
 from baton.conversations.services.outbound import create_outbound_message
 from baton.conversations.services.updates import expire_pending_draft
+from baton.customers.fields import parse_phone_field
 from baton.customers.models import Customer
-from baton.customers.phones import parse_phone
 from baton.customers.selectors import lock_customer
 from baton.customers.services import find_or_create_customer
 from baton.organizations.models import Membership
-from baton.organizations.selectors import get_current_organization
 from baton.whatsapp import template_rendering
 from baton.whatsapp.errors import TemplateUnsupportedError
 from baton.whatsapp.models import MessageTemplate
@@ -26,11 +25,7 @@ from baton.whatsapp.selectors import list_templates
 @transaction.atomic
 def get_or_create_recipient(*, phone: str, name: str = "") -> Customer:
     """Return the customer for a typed `phone`. Raises ValidationError on `phone`."""
-    try:
-        parsed_phone = parse_phone(phone, country=get_current_organization().country)
-    except ValidationError as error:
-        raise ValidationError({"phone": error}) from None
-    customer, _ = find_or_create_customer(name=name, phone=parsed_phone)
+    customer, _ = find_or_create_customer(name=name, phone=parse_phone_field(phone))
     return customer
 
 
