@@ -4795,9 +4795,10 @@ components:
         type:
           enum:
           - note:new
+          - note:updated
           - note:deleted
           type: string
-          x-spec-enum-id: a5f45f1250b468a8
+          x-spec-enum-id: 786e753e70e59783
         resource:
           enum:
           - notes

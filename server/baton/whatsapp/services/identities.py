@@ -10,6 +10,7 @@ from baton.customers.phones import convert_wa_id_to_phone
 from baton.customers.selectors import find_customer_by_phone, lock_customer
 from baton.customers.services import CustomerFields, create_customer, update_customer
 from baton.whatsapp.models import CustomerAlias
+from baton.whatsapp.services.merging import merge_customers
 
 
 @dataclass(frozen=True)
@@ -41,7 +42,7 @@ def resolve_customer(identity: Identity, *, at: datetime) -> Customer:
     changes: CustomerFields = {}
     if len(owners) <= 1:
         missing_ids = Identity(
-            wa_id=None if customer.wa_id else identity.wa_id,
+            wa_id=None if customer.wa_id or _is_wa_id_retired(identity, at) else identity.wa_id,
             user_id=None if customer.wa_user_id else identity.user_id,
         )
         changes = _build_id_fields(missing_ids)
@@ -54,14 +55,38 @@ def resolve_customer(identity: Identity, *, at: datetime) -> Customer:
 
 
 def change_identity(customer: Customer, new_identity: Identity, *, at: datetime) -> None:
-    """Give `customer` their new ids, unless another customer has already written from them."""
-    if any(owner != customer for owner in _lock_owners(new_identity)):
-        return
-    if new_identity.wa_id and customer.wa_id:
-        _save_alias(customer, customer.wa_id, retired_at=at)
-    if new_identity.user_id and customer.wa_user_id:
+    """Give `customer` the ids that they have had since `at`."""
+    wa_id, user_id = new_identity.wa_id, new_identity.user_id
+    for owner in _lock_owners(new_identity):
+        if owner == customer:
+            continue
+        if owner.created_at >= at or (user_id and owner.wa_user_id == user_id):
+            # The same person: their first message from the new ids arrived before the notice.
+            wa_id, user_id = wa_id or owner.wa_id, user_id or owner.wa_user_id
+            merge_customers(source=owner, target=customer)
+        else:
+            # An earlier holder of the phone number, which the carrier has reassigned.
+            _retire_wa_id(owner, at)
+
+    has_new_user_id = user_id not in (None, customer.wa_user_id)
+    # A new user id means a new phone number, also when the notice does not disclose it.
+    if wa_id or has_new_user_id:
+        _retire_wa_id(customer, at)
+    if has_new_user_id and customer.wa_user_id:
         _save_alias(customer, customer.wa_user_id, retired_at=None)
-    update_customer(customer_id=customer.id, **_build_id_fields(new_identity))
+    update_customer(customer_id=customer.id, **_build_id_fields(Identity(wa_id, user_id)))
+
+
+def _retire_wa_id(customer: Customer, at: datetime) -> None:
+    if customer.wa_id:
+        _save_alias(customer, customer.wa_id, retired_at=at)
+        update_customer(customer_id=customer.id, wa_id=None, phone=None)
+
+
+def _is_wa_id_retired(identity: Identity, at: datetime) -> bool:
+    """Whether the person who had `identity.wa_id` at `at` has given it up since."""
+    aliases = CustomerAlias.objects.filter(identifier=identity.wa_id, retired_at__gte=at)
+    return identity.wa_id is not None and aliases.exists()
 
 
 def _lock_owners(identity: Identity) -> list[Customer]:

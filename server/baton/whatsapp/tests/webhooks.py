@@ -83,3 +83,7 @@ def post_items(number, *items, **value):
 
 def post_echo(number, item):
     post_change(number, "smb_message_echoes", message_echoes=[item])
+
+
+def post_and_get_sender(number, item, **value):
+    return post_items(number, item, **value).conversation.customer
