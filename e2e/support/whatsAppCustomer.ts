@@ -17,6 +17,8 @@ export function createWhatsAppCustomer(organization: TestOrganization, name = 'J
       requestJson('POST', getUrl('standIn', '/whatsapp/messages'), { ...identity, ...fields }),
     failNextReply: (failure: string) =>
       requestJson('POST', getUrl('standIn', '/whatsapp/failures'), { phone_number_id, failure }),
+    listSentBodies: (): Promise<object[]> =>
+      requestJson('GET', getUrl('standIn', `/whatsapp/sent?phone_number_id=${phone_number_id}`)),
   };
 }
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../support/fixtures';
+import { attachCameraPhoto } from '../support/photos';
 import { createWhatsAppCustomer, type WhatsAppCustomer } from '../support/whatsAppCustomer';
 
 const NOTICE = 'Customer window closed; a template reply is required from the web console';
@@ -41,6 +42,16 @@ test('a voice note plays', async ({ app, page }) => {
   await app.getButton('Play').click();
 
   await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '0');
+});
+
+test('a photo reaches WhatsApp with its caption', async ({ app }) => {
+  await customer.sendMessage({ text: 'Hello?' });
+  await attachCameraPhoto(app);
+
+  await app.sendMessage('This one');
+
+  const image = { id: expect.any(String), caption: 'This one' };
+  await expect.poll(customer.listSentBodies).toContainEqual(expect.objectContaining({ image }));
 });
 
 test('a refused reply states why, and is flagged in the inbox', async ({ app }) => {

@@ -40,6 +40,15 @@ seededTest('a site that is not allowed gets a reason and no launcher', async ({ 
   await expect(widget.launcher).toHaveCount(0);
 });
 
+seededTest('a site that is not allowed cannot frame the chat', async ({ page, widget }) => {
+  await widget.visitShop('unlisted.localhost');
+  const failedRequest = page.waitForEvent('requestfailed', item => item.isNavigationRequest());
+
+  await page.setContent(`<iframe src="${getUrl('server', '/webchat/widgets/casa-verde/chat')}">`);
+
+  expect((await failedRequest).failure()?.errorText).toBe('net::ERR_BLOCKED_BY_RESPONSE');
+});
+
 seededTest('the keyboard opens and closes the chat', async ({ page, widget }) => {
   await widget.visitShop();
   await widget.launcher.press('Enter');
