@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { buildSearchPattern } from '../rules/textMatching';
-import { useOrganizationState } from '../session/sessionContext';
 import { EmptyState } from '../ui/EmptyState';
 import { LoadError } from '../ui/LoadError';
 import { SectionLabel } from '../ui/SectionLabel';
@@ -22,11 +21,7 @@ const KEYBOARD_PROPS = {
 export function SearchResults({ search }: { search: Search }): ReactNode {
   const { t } = useTranslation();
   const { resultSet } = search;
-  const deletedIds = useOrganizationState(state => state.deletedIds);
-  const items = useMemo(() => {
-    const results = resultSet?.results ?? [];
-    return buildSearchItems(results.filter(result => !deletedIds.has(result.conversation.id)));
-  }, [resultSet, deletedIds]);
+  const items = useMemo(() => buildSearchItems(resultSet?.results ?? []), [resultSet]);
 
   if (!resultSet || search.hasFailed || items.length === 0) {
     // At the top, where the keyboard does not cover it.
