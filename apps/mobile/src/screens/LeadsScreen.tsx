@@ -4,10 +4,10 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { fetchLeadSummary } from '../api/leads';
 import { defineLeadList } from '../leads/leadList';
 import { LeadRow } from '../leads/LeadRow';
 import { PipelineTotals } from '../leads/PipelineTotals';
+import { useLeadSummary } from '../leads/useLeadSummary';
 import { useStackNavigation } from '../routes/useStackNavigation';
 import { LEAD_STAGES, type LeadStage } from '../rules/leadStages';
 import { hasPermission } from '../rules/permissions';
@@ -16,7 +16,6 @@ import { OfflineBanner } from '../session/OfflineBanner';
 import { PagedListView } from '../session/PagedListView';
 import { useCurrentMember } from '../session/sessionContext';
 import { TabHeader } from '../session/TabHeader';
-import { useLiveSummary } from '../session/useLiveSummary';
 import { usePagedList } from '../session/usePagedList';
 import { Chip } from '../ui/Chip';
 import { ChipBar } from '../ui/ChipBar';
@@ -31,7 +30,7 @@ export function LeadsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const canManage = hasPermission(useCurrentMember(), 'manage_leads');
-  const summary = useLiveSummary('leads', fetchLeadSummary);
+  const summary = useLeadSummary();
   const [stage, setStage] = useState<LeadStage>();
   const [searchText, setSearchText] = useState<string | null>(null);
   const query = useDebouncedValue(searchText?.trim() ?? '', SEARCH_DEBOUNCE_MS);

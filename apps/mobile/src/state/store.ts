@@ -1,4 +1,4 @@
-import type { ThreadViewers } from '@baton/contracts';
+import type { LeadSummary, ThreadViewers } from '@baton/contracts';
 import { createStore, type StoreApi } from 'zustand';
 
 import {
@@ -60,6 +60,7 @@ export interface OrganizationState extends RowState {
   composers: Record<string, ComposerState>;
   /** The member's latest edit of a draft, while the app offers to learn from it. */
   lastEdit: SentEdit | null;
+  leadSummary?: LeadSummary;
   /** The members who are viewing the open thread. */
   viewers: ThreadViewers | null;
   hasNetwork: boolean;
