@@ -70,7 +70,9 @@ def _normalize_phone(phone: str) -> str:
 def _parse_number(text: str, country: str | None) -> PhoneNumber | None:
     try:
         typed_number = phonenumbers.parse(text, country)
-        return phonenumbers.parse(_normalize_phone(_format_number(typed_number)))
+        typed_phone = _format_number(typed_number)
+        phone = _normalize_phone(typed_phone)
+        return typed_number if phone == typed_phone else phonenumbers.parse(phone)
     except phonenumbers.NumberParseException:
         return None
 
