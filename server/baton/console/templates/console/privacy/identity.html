@@ -2,6 +2,6 @@
 <span class="avatar" aria-hidden="true">{{ customer.name|initials }}</span>
 <span class="grow">
   <strong class="truncate">{{ customer.name|default:"No name" }}</strong>
-  <small class="truncate">{% if customer.phone %}{{ customer.phone }} · {% endif %}{% if customer.email %}{{ customer.email }} · {% endif %}Since {{ customer.created_at|date:"j M Y" }}</small>
+  <small>{% if customer.phone %}{{ customer.phone }} · {% endif %}{% if customer.email %}{{ customer.email }} · {% endif %}Since {{ customer.created_at|date:"j M Y" }}</small>
 </span>
 {% if customer.web_visitor_id %}<span class="badge">Web visitor</span>{% endif %}

@@ -3,7 +3,7 @@
 {% block description %}Find a customer who asks for a copy of their data, or asks you to erase it.{% endblock %}
 {% block content %}
 <section class="card">
-  <div class="card-header">{% include "console/parts/search.html" with label="Search by name, phone or e-mail" %}</div>
+  <div class="card-header">{% include "console/parts/search.html" with label="Name, phone or e-mail" %}</div>
   {% for customer in page %}
   <a class="row" href="{% console_url 'customer-data' customer.id %}">{% include "console/privacy/identity.html" %}{% icon "chevron-right" %}</a>
   {% empty %}
