@@ -24,6 +24,7 @@ try {
 Baton is running. Ctrl-C stops it.
 
   App preview  ${buildLocalUrl(ports.preview)}
+  Console      ${buildLocalUrl(ports.server)}/console/  (members, channels, the assistant)
   Stand-in     ${buildLocalUrl(ports.standIn)}  (play a customer, read e-mails)
   Demo shop    ${buildLocalUrl(ports.standIn)}/shop/casa-verde  (the website widget)
   Server       ${buildLocalUrl(ports.server)}

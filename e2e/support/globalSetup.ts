@@ -15,11 +15,18 @@ export default async function startTestStack() {
     process.env.E2E_STACK = JSON.stringify(getDevConfiguration());
     return;
   }
+  return startIsolatedStack({ isSeeded: true });
+}
 
+/** Points this process at a stack with a new database. Returns the function that removes it. */
+export async function startIsolatedStack({ isSeeded }: { isSeeded: boolean }) {
+  const previousStack = process.env.E2E_STACK ?? '';
   const configuration = await createIsolatedConfiguration(`baton_e2e_${process.pid}`);
   process.env.E2E_STACK = JSON.stringify(configuration);
   await prepareDatabase(configuration);
-  await runManagementCommand(configuration, 'seed');
+  if (isSeeded) {
+    await runManagementCommand(configuration, 'seed');
+  }
   const stack = await startStack(configuration);
   // The first request builds the bundle, which can take longer than a test's timeout.
   const previewUrl = buildLocalUrl(configuration.ports.preview);
@@ -28,6 +35,7 @@ export default async function startTestStack() {
   ).text();
 
   return async () => {
+    process.env.E2E_STACK = previousStack;
     await stack.stop();
     await runPython(configuration, '-m', 'dev.database', 'drop');
     await rm(getDataDirectory(configuration), { recursive: true });

@@ -1,14 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../support/fixtures';
-import { getUrl, requestJson } from '../support/stack';
-
-async function readSignInCode(email: string) {
-  const url = getUrl('standIn', `/emails?to=${email}`);
-  await expect.poll(() => requestJson('GET', url)).toHaveLength(1);
-  const [{ text }] = await requestJson('GET', url);
-  return text.match(/\d{6}/)[0];
-}
+import { readSignInCode } from '../support/mailbox';
 
 test('a freshly invited account signs in by code and sees the empty inbox', async ({
   app,

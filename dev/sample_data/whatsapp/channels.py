@@ -19,6 +19,7 @@ def create_sample_number(organization_name: str) -> Channel:
         app_secret=account.app_secret,
         profile=NumberProfile(**account.profile),
     )
+    number.save_changes(webhook_verified_at=number.created_at)
     templates = [ListedTemplate(**template) for template in TEMPLATES]
     replace_templates(channel_id=number.channel_id, templates=templates)
     return number.channel
