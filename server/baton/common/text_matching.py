@@ -5,10 +5,10 @@ from django.db.models.functions import StrIndex
 from django.db.models.lookups import GreaterThan
 
 
-def build_match_condition(query: str, field_name: str) -> Q:
-    """Match rows where `field_name`, which stores normalize_search_text's result, contains `query`.
+def build_match_condition(query: str, text: str | Func) -> Q:
+    """Match rows where `text`, a column or expression of normalized text, contains `query`.
 
     A query of one or two characters matches the start of a word. The condition uses no index.
     """
     pattern = Func(Value(query), function="build_search_pattern", output_field=TextField())
-    return Q(GreaterThan(StrIndex(field_name, pattern), 0))
+    return Q(GreaterThan(StrIndex(text, pattern), 0))

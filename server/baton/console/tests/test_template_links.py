@@ -89,6 +89,12 @@ def test_link_ends_with_its_session(url, template, agent_client):
     assert submit_link(url, template).status_code == 410
 
 
+def test_link_page_names_recipient_and_organization(browser, url, conversation, organization):
+    expected = f"To <strong>{conversation.customer.name}</strong>, from {organization.name}."
+
+    assert expected in browser.get(url).text
+
+
 def test_link_starts_no_session(browser, url):
     assert browser.get(url).status_code == 200
     assert SESSION_COOKIE not in browser.cookies

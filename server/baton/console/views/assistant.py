@@ -17,6 +17,7 @@ from baton.organizations.permissions import Permission
 DAY_COUNTS = {
     str(count): count for count in (7, readiness.DEFAULT_DAY_COUNT, readiness.MAX_DAY_COUNT)
 }
+# The other reasons need an earlier conversation, which a trial does not have.
 HANDOFF_EXPLANATIONS: dict[HandoffReason | None, str] = {
     HandoffReason.NO_ANSWER: "The assistant is not confident enough of an answer.",
     HandoffReason.PERSON_REQUESTED: "The customer asks for a person.",

@@ -32,7 +32,7 @@ from baton.console.sessions import find_session
 from baton.console.views.errors import render_error_page, set_content_security_policy
 from baton.organizations.context import open_user_context
 from baton.organizations.models import Membership, Organization
-from baton.organizations.permissions import ROLE_PERMISSIONS, Permission, require_permission
+from baton.organizations.permissions import Permission, require_permission
 from baton.organizations.selectors import get_active_membership, get_current_organization
 
 PAGE_SIZE = 25
@@ -166,7 +166,6 @@ class ConsoleView(SignedInView):
         return super().get_context_data(
             member=self.member,
             organization=self.organization,
-            permissions=ROLE_PERMISSIONS[self.member.role],
             navigation_items=list_navigation_items(self.member),
             **kwargs,
         )

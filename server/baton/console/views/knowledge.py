@@ -18,7 +18,7 @@ from baton.assistant.services.knowledge import (
     update_knowledge_entry,
 )
 from baton.console.forms.knowledge import KnowledgeEntryForm
-from baton.console.search import filter_by_text
+from baton.console.search import search_rows
 from baton.console.views.base import ConsoleActionView, ConsoleFormView, ConsoleView
 from baton.organizations.permissions import Permission
 
@@ -40,7 +40,7 @@ class EntryListView(KnowledgeSectionView):
         questions = Func(
             "questions", Value(" | "), function="array_to_string", output_field=TextField()
         )
-        entries = filter_by_text(list_knowledge_entries(), query, "title", "answer", questions)
+        entries = search_rows(list_knowledge_entries(), query, "title", "answer", questions)
         page = self.get_page(entries.order_by(Lower("title"), "id"))
         return super().get_context_data(page=page, query=query, **kwargs)
 

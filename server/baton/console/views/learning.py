@@ -14,7 +14,7 @@ from baton.assistant.selectors.knowledge import (
 from baton.assistant.services.learning import delete_learned_example
 from baton.assistant.services.proposals import accept_proposal, dismiss_proposal
 from baton.console.forms.knowledge import AnswerForm
-from baton.console.search import filter_by_text
+from baton.console.search import search_rows
 from baton.console.views.base import ConsoleActionView, ConsoleFormView
 from baton.console.views.knowledge import KnowledgeSectionView
 
@@ -64,7 +64,7 @@ class ExampleListView(KnowledgeSectionView):
 
     def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
         query = self.get_search_query()
-        examples = filter_by_text(list_learned_examples(), query, "text", "entry__title")
+        examples = search_rows(list_learned_examples(), query, "text", "entry__title")
         page = self.get_page(examples.order_by("-created_at", "-id"))
         return super().get_context_data(page=page, query=query, **kwargs)
 

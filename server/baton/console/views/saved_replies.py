@@ -5,7 +5,7 @@ from django.forms import model_to_dict
 from django.http import HttpRequest, HttpResponse
 
 from baton.console.forms.saved_replies import SavedReplyForm
-from baton.console.search import filter_by_text
+from baton.console.search import search_rows
 from baton.console.views.base import ConsoleActionView, ConsoleFormView, ConsoleView
 from baton.organizations.permissions import Permission
 from baton.saved_replies.errors import ShortcutExistsError
@@ -25,7 +25,7 @@ class ReplyListView(SavedRepliesSectionView):
 
     def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
         query = self.get_search_query()
-        replies = filter_by_text(list_saved_replies(), query, "shortcut", "body")
+        replies = search_rows(list_saved_replies(), query, "shortcut", "body")
         page = self.get_page(replies.order_by("shortcut"))
         return super().get_context_data(page=page, query=query, **kwargs)
 

@@ -1,12 +1,15 @@
 .approved {
   --series-color: var(--color-success);
 }
+
 .edited {
   --series-color: var(--color-accent);
 }
+
 .rejected {
   --series-color: var(--color-danger);
 }
+
 .legend {
   gap: var(--spacing-lg);
   &.stats {
@@ -25,11 +28,13 @@
     white-space: nowrap;
   }
 }
+
 .chart {
   display: grid;
   gap: var(--spacing-sm);
   grid-template-columns: auto minmax(0, 1fr);
 }
+
 .chart-axis {
   display: flex;
   flex-direction: column;
@@ -37,9 +42,11 @@
   line-height: 0;
   text-align: right;
 }
+
 .chart-dates {
   grid-column: 2;
 }
+
 .chart-plot {
   height: 180px;
   overflow: visible;
@@ -53,17 +60,20 @@
     opacity: 0.75;
   }
 }
+
 .chart-bar {
   background: var(--color-surface-raised);
   border-radius: var(--radius-pill);
   height: 10px;
   width: 100%;
 }
+
 :is(.chart-plot, .chart-bar) rect {
   fill: var(--series-color);
   stroke: var(--color-surface);
   stroke-width: 0.75;
 }
+
 .chart-row {
   flex-wrap: wrap;
   .grow {
@@ -78,6 +88,7 @@
     text-align: center;
   }
 }
+
 summary.card-footer {
   color: var(--color-text-muted);
   cursor: pointer;

@@ -3,32 +3,39 @@
   --tone: var(--color-text-muted);
   --tone-fill: var(--color-surface-raised);
 }
+
 .accent {
   --tone: var(--color-accent);
   --tone-fill: var(--color-accent-fill);
 }
+
 .ai {
   --tone: var(--color-ai);
   --tone-fill: var(--color-ai-fill);
 }
+
 .success {
   --tone: var(--color-success);
   --tone-fill: var(--color-success-fill);
 }
+
 .warning {
   --tone: var(--color-warning);
   --tone-fill: var(--color-warning-fill);
 }
+
 .danger {
   --tone: var(--color-danger);
   --tone-fill: var(--color-danger-fill);
 }
+
 .icon {
   fill: currentColor;
   flex: none;
   height: 20px;
   width: 20px;
 }
+
 .avatar {
   background: var(--tone-fill, var(--color-accent-fill));
   border-radius: var(--radius-pill);
@@ -41,6 +48,7 @@
   place-items: center;
   width: 36px;
 }
+
 .badge {
   background: var(--tone-fill, var(--color-surface-raised));
   border-radius: var(--radius-pill);
@@ -48,9 +56,11 @@
   display: inline-block;
   font-size: var(--font-size-badge);
   font-weight: 700;
+  line-height: 1.5;
   padding: 3px var(--spacing-sm);
   white-space: nowrap;
 }
+
 .notice {
   background: var(--tone-fill, var(--color-surface-raised));
   border-radius: var(--radius-control);
@@ -65,6 +75,7 @@
     color: inherit;
   }
 }
+
 .card {
   background: var(--color-surface);
   border: var(--line);
@@ -72,18 +83,22 @@
   min-width: 0;
   overflow: hidden;
 }
+
 .card-header,
 .card-body,
 .card-footer,
 .row {
   padding: var(--spacing-lg) clamp(var(--spacing-lg), 2vw, var(--spacing-xl));
 }
+
 .card-header {
   border-bottom: var(--line);
 }
+
 .card-body {
   padding-block: clamp(var(--spacing-lg), 2vw, var(--spacing-xl));
 }
+
 .card-footer {
   align-items: center;
   border-top: var(--line);
@@ -93,6 +108,7 @@
   justify-content: end;
   padding-block: var(--spacing-md);
 }
+
 .row {
   align-items: center;
   display: flex;
@@ -122,15 +138,18 @@
     flex-basis: 160px;
   }
 }
+
 .table-scroll {
   outline-offset: -2px;
   overflow-x: auto;
 }
+
 table {
   border-collapse: collapse;
   overflow-wrap: break-word;
   width: 100%;
 }
+
 th,
 td {
   padding: var(--spacing-md);
@@ -146,14 +165,17 @@ td {
     text-align: right;
   }
 }
+
 th {
   color: var(--color-text-subtle);
   font-size: var(--font-size-detail);
   font-weight: 600;
 }
+
 td {
   border-top: var(--line);
 }
+
 .empty {
   display: grid;
   gap: var(--spacing-xs);
@@ -168,6 +190,7 @@ td {
     width: 48px;
   }
 }
+
 .stats {
   display: grid;
   gap: var(--spacing-lg);
@@ -181,10 +204,11 @@ td {
     font-weight: 800;
   }
 }
+
 .tabs {
   border-bottom: var(--line);
   display: flex;
-  gap: var(--spacing-xl);
+  gap: clamp(var(--spacing-lg), 5vw, var(--spacing-xl));
   overflow-x: auto;
   a {
     border-bottom: 2px solid transparent;
@@ -203,6 +227,7 @@ td {
     color: var(--color-accent);
   }
 }
+
 .copy-box {
   align-items: center;
   background: var(--color-surface-raised);
@@ -215,12 +240,14 @@ td {
     user-select: all;
   }
 }
+
 .bubble {
   background: var(--tone-fill, var(--color-surface-raised));
   border-radius: var(--radius-bubble);
   padding: var(--spacing-md) var(--spacing-lg);
   white-space: pre-wrap;
 }
+
 .template-preview {
   background: var(--color-accent-fill);
   border-radius: var(--radius-bubble);
@@ -235,6 +262,7 @@ td {
     color: var(--color-text-muted);
   }
 }
+
 .template-button {
   border-top: 1px solid color-mix(in srgb, var(--color-accent) 25%, transparent);
   color: var(--color-accent);
@@ -242,12 +270,14 @@ td {
   padding-top: var(--spacing-sm);
   text-align: center;
 }
+
 .widget-preview {
   border: 0;
   display: block;
   height: 440px;
   width: 100%;
 }
+
 progress {
   appearance: none;
   background: var(--color-surface-raised);
@@ -266,6 +296,7 @@ progress {
     background: var(--color-success);
   }
 }
+
 .dialog {
   color: inherit;
   padding: 0;
@@ -274,6 +305,7 @@ progress {
     background: var(--color-scrim);
   }
 }
+
 .steps {
   color: var(--color-text-muted);
   display: grid;

@@ -53,11 +53,13 @@
     width: 16px;
   }
 }
+
 @keyframes spin {
   to {
     rotate: 1turn;
   }
 }
+
 input,
 select,
 textarea {
@@ -65,6 +67,7 @@ textarea {
   color: inherit;
   font: inherit;
 }
+
 :where(input:not([type='radio'], [type='checkbox'])),
 select,
 textarea {
@@ -91,15 +94,18 @@ textarea {
     background: var(--color-surface);
   }
 }
+
 textarea {
   padding-block: var(--spacing-sm);
   resize: vertical;
 }
+
 input[type='color'] {
   cursor: pointer;
   padding: var(--spacing-xs) 6px;
   width: 64px;
 }
+
 ::file-selector-button {
   background: var(--color-accent-fill);
   border: 0;
@@ -111,6 +117,7 @@ input[type='color'] {
   margin-right: var(--spacing-md);
   padding: var(--spacing-xs) var(--spacing-md);
 }
+
 .field {
   align-content: start;
   display: grid;
@@ -136,10 +143,12 @@ input[type='color'] {
     padding: 0;
   }
 }
+
 .field-error {
   color: var(--color-danger);
   font-size: var(--font-size-detail);
 }
+
 .choice {
   border: var(--line);
   border-radius: var(--radius-control);
@@ -164,6 +173,7 @@ input[type='color'] {
     border-color: var(--color-accent);
   }
 }
+
 .search {
   position: relative;
   .icon {
@@ -176,6 +186,7 @@ input[type='color'] {
     padding-left: 40px;
   }
 }
+
 .color-field {
   align-items: start;
   display: grid;
@@ -186,6 +197,7 @@ input[type='color'] {
     margin-top: 25.5px;
   }
 }
+
 .switch {
   background: none;
   border: 0;

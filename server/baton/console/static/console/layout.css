@@ -3,14 +3,17 @@
   --sidebar-width: 256px;
   --line: 1px solid var(--color-border);
 }
+
 *,
 ::before,
 ::after {
   box-sizing: border-box;
 }
+
 [hidden] {
   display: none !important;
 }
+
 body {
   background: var(--color-background);
   color: var(--color-text);
@@ -20,6 +23,7 @@ body {
   margin: 0;
   overflow-wrap: anywhere;
 }
+
 h1,
 h2,
 h3,
@@ -29,6 +33,7 @@ dd,
 figure {
   margin: 0;
 }
+
 h1 {
   font-size: var(--font-size-title);
   font-weight: 800;
@@ -36,54 +41,66 @@ h1 {
   line-height: 1.2;
   margin-bottom: var(--spacing-xs);
 }
+
 h2,
 h3 {
   font-size: var(--font-size-row-title);
   font-weight: 700;
 }
+
 strong {
   font-weight: 600;
 }
+
 small {
   color: var(--color-text-subtle);
   display: block;
   font-size: var(--font-size-detail);
   font-weight: 400;
 }
+
 a {
   color: var(--color-accent);
 }
+
 code {
   font:
     var(--font-size-detail) / 1.5 ui-monospace,
     monospace;
 }
+
 :focus-visible {
   outline: 2px solid var(--color-accent);
   outline-offset: 2px;
 }
+
 .muted {
   color: var(--color-text-muted);
 }
+
 .multiline {
   white-space: pre-wrap;
 }
+
 .truncate {
   display: block;
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+
 .grow {
   flex: 1;
   min-width: 0;
 }
+
 .stack {
   display: flex;
   flex-direction: column;
   gap: var(--spacing-lg);
   min-width: 0;
 }
+
 .cluster {
   align-items: center;
   display: flex;
@@ -96,12 +113,14 @@ code {
     display: none;
   }
 }
+
 .columns {
   align-items: start;
   display: grid;
   gap: var(--spacing-xl);
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 320px), 1fr));
 }
+
 .skip-link {
   left: var(--spacing-sm);
   position: fixed;
@@ -111,12 +130,14 @@ code {
     translate: 0 -200%;
   }
 }
+
 .centered {
   --control-height: 46px;
   margin: 0 auto;
   max-width: 432px;
   padding: min(14vh, 12vw) var(--spacing-lg) var(--spacing-xxl);
 }
+
 .logo {
   fill: var(--color-accent);
   flex: none;
@@ -128,6 +149,7 @@ code {
     stroke: var(--color-accent);
   }
 }
+
 .top-bar {
   align-items: center;
   background: var(--color-surface);
@@ -139,6 +161,7 @@ code {
   top: 0;
   z-index: 1;
 }
+
 .sidebar {
   background: var(--color-surface);
   border: 0;
@@ -168,6 +191,7 @@ code {
     width: 36px;
   }
 }
+
 .sidebar-identity {
   align-items: center;
   color: inherit;
@@ -176,6 +200,7 @@ code {
   line-height: 1.3;
   padding: var(--spacing-sm) var(--spacing-xs) var(--spacing-sm) var(--spacing-sm);
 }
+
 .sidebar-heading {
   color: var(--color-text-subtle);
   font-size: var(--font-size-badge);
@@ -184,6 +209,7 @@ code {
   padding: var(--spacing-lg) var(--spacing-md) var(--spacing-xs);
   text-transform: uppercase;
 }
+
 .sidebar .sidebar-link {
   align-items: center;
   color: var(--color-text-muted);
@@ -198,10 +224,12 @@ code {
     font-weight: 600;
   }
 }
+
 .page {
   margin-left: var(--sidebar-width);
   padding: 48px var(--spacing-xxl);
 }
+
 .page-content {
   display: flex;
   flex-direction: column;
@@ -209,6 +237,7 @@ code {
   margin: 0 auto;
   max-width: 880px;
 }
+
 .page-header {
   align-items: end;
   display: flex;
@@ -219,6 +248,7 @@ code {
     min-width: 0;
   }
 }
+
 .back-link {
   align-items: center;
   display: inline-flex;
@@ -227,6 +257,7 @@ code {
   min-height: var(--control-height);
   text-decoration: none;
 }
+
 @media (max-width: 860px) {
   :root {
     --control-height: 44px;
@@ -243,6 +274,13 @@ code {
     padding: var(--spacing-xl) var(--spacing-lg);
   }
 }
+
+@media (max-width: 480px) {
+  .wide-only {
+    display: none !important;
+  }
+}
+
 @media (prefers-reduced-motion: reduce) {
   *,
   ::before {

@@ -14,7 +14,7 @@
   <header class="card-header cluster">
     <h2 class="grow">{% if done_count == steps|length %}You’re set up{% else %}Get started{% endif %}</h2>
     <small id="checklist-progress">{{ done_count }} of {{ steps|length }} done</small>
-    <progress value="{{ done_count }}" max="{{ steps|length }}" aria-labelledby="checklist-progress"></progress>
+    <progress class="wide-only" value="{{ done_count }}" max="{{ steps|length }}" aria-labelledby="checklist-progress"></progress>
   </header>
   {% for step in steps %}
   <a class="row" href="{% console_url step.url_name %}">

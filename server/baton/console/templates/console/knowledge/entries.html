@@ -6,7 +6,7 @@
   {% for entry in page %}
   <a class="row" href="{% console_url 'entry' entry.id %}">
     <span class="grow"><strong>{{ entry.title }}</strong><small class="truncate">{{ entry.answer|truncatechars:200 }}</small></span>
-    <span class="badge">{{ entry.questions|length }} question{{ entry.questions|pluralize }}</span>
+    <span class="badge wide-only">{{ entry.questions|length }} question{{ entry.questions|pluralize }}</span>
     {% icon "chevron-right" %}
   </a>
   {% empty %}

@@ -30,7 +30,7 @@
   <a class="row" href="?template={{ template.id }}">
     <span class="grow">
       <strong>{{ template.name|humanize_name }}</strong>
-      <span class="muted truncate">{{ preview.body }}</span>
+      <br /><span class="muted">{{ preview.body|truncatechars:120 }}</span>
       <small>{{ template.language|language }} · {{ template.category|humanize_name }} · {{ template.channel.label }}</small>
     </span>
     {% icon "chevron-right" %}
