@@ -13,7 +13,7 @@ const PLATFORMS = ['ios', 'android'] as const;
 const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
 const MODULES_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules');
 const FORBIDDEN_DIRECTORIES = ['dev', 'node_modules/react-native-web', 'node_modules/react-dom'];
-const FORBIDDEN_ENTRY_PATH = 'dev/fakes/observable.ts';
+const FORBIDDEN_ENTRY_PATH = 'node_modules/react-native-web/dist/modules/canUseDom/index.js';
 const HERMESC_PATH = path.join(
   MODULES_DIRECTORY,
   'hermes-compiler/hermesc',
