@@ -21,7 +21,7 @@ MAX_HEADER_LINE_NUMBER = 50
 MAX_HEADER_LENGTH = 2000
 SEPARATORS = ",;\t|"
 # Among all code pages, a short Western European file is often taken for another one.
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+ENCODINGS = ["utf_8", "utf_16", "cp1252", "mac_roman"]
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -72,7 +72,9 @@ def _read_text(file: IO[bytes]) -> str:
     if len(content) > MAX_FILE_BYTES:
         message = gettext("The file is larger than 10 MB. Split it into smaller files.")
         raise ValidationError(message, code="too_large")
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    # Names are too unlike prose for language scores, and `best` can rank valid UTF-8 second.
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, language_threshold=1)
+    match = max(matches, key=lambda candidate: candidate.multi_byte_usage, default=None)
     if match is None:
         message = gettext("This file cannot be read. In your spreadsheet, save it as “CSV UTF-8”.")
         raise ValidationError(message, code="unreadable")

@@ -131,3 +131,9 @@ def test_too_many_rows_are_refused():
 
 def test_oversized_file_is_refused():
     assert get_refusal(b"a" * (MAX_FILE_BYTES + 1)).code == "too_large"
+
+
+def test_short_utf8_file_is_not_read_as_code_page():
+    text = "name;phone\nبيسان طسم;684-622-9663x08172\nسجا جزار;(345)302-9144\n"
+
+    assert read_cells(text)[0]["name"] == "بيسان طسم"
