@@ -8,7 +8,7 @@ test('review queue, readiness and proposals', async ({ app, page, context }) => 
   await app.getButton('Reject').click({ trial: true });
   await captureScreen(page, 'review');
 
-  await app.getButton(/approved as written/).click();
+  await app.getButton(/Last \d+ drafts/).click();
   await app.getText('By entry').waitFor();
   await captureScreen(page, 'readiness-full', [{ width: 390, height: 1700 }]);
   await captureScreen(page, 'readiness');

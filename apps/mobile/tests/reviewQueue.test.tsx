@@ -175,6 +175,16 @@ it("omits a colleague's draft from an agent's queue", async () => {
   expect(screen.getByText('All caught up')).toBeOnTheScreen();
 });
 
+it('offers a template instead of an approval once the reply window has closed', async () => {
+  const fields = { channel_kind: 'whatsapp', reply_window_expires_at: '2020-01-01T00:00:00Z' };
+  saveReviewItem(server, 'Marta', 1500, fields);
+
+  await renderReview(environment);
+
+  expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: /template/ })).toBeEnabled();
+});
+
 it('fetches the draft of a conversation that a colleague releases', async () => {
   const { conversation, draft } = buildReviewItem('Marta', 5);
   server.setRoute('GET /drafts', () => ({ results: [draft], next: null }));

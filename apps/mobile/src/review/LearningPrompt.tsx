@@ -62,7 +62,7 @@ export function LearningPrompt({ edit }: { edit: SentEdit }): ReactNode {
 const useStyles = createStyles(colors => ({
   card: { backgroundColor: colors.aiFill, borderRadius: radius.card },
   header: { alignItems: 'center', flexDirection: 'row', gap: 6, paddingLeft: spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,9 +5,10 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createStyles, useColors } from '../ui/theme';
 
+// The light theme's warning and danger colors are too alike to be adjacent segments.
 export const OUTCOMES = [
   { name: 'approved', color: 'success' },
-  { name: 'edited', color: 'warning' },
+  { name: 'edited', color: 'accent' },
   { name: 'rejected', color: 'danger' },
 ] as const;
 
