@@ -3,6 +3,7 @@ from datetime import timedelta
 from django.utils import timezone
 
 from baton.assistant.tests.factories import ReviewedDraftFactory
+from baton.conversations.models import Conversation
 from baton.conversations.services.drafts import approve_draft
 from baton.conversations.tests.helpers import receive_text
 from tests.factories import AiDraftFactory, ConversationFactory
@@ -30,6 +31,17 @@ def test_pages_list_longest_wait_first(agent_client):
     second_page = agent_client.get(first_page["next"]).json()
 
     assert list_draft_ids(first_page) + list_draft_ids(second_page) == [oldest, middle, newest]
+
+
+def test_reviews_between_pages_skip_no_draft_with_equal_wait(agent_client):
+    draft_ids = {str(create_waiting_draft(5).id) for _ in range(3)}
+    Conversation.objects.update(waiting_since=timezone.now())
+    first_page = agent_client.get("/review-queue?page_size=2").json()
+    agent_client.post(f"/drafts/{list_draft_ids(first_page)[0]}/reject")
+
+    second_page = agent_client.get(first_page["next"]).json()
+
+    assert {*list_draft_ids(first_page), *list_draft_ids(second_page)} == draft_ids
 
 
 def test_agent_gets_own_and_unassigned_drafts(agent, agent_client, colleague):
