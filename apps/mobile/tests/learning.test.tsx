@@ -112,7 +112,7 @@ describe('after an edit', () => {
 
     await sendEdit();
 
-    expect(screen.getByText('Teach the AI from your reply to Lucía')).toBeOnTheScreen();
+    expect(screen.getByText('Teach the AI your reply to Lucía')).toBeOnTheScreen();
   });
 });
 
