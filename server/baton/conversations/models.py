@@ -85,15 +85,23 @@ class Conversation(Record):
         ]
         indexes = [
             models.Index(fields=["org", "last_message_at", "id"], name="conversation_by_activity"),
+            # With `mode` as its last column, an index skips other modes without reading rows.
             models.Index(
-                fields=["org", "last_message_at", "id"], condition=IS_OPEN, name="conversation_open"
+                fields=["org", "status", "last_message_at", "id", "mode"],
+                name="conversation_by_status",
             ),
             models.Index(
-                fields=["org", "assignee", "status", "last_message_at", "id"],
-                name="conversation_by_assignee",
+                fields=["assignee", "status", "last_message_at", "id", "mode"],
+                condition=Q(assignee__isnull=False),
+                name="conversation_assigned",
             ),
             models.Index(
-                fields=["org", "last_message_at", "id"],
+                fields=["org", "status", "mode", "last_message_at", "id"],
+                condition=Q(assignee__isnull=True),
+                name="conversation_unassigned",
+            ),
+            models.Index(
+                fields=["org", "status", "last_message_at", "id", "mode"],
                 condition=Q(has_pending_draft=True),
                 name="conversation_pending_draft",
             ),

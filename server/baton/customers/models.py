@@ -41,4 +41,5 @@ class Customer(Record):
         indexes = [
             models.Index(fields=["org", "created_at", "id"], name="customer_by_creation"),
             models.Index(fields=["org", "phone"], name="customer_by_phone"),
+            models.Index(fields=["org"], condition=~models.Q(tags=[]), name="customer_tagged"),
         ]

@@ -16,7 +16,8 @@ def list_customers(*, query: str = "") -> QuerySet[Customer]:
 
 
 def list_frequent_tags() -> list[str]:
-    tags = Customer.objects.annotate(tag=Func("tags", function="unnest", output_field=CharField()))
+    tagged_customers = Customer.objects.exclude(tags=[])
+    tags = tagged_customers.annotate(tag=Func("tags", function="unnest", output_field=CharField()))
     by_frequency = tags.values("tag").annotate(row_count=Count("*")).order_by("-row_count", "tag")
     return [row["tag"] for row in by_frequency[:MAX_FREQUENT_TAG_COUNT]]
 

@@ -26,6 +26,8 @@ def list_review_queue(*, member: Membership) -> QuerySet[AiDraft]:
     )
     return (
         list_reviewable_drafts(member=member)
+        # True for every pending draft. It lets the join use a partial index.
+        .filter(conversation__has_pending_draft=True)
         .annotate(sort_key=_build_sort_key())
         .prefetch_related(
             Prefetch("conversation", list_conversations()),
