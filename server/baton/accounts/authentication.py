@@ -1,7 +1,9 @@
 from typing import cast
 
+from django.utils.functional import SimpleLazyObject
 from rest_framework.authentication import TokenAuthentication
 from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 
 from baton.accounts.models import SessionToken, User
@@ -15,7 +17,15 @@ class SessionTokenAuthentication(TokenAuthentication):
         session = authenticate_session_token(token=key)
         if session is None:
             raise AuthenticationFailed("The session token is invalid, expired or revoked.")
-        return session.user, session
+        # Most requests need only `session.user_id`.
+        return cast(User, SimpleLazyObject(lambda: session.user)), session
+
+
+class HasSessionToken(BasePermission):
+    """Unlike IsAuthenticated, does not load the user."""
+
+    def has_permission(self, request: Request, view: object) -> bool:
+        return isinstance(request.auth, SessionToken)
 
 
 def get_session_token(request: Request) -> SessionToken:

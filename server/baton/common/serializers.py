@@ -1,3 +1,5 @@
+from datetime import UTC, tzinfo
+from functools import cache
 from typing import Any
 
 from rest_framework import serializers
@@ -10,6 +12,18 @@ class Serializer(serializers.Serializer[Any]):
         serializer = cls(data=data, partial=partial)
         serializer.is_valid(raise_exception=True)
         return dict(serializer.validated_data)
+
+    @classmethod
+    def serialize_row(cls, row: object) -> dict[str, Any]:
+        """Return `cls(row).data`, without constructing every field again."""
+        return _get_shared_serializer(cls).to_representation(row)
+
+
+class UtcDateTimeField(serializers.DateTimeField):
+    """Skips the look-up of the current time zone, which is slower than formatting the value."""
+
+    def default_timezone(self) -> tzinfo:
+        return UTC
 
 
 class ErrorSerializer(Serializer):
@@ -29,6 +43,12 @@ class ErrorSerializer(Serializer):
 class HealthSerializer(Serializer):
     database = serializers.BooleanField()
     redis = serializers.BooleanField()
+
+
+@cache
+def _get_shared_serializer(serializer_class: type[Serializer]) -> Serializer:
+    """Threads can share the instance, because it has no row, input or context."""
+    return serializer_class()
 
 
 def _build_field_map(help_text: str) -> serializers.DictField:

@@ -212,7 +212,7 @@ DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default=f"Baton <baton@{_public_host}
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["baton.accounts.authentication.SessionTokenAuthentication"],
-    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PERMISSION_CLASSES": ["baton.accounts.authentication.HasSessionToken"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_PARSER_CLASSES": ["baton.common.parsers.JSONParser"],
     "DEFAULT_PAGINATION_CLASS": "baton.common.pagination.CursorPagination",

@@ -1,5 +1,7 @@
 """The structured parts of a message."""
 
+from typing import Any
+
 from rest_framework import serializers
 
 from baton.common.serializers import Serializer
@@ -78,6 +80,10 @@ class MessageContentSerializer(Serializer):
     is_from_business_app = serializers.BooleanField(
         required=False, help_text="Sent from the WhatsApp Business app, so `author_id` is null."
     )
+
+    def to_representation(self, instance: dict[str, Any]) -> dict[str, Any]:
+        # Most messages have no content, and DRF raises two exceptions for each absent key.
+        return super().to_representation(instance) if instance else {}
 
 
 class QuotedMessageSerializer(Serializer):

@@ -1,9 +1,10 @@
+from collections.abc import Sequence
 from itertools import takewhile
 from operator import attrgetter
 from uuid import UUID
 
 from django.db import connection
-from django.db.models import Count, Exists, F, Q, QuerySet
+from django.db.models import Count, Exists, F, Q, QuerySet, prefetch_related_objects
 
 from baton.attachments.models import Attachment
 from baton.conversations.choices import (
@@ -23,6 +24,7 @@ from baton.conversations.models import (
 )
 from baton.organizations.models import Membership
 
+MESSAGE_RELATIONS = ("attachment", "quoted_message")
 MAX_UNANSWERED_MESSAGE_COUNT = 20
 KINDS_WITHOUT_QUESTION = [MessageKind.DELETED, MessageKind.NUMBER_CHANGE]
 
@@ -80,7 +82,14 @@ def require_conversation(*, conversation_id: UUID) -> None:
 
 
 def list_messages() -> QuerySet[Message]:
-    return Message.objects.select_related("attachment", "quoted_message")
+    return Message.objects.select_related(*MESSAGE_RELATIONS)
+
+
+def load_message_relations(messages: Sequence[Message]) -> None:
+    """Most pages have no file or quotation. For those this is faster than compiling the joins."""
+    for relation in MESSAGE_RELATIONS:
+        referring = [message for message in messages if getattr(message, f"{relation}_id")]
+        prefetch_related_objects(referring, relation)
 
 
 def get_readable_attachment(*, attachment_id: UUID, member: Membership) -> Attachment:
@@ -92,8 +101,11 @@ def get_readable_attachment(*, attachment_id: UUID, member: Membership) -> Attac
 def filter_messages(
     *, conversation_id: UUID, until_id: UUID | None = None, after_id: UUID | None = None
 ) -> QuerySet[Message]:
-    """Return a thread's messages, newest first, or oldest first with `after_id`."""
-    thread = list_messages().filter(conversation_id=conversation_id)
+    """Return a thread's messages, newest first, or oldest first with `after_id`.
+
+    Pass each page to `load_message_relations`.
+    """
+    thread = Message.objects.filter(conversation_id=conversation_id)
     messages = thread
     if until_id is not None:
         sent_at = thread.get(id=until_id).created_at

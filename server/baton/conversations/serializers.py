@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from baton.attachments.serializers import AttachmentSerializer
-from baton.common.serializers import Serializer
+from baton.common.serializers import Serializer, UtcDateTimeField
 from baton.conversations.choices import (
     AuthorKind,
     ChannelKind,
@@ -30,7 +30,7 @@ from baton.conversations.reply_window import get_reply_window_expiry
 from baton.organizations.serializers import RecordSerializer
 
 
-class ReplyWindowExpiryField(serializers.DateTimeField):
+class ReplyWindowExpiryField(UtcDateTimeField):
     def get_attribute(self, instance: Any) -> Any:
         return get_reply_window_expiry(instance, instance.channel_kind)
 
@@ -47,9 +47,9 @@ class ConversationSerializer(RecordSerializer):
     unread_count = serializers.IntegerField()
     has_pending_draft = serializers.BooleanField()
     handoff_reason = serializers.ChoiceField(HandoffReason.values, allow_null=True)
-    waiting_since = serializers.DateTimeField(allow_null=True)
-    last_customer_message_at = serializers.DateTimeField(allow_null=True)
-    last_message_at = serializers.DateTimeField()
+    waiting_since = UtcDateTimeField(allow_null=True)
+    last_customer_message_at = UtcDateTimeField(allow_null=True)
+    last_message_at = UtcDateTimeField()
     last_message_preview = serializers.CharField()
     last_message_kind = serializers.ChoiceField(MessageKind.values)
     last_message_author_kind = serializers.ChoiceField(AuthorKind.values)
@@ -117,7 +117,7 @@ class MessageSerializer(RecordSerializer):
     content = MessageContentSerializer()
     quoted_message = QuotedMessageSerializer(allow_null=True)
     reactions = ReactionSerializer(many=True, source="visible_reactions")
-    edited_at = serializers.DateTimeField(allow_null=True)
+    edited_at = UtcDateTimeField(allow_null=True)
     media_state = serializers.ChoiceField(
         MediaState.values, allow_null=True, help_text="Null unless the file needs a download."
     )
@@ -158,7 +158,7 @@ class DraftSerializer(RecordSerializer):
     )
     rejection_reason = serializers.ChoiceField(RejectionReason.values, allow_null=True)
     reviewed_by = serializers.UUIDField(source="reviewed_by_id", allow_null=True)
-    reviewed_at = serializers.DateTimeField(allow_null=True)
+    reviewed_at = UtcDateTimeField(allow_null=True)
 
 
 class DraftQuerySerializer(Serializer):
@@ -180,4 +180,4 @@ class ModeChangeSerializer(RecordSerializer):
     to_mode = serializers.ChoiceField(Mode.values)
     by_member = serializers.UUIDField(source="by_member_id", allow_null=True)
     reason = serializers.ChoiceField([*ModeChangeReason.values, *HandoffReason.values])
-    at = serializers.DateTimeField(source="created_at")
+    at = UtcDateTimeField(source="created_at")

@@ -16,6 +16,7 @@ from rest_framework.viewsets import GenericViewSet
 
 from baton.accounts.authentication import get_session_token
 from baton.common.schema import ApiSchema
+from baton.common.serializers import Serializer
 from baton.organizations.context import open_user_context
 from baton.organizations.models import Membership
 from baton.organizations.selectors import get_active_membership
@@ -31,6 +32,7 @@ class ContextViewSet(GenericViewSet[Any]):
     # Runs the request in one database context. An error response rolls its transaction back.
     # (A docstring here would become the OpenAPI description of every subclass.)
 
+    serializer_class: type[Serializer]
     lookup_value_converter = "uuid"
     _has_context = False
 
@@ -48,11 +50,11 @@ class ContextViewSet(GenericViewSet[Any]):
         return super().handle_exception(exc)
 
     def render_row(self, row: object, status: int = 200) -> Response:
-        return Response(self.get_serializer(row).data, status=status)
+        return Response(self.serializer_class.serialize_row(row), status=status)
 
     def render_page(self, queryset: QuerySet[Any]) -> Response:
-        page = self.paginate_queryset(queryset)
-        return self.get_paginated_response(self.get_serializer(page, many=True).data)
+        page = self.paginate_queryset(queryset) or []
+        return self.get_paginated_response(list(map(self.serializer_class.serialize_row, page)))
 
 
 class OrganizationSchema(ApiSchema):

@@ -12,7 +12,8 @@ class OrganizationFieldsForm(forms.Form):
         help_text="Used for phone numbers that are typed without a country code.",
     )
     time_zone = forms.ChoiceField(
-        choices=locales.get_time_zone_choices, help_text="Used for dates in reports and on these pages."
+        choices=locales.get_time_zone_choices,
+        help_text="Used for dates in reports and on these pages.",
     )
     currency = forms.ChoiceField(
         choices=locales.get_currency_choices,

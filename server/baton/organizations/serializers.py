@@ -1,8 +1,11 @@
+from functools import cached_property
+from typing import Any
+
 from drf_spectacular.utils import extend_schema_field, extend_schema_serializer
 from rest_framework import serializers
 
-from baton.common.serializers import Serializer
-from baton.organizations.models import Membership, Role
+from baton.common.serializers import Serializer, UtcDateTimeField
+from baton.organizations.models import Membership, Record, Role
 from baton.organizations.permissions import ROLE_PERMISSIONS, Permission
 
 
@@ -10,7 +13,21 @@ class RecordSerializer(Serializer):
     id = serializers.UUIDField()
     org_id = serializers.UUIDField()
     revision = serializers.IntegerField()
-    created_at = serializers.DateTimeField()
+    created_at = UtcDateTimeField()
+
+    def to_representation(self, instance: Record) -> dict[str, Any]:
+        """Read columns directly: DRF's attribute look-up is half the time to serialize a page."""
+        columns = vars(instance)
+        row = {}
+        for name, field in self._named_fields:
+            source = field.source
+            value = columns[source] if source in columns else field.get_attribute(instance)
+            row[name] = None if value is None else field.to_representation(value)
+        return row
+
+    @cached_property
+    def _named_fields(self) -> list[tuple[str, Any]]:
+        return [(name, field) for name, field in self.fields.items() if not field.write_only]
 
 
 class MemberSerializer(RecordSerializer):

@@ -16,6 +16,9 @@ from baton.realtime.payloads import EventPayload, build_event_payloads
 
 logger = logging.getLogger(__name__)
 
+# One read costs about as much as one write, so under load each read must serve several writes.
+READ_INTERVAL_SECONDS = 0.03
+
 EventHandler = Callable[[str, list[EventPayload]], Awaitable[None]]
 
 
@@ -66,6 +69,7 @@ class EventReader:
                 await self._dispatch_next_page(org_id, subscription)
             except Exception:
                 logger.exception("Reading events failed for org_id=%s", org_id)
+            await asyncio.sleep(READ_INTERVAL_SECONDS)
 
     async def _dispatch_next_page(self, org_id: str, subscription: Subscription) -> None:
         payloads, latest_sequence = await run_in_organization(

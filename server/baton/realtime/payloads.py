@@ -21,11 +21,9 @@ def build_event_payloads(events: list[Event]) -> list[EventPayload]:
         row_ids[RESOURCE_BY_EVENT_TYPE[event.type]].add(event.row_id)
 
     rows = {
-        row["id"]: row
+        str(row.id): resource.serializer_class.serialize_row(row)
         for resource, ids in row_ids.items()
-        for row in resource.serializer_class(
-            resource.list_rows().filter(id__in=ids).order_by(), many=True
-        ).data
+        for row in resource.list_rows().filter(id__in=ids).order_by()
     }
     return [
         EventPayload(

@@ -67,7 +67,10 @@ def _load_visitor_messages(message_ids: set[str]) -> dict[str, tuple[str, dict[s
     """Return the room and the visitor's shape of each web chat message, by message id."""
     messages = list_messages().filter(id__in=message_ids, channel__kind=ChannelKind.WEB)
     return {
-        str(message.id): (_get_room(message.conversation), VisitorMessageSerializer(message).data)
+        str(message.id): (
+            _get_room(message.conversation),
+            VisitorMessageSerializer.serialize_row(message),
+        )
         for message in messages.select_related("conversation")
     }
 

@@ -24,9 +24,7 @@ def create_session_token(*, user: User, device_name: str = "") -> str:
 def authenticate_session_token(*, token: str) -> SessionToken | None:
     """Return the valid session for `token`, and restart its idle timeout."""
     try:
-        session = (
-            list_valid_session_tokens().select_related("user").get(token_hash=hash_token(token))
-        )
+        session = list_valid_session_tokens().get(token_hash=hash_token(token))
     except SessionToken.DoesNotExist:
         return None
     now = timezone.now()

@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from typing import Any
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
@@ -6,7 +7,11 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from baton.conversations.selectors import filter_messages, require_conversation
+from baton.conversations.selectors import (
+    filter_messages,
+    load_message_relations,
+    require_conversation,
+)
 from baton.conversations.serializers import (
     MessageQuerySerializer,
     MessageSerializer,
@@ -20,11 +25,18 @@ from baton.organizations.api import OrganizationViewSet
 class MessageViewSet(OrganizationViewSet):
     serializer_class = MessageSerializer
 
+    def paginate_queryset(self, queryset: Any) -> list[Any]:
+        page = super().paginate_queryset(queryset) or []
+        load_message_relations(page)
+        return page
+
     @extend_schema(parameters=[MessageQuerySerializer])
     def list(self, request: Request) -> Response:
         query = MessageQuerySerializer.parse_input(request.query_params)
-        require_conversation(conversation_id=query["conversation_id"])
-        return self.render_page(filter_messages(**query))
+        response = self.render_page(filter_messages(**query))
+        if not response.data["results"]:
+            require_conversation(conversation_id=query["conversation_id"])
+        return response
 
     @extend_schema(request=SendMessageSerializer)
     def create(self, request: Request) -> Response:
