@@ -1,7 +1,9 @@
 """The period after a customer's message in which a channel accepts free-form replies."""
 
 from datetime import datetime, timedelta
+from uuid import UUID
 
+from django.db.models import Max
 from django.utils import timezone
 
 from baton.conversations.choices import ChannelKind
@@ -22,3 +24,10 @@ def get_reply_window_expiry(conversation: Conversation, channel_kind: str) -> da
 def is_reply_window_open(conversation: Conversation) -> bool:
     expiry = get_reply_window_expiry(conversation, conversation.channel.kind)
     return expiry is None or timezone.now() <= expiry
+
+
+def find_window_start(*, channel_id: UUID, customer_id: UUID) -> datetime | None:
+    """Return when the customer last wrote to the channel. Closing a conversation ends no window."""
+    conversations = Conversation.objects.filter(channel_id=channel_id, customer_id=customer_id)
+    start: datetime | None = conversations.aggregate(start=Max("last_customer_message_at"))["start"]
+    return start

@@ -1,5 +1,6 @@
 from dataclasses import dataclass, field, replace
 from datetime import datetime, timedelta
+from functools import partial
 from typing import Any
 from uuid import UUID
 
@@ -19,6 +20,7 @@ from baton.conversations.choices import (
 )
 from baton.conversations.events import ConversationEvent, MessageEvent
 from baton.conversations.models import ECHO_CONTENT_KEY, Channel, Conversation, Message
+from baton.conversations.reply_window import find_window_start
 from baton.conversations.services.updates import (
     NO_DRAFT_SCHEDULE,
     build_draft_schedule,
@@ -115,7 +117,12 @@ def lock_or_create_open_conversation(*, channel: Channel, customer_id: UUID) -> 
         channel=channel,
         customer_id=customer_id,
         status=ConversationStatus.OPEN,
-        defaults={"mode": channel.default_mode},
+        defaults={
+            "mode": channel.default_mode,
+            "last_customer_message_at": partial(
+                find_window_start, channel_id=channel.id, customer_id=customer_id
+            ),
+        },
     )
     conversation.channel = channel
     if is_new:

@@ -5,6 +5,7 @@ from django.db import IntegrityError, transaction
 from baton.conversations.backends import get_channel_backend
 from baton.conversations.choices import ConversationStatus
 from baton.conversations.errors import OpenConversationExistsError
+from baton.conversations.reply_window import find_window_start
 from baton.conversations.selectors import lock_conversation
 from baton.conversations.services.modes import schedule_missing_draft
 from baton.conversations.services.updates import (
@@ -36,8 +37,13 @@ def reopen_conversation(*, conversation_id: UUID) -> None:
     conversation = lock_conversation(conversation_id=conversation_id)
     if conversation.status == ConversationStatus.OPEN:
         return
+    window_start = find_window_start(
+        channel_id=conversation.channel_id, customer_id=conversation.customer_id
+    )
     try:
-        update_conversation(conversation, status=ConversationStatus.OPEN)
+        update_conversation(
+            conversation, status=ConversationStatus.OPEN, last_customer_message_at=window_start
+        )
     except IntegrityError as error:
         raise OpenConversationExistsError(
             f"Customer {conversation.customer_id} already has an open conversation on this channel."

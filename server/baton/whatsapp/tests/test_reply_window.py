@@ -6,11 +6,11 @@ from django.utils.dateparse import parse_datetime
 
 from baton.assistant.tasks import reply_to_conversation
 from baton.conversations.choices import Mode
-from baton.conversations.models import Message
+from baton.conversations.models import Conversation, Message
 from baton.conversations.reply_window import is_reply_window_open
 from baton.conversations.tests.helpers import post_message
 from baton.whatsapp.tests.fake_graph import run_delivery, send_reply
-from baton.whatsapp.tests.webhooks import build_text, post_items
+from baton.whatsapp.tests.webhooks import build_echo, build_text, post_echo, post_items
 from tests.factories import AiDraftFactory
 
 
@@ -25,6 +25,25 @@ def test_window_counts_from_newest_timestamp(number):
     states = [is_reply_window_open(post_items(number, item).conversation) for item in items]
 
     assert states == [False, True, True]
+
+
+def test_window_stays_open_in_conversation_that_echo_starts(number, agent_client, conversation):
+    agent_client.post(f"/conversations/{conversation.id}/close")
+
+    post_echo(number, build_echo("One more thing"))
+
+    assert is_reply_window_open(Conversation.objects.exclude(id=conversation.id).get())
+
+
+def test_reopened_conversation_has_window_of_later_one(number, agent_client):
+    earlier = post_items(number, build_text(age=timedelta(days=3))).conversation
+    agent_client.post(f"/conversations/{earlier.id}/close")
+    agent_client.post(f"/conversations/{post_items(number, build_text()).conversation_id}/close")
+
+    agent_client.post(f"/conversations/{earlier.id}/reopen")
+
+    earlier.refresh_from_db()
+    assert is_reply_window_open(earlier)
 
 
 def test_late_message_shows_its_own_time(number, conversation):
