@@ -69,11 +69,16 @@ export function Timeline({
       draft,
       firstUnreadId
     );
-    return lastItemKey
-      ? allItems.slice(0, allItems.findIndex(item => item.key === lastItemKey) + 1)
-      : allItems;
+    // FlashList anchors its scroll offset to the first visible item. An older page can remove the
+    // leading day separator, and without that anchor the list would jump to its top and stop loading.
+    const startIndex = messages.hasMore ? 1 : 0;
+    const endIndex = lastItemKey
+      ? allItems.findIndex(item => item.key === lastItemKey) + 1
+      : allItems.length;
+    return allItems.slice(startIndex, endIndex);
   }, [
     messages.rows,
+    messages.hasMore,
     oldestTime,
     lastItemKey,
     modeChanges.rows,
