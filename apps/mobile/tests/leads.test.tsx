@@ -150,6 +150,7 @@ it("fills in a lead that is created from a thread with the customer's details", 
     email: customer.email,
     source: 'whatsapp',
     customer_id: customer.id,
+    client_id: expect.any(String),
   });
 });
 

@@ -31,6 +31,10 @@ async function typeNote(text = NOTE_BODY) {
   await fillField('Internal note', text);
 }
 
+function countClientIds() {
+  return new Set(server.listRequests('POST /notes').map(({ body }) => body.client_id)).size;
+}
+
 it.each(['training', 'automation', 'human'])('adds a note from the menu in %s mode', async mode => {
   await openThread(mode);
 
@@ -66,6 +70,32 @@ it('keeps the text of a note that fails to save', async () => {
   await pressButton('Save note');
 
   expect(screen.getByLabelText('Internal note')).toHaveDisplayValue(NOTE_BODY);
+});
+
+it.each([
+  ['reuses the client_id of a failed save for the same text', NOTE_BODY, 1],
+  ['replaces the client_id of a failed save for edited text', 'floor price 700', 2],
+])('%s', async (_name, secondText, expectedCount) => {
+  await typeNote();
+  server.failure = new HttpFailure(null);
+  await pressButton('Save note');
+  server.failure = null;
+
+  await fillField('Internal note', secondText);
+  await pressButton('Save note');
+
+  expect(server.listRows('notes')).toMatchObject([{ client_id: expect.any(String) }]);
+  expect(countClientIds()).toBe(expectedCount);
+});
+
+it('gives a second note with the same text its own client_id', async () => {
+  await typeNote();
+  await pressButton('Save note');
+
+  await fillField('Internal note', NOTE_BODY);
+  await pressButton('Save note');
+
+  expect(countClientIds()).toBe(2);
 });
 
 it('refuses a note of 2,001 characters', async () => {

@@ -126,6 +126,7 @@ it('saves the chosen due time, assignee and customer', async () => {
       due_at: DateTime.local(2027, 1, 11, 9).toISO(),
       assignee_id: colleague.id,
       customer_id: customer.id,
+      client_id: expect.any(String),
     },
   ]);
 });

@@ -15,8 +15,12 @@ class Task(Record):
     created_by = models.ForeignKey(Membership, models.RESTRICT, related_name="+", db_index=False)
     # Equals `due_at` until that time has been handled, and is null afterwards.
     notification_due_at = models.DateTimeField(null=True)
+    client_id = models.UUIDField(null=True, help_text="The idempotency key of its creation")
 
     class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["org", "client_id"], name="task_unique_client_id")
+        ]
         indexes = [
             models.Index(fields=["org", "created_at", "id"], name="task_by_creation"),
             models.Index(fields=["assignee", "done", "created_at", "id"], name="task_by_assignee"),

@@ -3,7 +3,7 @@ from rest_framework.fields import empty
 
 from baton.common.serializers import Serializer
 from baton.customer_tasks.models import MAX_TITLE_LENGTH
-from baton.organizations.serializers import RecordSerializer
+from baton.organizations.serializers import IdempotentRequestSerializer, RecordSerializer
 
 
 class TaskSerializer(RecordSerializer):
@@ -22,6 +22,10 @@ class TaskFieldsSerializer(Serializer):
     assignee_id = serializers.UUIDField(required=False, help_text="Defaults to the caller.")
     customer_id = serializers.UUIDField(required=False, allow_null=True)
     done = serializers.BooleanField(required=False)
+
+
+class NewTaskSerializer(TaskFieldsSerializer, IdempotentRequestSerializer):
+    pass
 
 
 class OptionalBooleanField(serializers.BooleanField):

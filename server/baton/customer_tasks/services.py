@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from baton.common.identifiers import generate_id
 from baton.customer_tasks.events import TaskEvent
 from baton.customer_tasks.models import Task
 from baton.customers.selectors import require_customer
@@ -25,14 +26,18 @@ class TaskFields(TypedDict, total=False):
 
 
 @transaction.atomic
-def create_task(*, member: Membership, **fields: Unpack[TaskFields]) -> Task:
-    """`assignee_id` defaults to `member`."""
+def create_task(
+    *, member: Membership, client_id: UUID | None = None, **fields: Unpack[TaskFields]
+) -> Task:
+    """Create a task once per `client_id`. `assignee_id` defaults to `member`."""
     _validate_references(fields)
     fields.setdefault("assignee_id", member.id)
-    task = Task.objects.create(
-        org_id=member.org_id, created_by=member, notification_due_at=fields.get("due_at"), **fields
+    values = {"created_by": member, "notification_due_at": fields.get("due_at"), **fields}
+    task, is_created = Task.objects.get_or_create(
+        org_id=member.org_id, client_id=client_id or generate_id(), defaults=values
     )
-    record_event(TaskEvent.NEW, task.id)
+    if is_created:
+        record_event(TaskEvent.NEW, task.id)
     return task
 
 

@@ -7,6 +7,7 @@ from rest_framework.response import Response
 
 from baton.customer_tasks.selectors import get_task, list_tasks
 from baton.customer_tasks.serializers import (
+    NewTaskSerializer,
     TaskFieldsSerializer,
     TaskQuerySerializer,
     TaskSerializer,
@@ -25,9 +26,9 @@ class TaskViewSet(OrganizationViewSet):
     def retrieve(self, request: Request, pk: UUID) -> Response:
         return self.render_row(get_task(task_id=pk))
 
-    @extend_schema(request=TaskFieldsSerializer)
+    @extend_schema(request=NewTaskSerializer)
     def create(self, request: Request) -> Response:
-        task = create_task(member=self.member, **TaskFieldsSerializer.parse_input(request.data))
+        task = create_task(member=self.member, **NewTaskSerializer.parse_input(request.data))
         return self.render_row(get_task(task_id=task.id), HTTPStatus.CREATED)
 
     @extend_schema(request=TaskFieldsSerializer)

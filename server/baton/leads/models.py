@@ -37,8 +37,12 @@ class Lead(Record):
     closed_at = models.DateTimeField(null=True)
     stage_before_closing = models.CharField(max_length=16, choices=LeadStage, default=LeadStage.NEW)
     search_text = build_contact_search_field()
+    client_id = models.UUIDField(null=True, help_text="The idempotency key of its creation")
 
     class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["org", "client_id"], name="lead_unique_client_id")
+        ]
         indexes = [
             models.Index(fields=["org", "created_at", "id"], name="lead_by_creation"),
             models.Index(fields=["org", "stage", "created_at", "id"], name="lead_by_stage"),

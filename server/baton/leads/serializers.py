@@ -4,7 +4,7 @@ from baton.common.serializers import Serializer
 from baton.customers.serializers import ContactFieldsSerializer, ContactQuerySerializer
 from baton.leads.amounts import MAX_TYPED_AMOUNT_LENGTH
 from baton.leads.models import MAX_VALUE_CENTS, LeadSource, LeadStage
-from baton.organizations.serializers import RecordSerializer
+from baton.organizations.serializers import IdempotentRequestSerializer, RecordSerializer
 
 
 class LeadSerializer(RecordSerializer):
@@ -36,6 +36,10 @@ class LeadFieldsSerializer(ContactFieldsSerializer):
     )
     owner_id = serializers.UUIDField(required=False, help_text="Defaults to the caller.")
     customer_id = serializers.UUIDField(required=False, allow_null=True)
+
+
+class NewLeadSerializer(LeadFieldsSerializer, IdempotentRequestSerializer):
+    pass
 
 
 class LeadQuerySerializer(ContactQuerySerializer):

@@ -4,6 +4,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from baton.common.identifiers import generate_id
 from baton.customers.selectors import require_customer
 from baton.customers.services import find_or_create_customer
 from baton.events.services import record_event
@@ -17,12 +18,17 @@ from baton.organizations.selectors import get_assignable_member, get_current_org
 
 
 @transaction.atomic
-def create_lead(*, member: Membership, **fields: Unpack[LeadFields]) -> Lead:
-    """`owner_id` defaults to `member`."""
+def create_lead(
+    *, member: Membership, client_id: UUID | None = None, **fields: Unpack[LeadFields]
+) -> Lead:
+    """Create a lead once per `client_id`. `owner_id` defaults to `member`."""
     require_permission(member, Permission.MANAGE_LEADS)
     values = {"owner_id": member.id} | _build_column_values(fields)
-    lead = Lead.objects.create(org_id=member.org_id, **values)
-    record_event(LeadEvent.NEW, lead.id)
+    lead, is_created = Lead.objects.get_or_create(
+        org_id=member.org_id, client_id=client_id or generate_id(), defaults=values
+    )
+    if is_created:
+        record_event(LeadEvent.NEW, lead.id)
     return lead
 
 

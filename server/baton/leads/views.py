@@ -12,6 +12,7 @@ from baton.leads.serializers import (
     LeadQuerySerializer,
     LeadSerializer,
     LeadSummarySerializer,
+    NewLeadSerializer,
 )
 from baton.organizations.api import OrganizationViewSet
 
@@ -33,9 +34,9 @@ class LeadViewSet(OrganizationViewSet):
         """Count the leads in each stage, and total their values."""
         return Response(LeadSummarySerializer(selectors.summarize_leads()).data)
 
-    @extend_schema(request=LeadFieldsSerializer)
+    @extend_schema(request=NewLeadSerializer)
     def create(self, request: Request) -> Response:
-        data = LeadFieldsSerializer.parse_input(request.data)
+        data = NewLeadSerializer.parse_input(request.data)
         lead = services.create_lead(member=self.member, **data)
         return self.render_row(selectors.get_lead(lead_id=lead.id), HTTPStatus.CREATED)
 

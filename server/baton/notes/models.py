@@ -14,8 +14,12 @@ class Note(Record):
     conversation = models.ForeignKey(Conversation, models.CASCADE, null=True, related_name="+")
     author = models.ForeignKey(Membership, models.RESTRICT, related_name="+", db_index=False)
     body = models.CharField(max_length=MAX_NOTE_LENGTH)
+    client_id = models.UUIDField(null=True, help_text="The idempotency key of its creation")
 
     class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["org", "client_id"], name="note_unique_client_id")
+        ]
         indexes = [
             models.Index(fields=["org", "created_at", "id"], name="note_by_creation"),
             models.Index(fields=["customer", "created_at", "id"], name="note_by_customer"),

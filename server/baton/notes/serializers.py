@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from baton.common.serializers import Serializer
 from baton.notes.models import MAX_NOTE_LENGTH
-from baton.organizations.serializers import RecordSerializer
+from baton.organizations.serializers import IdempotentRequestSerializer, RecordSerializer
 
 
 class NoteSerializer(RecordSerializer):
@@ -12,7 +12,7 @@ class NoteSerializer(RecordSerializer):
     body = serializers.CharField()
 
 
-class NoteFieldsSerializer(Serializer):
+class NoteFieldsSerializer(IdempotentRequestSerializer):
     customer_id = serializers.UUIDField()
     conversation_id = serializers.UUIDField(required=False, allow_null=True)
     body = serializers.CharField(max_length=MAX_NOTE_LENGTH)

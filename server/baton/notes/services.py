@@ -3,6 +3,7 @@ from uuid import UUID
 from django.core.exceptions import ValidationError
 from django.db import transaction
 
+from baton.common.identifiers import generate_id
 from baton.conversations.selectors import get_conversation
 from baton.customers.selectors import get_customer
 from baton.events.services import record_event
@@ -14,18 +15,25 @@ from baton.organizations.permissions import Permission, require_permission
 
 @transaction.atomic
 def create_note(
-    *, member: Membership, customer_id: UUID, body: str, conversation_id: UUID | None = None
+    *,
+    member: Membership,
+    customer_id: UUID,
+    body: str,
+    conversation_id: UUID | None = None,
+    client_id: UUID | None = None,
 ) -> Note:
-    """Add a note. The conversation's mode, status and reply window do not restrict it."""
+    """Add a note once per `client_id`, whatever the conversation's mode, status and window."""
     customer = get_customer(customer_id=customer_id)
     conversation = get_conversation(conversation_id=conversation_id) if conversation_id else None
     if conversation is not None and conversation.customer_id != customer_id:
         message = f"Conversation {conversation_id} does not belong to customer {customer_id}."
         raise ValidationError({"conversation_id": message})
-    note = Note.objects.create(
-        org_id=member.org_id, customer=customer, conversation=conversation, author=member, body=body
+    values = {"customer": customer, "conversation": conversation, "author": member, "body": body}
+    note, is_created = Note.objects.get_or_create(
+        org_id=member.org_id, client_id=client_id or generate_id(), defaults=values
     )
-    record_event(NoteEvent.NEW, note.id)
+    if is_created:
+        record_event(NoteEvent.NEW, note.id)
     return note
 
 

@@ -30,6 +30,12 @@ class RecordSerializer(Serializer):
         return [(name, field) for name, field in self.fields.items() if not field.write_only]
 
 
+class IdempotentRequestSerializer(Serializer):
+    client_id = serializers.UUIDField(
+        required=False, help_text="A request that repeats it returns the row of the first."
+    )
+
+
 class MemberSerializer(RecordSerializer):
     user_id = serializers.UUIDField()
     role = serializers.ChoiceField(Role.choices)

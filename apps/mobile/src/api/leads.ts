@@ -1,7 +1,7 @@
 import type {
   Lead,
-  LeadFieldsRequest,
   LeadSummary,
+  NewLeadRequest,
   operations,
   PatchedLeadFieldsRequest,
 } from '@baton/contracts';
@@ -27,7 +27,7 @@ export function fetchLead(api: ApiClient, id: string): Promise<Lead> {
   return getJson(api, `/leads/${id}`);
 }
 
-export function createLead(api: ApiClient, fields: LeadFieldsRequest): Promise<Lead> {
+export function createLead(api: ApiClient, fields: NewLeadRequest): Promise<Lead> {
   return postJson(api, '/leads', fields);
 }
 

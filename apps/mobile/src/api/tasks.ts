@@ -1,4 +1,4 @@
-import type { PatchedTaskFieldsRequest, Task, TaskFieldsRequest } from '@baton/contracts';
+import type { NewTaskRequest, PatchedTaskFieldsRequest, Task } from '@baton/contracts';
 
 import { type ApiClient, getJson, patchJson, postJson } from './client';
 import { fetchAllRows, fetchPage, type Page } from './pages';
@@ -19,7 +19,7 @@ export function fetchTask(api: ApiClient, id: string): Promise<Task> {
   return getJson(api, `/tasks/${id}`);
 }
 
-export function createTask(api: ApiClient, fields: TaskFieldsRequest): Promise<Task> {
+export function createTask(api: ApiClient, fields: NewTaskRequest): Promise<Task> {
   return postJson(api, '/tasks', fields);
 }
 

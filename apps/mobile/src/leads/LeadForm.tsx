@@ -13,6 +13,7 @@ import { validateOptionalEmail, validateText } from '../session/formFields';
 import { FormLayout } from '../session/FormLayout';
 import { MemberField } from '../session/MemberField';
 import { useMembership, useSession } from '../session/sessionContext';
+import { useIdempotentRequest } from '../session/useIdempotentRequest';
 import { useRowDeletion } from '../session/useRowDeletion';
 import { mergeRows } from '../state/store';
 import { ChipField } from '../ui/FieldGroup';
@@ -35,6 +36,7 @@ export function LeadForm({ lead, customer }: LeadFormProps): ReactNode {
   const { t } = useTranslation();
   const { api, store } = useSession();
   const membership = useMembership();
+  const createLeadOnce = useIdempotentRequest(createLead);
   const confirmDeletion = useRowDeletion('leads', deleteLead);
   const form = useForm<LeadValues>({
     defaultValues: lead ? buildLeadValues(lead) : buildNewLeadValues(membership.id, customer),
@@ -46,7 +48,7 @@ export function LeadForm({ lead, customer }: LeadFormProps): ReactNode {
     values: LeadValues,
     changes: Partial<LeadValues>
   ): Promise<NavigationAction | undefined> {
-    const row = await (lead ? updateLead(api, lead.id, changes) : createLead(api, values));
+    const row = await (lead ? updateLead(api, lead.id, changes) : createLeadOnce(api, values));
     mergeRows(store, 'leads', [row]);
     return lead ? undefined : StackActions.replace('Lead', { leadId: row.id });
   }

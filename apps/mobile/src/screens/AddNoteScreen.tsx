@@ -9,6 +9,7 @@ import { MAX_NOTE_LENGTH } from '../rules/limits';
 import { validateText } from '../session/formFields';
 import { FormLayout } from '../session/FormLayout';
 import { useSession } from '../session/sessionContext';
+import { useIdempotentRequest } from '../session/useIdempotentRequest';
 import { mergeRows } from '../state/store';
 import { FormTextField } from '../ui/FormTextField';
 import { Notice } from '../ui/Notice';
@@ -17,13 +18,14 @@ import { Screen } from '../ui/Screen';
 export function AddNoteScreen({ route }: ScreenProps<'AddNote'>): ReactNode {
   const { t } = useTranslation();
   const { api, store } = useSession();
+  const createNoteOnce = useIdempotentRequest(createNote);
   const form = useForm({ defaultValues: { body: '' } });
   const limits = { maxLength: MAX_NOTE_LENGTH, blankMessage: t('notes.blank') };
 
   async function saveNote({ body }: { body: string }): Promise<void> {
     const { customerId, conversationId } = route.params;
     const fields = { customer_id: customerId, conversation_id: conversationId, body };
-    mergeRows(store, 'notes', [await createNote(api, fields)]);
+    mergeRows(store, 'notes', [await createNoteOnce(api, fields)]);
   }
 
   return (

@@ -12,6 +12,7 @@ import { validateText } from '../session/formFields';
 import { FormLayout } from '../session/FormLayout';
 import { MemberField } from '../session/MemberField';
 import { useCurrentMember, useSession } from '../session/sessionContext';
+import { useIdempotentRequest } from '../session/useIdempotentRequest';
 import { useRowDeletion } from '../session/useRowDeletion';
 import { mergeRows } from '../state/store';
 import { Card } from '../ui/Card';
@@ -35,6 +36,7 @@ export function TaskForm({ task, customerId }: TaskFormProps): ReactNode {
   const { t } = useTranslation();
   const { api, store } = useSession();
   const member = useCurrentMember();
+  const createTaskOnce = useIdempotentRequest(createTask);
   const confirmDeletion = useRowDeletion('tasks', deleteTask);
   const form = useForm<TaskValues>({
     defaultValues: {
@@ -51,7 +53,7 @@ export function TaskForm({ task, customerId }: TaskFormProps): ReactNode {
       : undefined;
 
   async function saveTask(values: TaskValues, changes: Partial<TaskValues>): Promise<void> {
-    const row = await (task ? updateTask(api, task.id, changes) : createTask(api, values));
+    const row = await (task ? updateTask(api, task.id, changes) : createTaskOnce(api, values));
     mergeRows(store, 'tasks', [row]);
     // The previous screen may not list this task, so nothing else would confirm the save.
     showToast(t('tasks.saved'));

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { createNote } from '../api/notes';
 import { MAX_NOTE_LENGTH } from '../rules/limits';
 import { useOrganizationState, useSession } from '../session/sessionContext';
+import { useIdempotentRequest } from '../session/useIdempotentRequest';
 import { useRowMutation } from '../session/useRowMutation';
 import { buildNoteKey, clearComposer, selectComposer, updateComposer } from '../state/composers';
 import { Text } from '../ui/Text';
@@ -76,9 +77,10 @@ function NoteComposer({ conversation }: { conversation: Conversation }): ReactNo
   const key = buildNoteKey(conversation.id);
   const body = useOrganizationState(state => selectComposer(state, key).text);
   const fields = { customer_id: conversation.customer_id, conversation_id: conversation.id, body };
+  const createNoteOnce = useIdempotentRequest(createNote);
   const save = useRowMutation(
     'notes',
-    api => createNote(api, fields),
+    api => createNoteOnce(api, fields),
     () => clearComposer(store, key, body)
   );
   return (
