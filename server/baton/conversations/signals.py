@@ -1,4 +1,4 @@
-"""Each signal is sent after commit. The row in its arguments is as the transaction left it."""
+"""Sent after commit unless stated otherwise. A row argument is as the transaction left it."""
 
 from django.dispatch import Signal
 
@@ -12,4 +12,7 @@ mode_changed = Signal()
 """Arguments: `mode_change`, whose `conversation` is loaded."""
 
 conversation_assigned = Signal()
-"""Arguments: `conversation`, and the member `assigned_by`."""
+"""Arguments: `conversation`, and the member `assigned_by`.
+
+Sent inside the transaction: no row stores `assigned_by`, so a crash after commit would lose it.
+"""

@@ -10,7 +10,6 @@ from baton.notifications.services.conversation_rules import (
     enqueue_event_processing,
     notify_assignee,
 )
-from baton.organizations.context import open_system_context
 from baton.organizations.models import Membership
 
 
@@ -23,5 +22,4 @@ def handle_event_recorded(org_id: UUID, **kwargs: Any) -> None:
 def handle_conversation_assigned(
     conversation: Conversation, assigned_by: Membership, **kwargs: Any
 ) -> None:
-    with open_system_context(conversation.org_id):
-        notify_assignee(conversation=conversation, assigned_by_id=assigned_by.id)
+    notify_assignee(conversation=conversation, assigned_by_id=assigned_by.id)

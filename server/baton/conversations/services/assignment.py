@@ -2,7 +2,6 @@ from uuid import UUID
 
 from django.db import transaction
 
-from baton.common.after_commit import send_signal
 from baton.conversations.selectors import lock_conversation
 from baton.conversations.services.updates import update_conversation
 from baton.conversations.signals import conversation_assigned
@@ -26,4 +25,4 @@ def assign_conversation(
         get_assignable_member(member_id=assignee_id, field_name="assignee_id")
 
     update_conversation(conversation, assignee_id=assignee_id)
-    send_signal(conversation_assigned, conversation=conversation, assigned_by=member)
+    conversation_assigned.send(sender=None, conversation=conversation, assigned_by=member)
