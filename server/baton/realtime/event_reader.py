@@ -75,11 +75,12 @@ class EventReader:
         payloads, latest_sequence = await run_in_organization(
             org_id, lambda: _read_page(subscription.sequence)
         )
+        # If a handler fails, the next poll repeats the page. A visitor cannot detect a gap.
+        for handler in self.handlers:
+            await handler(org_id, payloads)
         subscription.sequence = payloads[-1]["sequence"] if payloads else latest_sequence
         if subscription.sequence < latest_sequence:
             subscription.has_new_events.set()
-        for handler in self.handlers:
-            await handler(org_id, payloads)
 
 
 def _read_page(after: int) -> tuple[list[EventPayload], int]:
