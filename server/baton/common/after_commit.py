@@ -1,11 +1,14 @@
 """Side effects that follow a commit. A failure is logged, and never fails the committed write."""
 
 from datetime import datetime
+from functools import partial
 from typing import Any
 
 from celery import current_app
 from django.db import transaction
 from django.dispatch import Signal
+
+from baton.common.circuit_breaker import redis_breaker
 
 
 def enqueue_task(
@@ -15,9 +18,8 @@ def enqueue_task(
 
     Tasks are addressed by name because `tasks.py` imports the services that enqueue them.
     """
-    transaction.on_commit(
-        lambda: current_app.send_task(task_name, args, eta=eta, queue=queue), robust=True
-    )
+    send_task = partial(current_app.send_task, task_name, args, eta=eta, queue=queue)
+    transaction.on_commit(lambda: redis_breaker.call_unless_open(send_task), robust=True)
 
 
 def send_signal(signal: Signal, **arguments: Any) -> None:

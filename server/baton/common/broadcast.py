@@ -3,10 +3,13 @@
 import asyncio
 import threading
 from collections.abc import AsyncIterator
+from functools import partial
 from typing import Any
 
 from channels.layers import get_channel_layer
 from django.db import transaction
+
+from baton.common.circuit_breaker import redis_breaker
 
 GROUP_NAME = "broadcast"
 PUBLISH_TIMEOUT_SECONDS = 1
@@ -20,7 +23,8 @@ _thread_state = threading.local()
 
 def publish_broadcast(topic: str, **payload: Any) -> None:
     """Publish after commit. `payload` holds JSON types only."""
-    transaction.on_commit(lambda: _send_to_group({"topic": topic, **payload}), robust=True)
+    send_broadcast = partial(_send_to_group, {"topic": topic, **payload})
+    transaction.on_commit(lambda: redis_breaker.call_unless_open(send_broadcast), robust=True)
 
 
 async def receive_broadcasts() -> AsyncIterator[Broadcast]:

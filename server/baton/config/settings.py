@@ -142,11 +142,12 @@ LOGGING = {
 
 WEB_THREADS: int = env.int("WEB_THREADS", default=8)
 DATABASES = {"default": env.db_url("DATABASE_URL", engine="baton.common.database")}
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=WEB_THREADS + 4),
     "timeout": 10,
+    # The delay between attempts doubles until this time. The next request then starts again.
+    "reconnect_timeout": 3,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -167,6 +168,10 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_PREFIX}:",
     "max_retries": 0,
     "socket_connect_timeout": 1,
+    "socket_timeout": 1,
+    # Rows record due work, so Redis need not redeliver tasks. With redelivery on, a worker that
+    # holds a delayed task exits with an AttributeError when Redis restarts (Celery 5.7).
+    "ack_emulation": False,
 }
 CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
