@@ -2,6 +2,7 @@ import shutil
 
 import pytest
 import redis
+from celery import Task
 from django.conf import settings
 from django.db import connection
 
@@ -9,7 +10,7 @@ from baton.common.database.base import APPLICATION_ROLE
 from baton.common.database.roles import assume_login_role
 from baton.organizations.context import open_system_context
 from baton.organizations.models import Role
-from tests.clients import ApiClient, create_member_client
+from tests.clients import ApiClient, create_member_client, suspend_context
 from tests.factories import (
     ChannelFactory,
     ConversationFactory,
@@ -30,6 +31,12 @@ def django_db_setup(django_db_setup, django_db_blocker):
     with redis.Redis.from_url(settings.REDIS_URL) as client:
         for key in client.scan_iter(f"{settings.REDIS_PREFIX}:*"):
             client.delete(key)
+
+
+@pytest.fixture(autouse=True)
+def suspend_context_in_tasks(monkeypatch):
+    """A task that a test calls has to open its own context, as it does in a worker."""
+    monkeypatch.setattr(Task, "__call__", suspend_context()(Task.__call__))
 
 
 @pytest.fixture

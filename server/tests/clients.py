@@ -1,8 +1,16 @@
+from contextlib import contextmanager, nullcontext
+
 from django.db import connection
 from rest_framework.test import APIClient
 
 from baton.accounts.services.session_tokens import create_session_token
 from baton.organizations.context import open_context
+
+
+@contextmanager
+def suspend_context():
+    with open_context(org_id=None, actor="") if connection.in_atomic_block else nullcontext():
+        yield
 
 
 class ApiClient(APIClient):
@@ -11,9 +19,7 @@ class ApiClient(APIClient):
     default_format = "json"
 
     def request(self, **kwargs):
-        if not connection.in_atomic_block:
-            return super().request(**kwargs)
-        with open_context(org_id=None, actor=""):
+        with suspend_context():
             return super().request(**kwargs)
 
 

@@ -1,4 +1,7 @@
+from unittest.mock import patch
+
 import pytest
+from django.db import OperationalError
 
 from baton.conversations.models import Conversation
 from baton.conversations.services.lifecycle import mark_conversation_read
@@ -30,6 +33,17 @@ def test_visitor_receives_read_receipt(connect_socket, organization, token):
         mark_conversation_read(conversation_id=Conversation.objects.get().id)
 
     assert socket.wait_for_event("message:status")["row"]["status"] == "read"
+
+
+def test_visitor_receives_message_after_database_error(connect_socket, token):
+    socket = connect_socket({"token": token}, "/webchat")
+    target = "baton.realtime.visitor_namespace.list_messages"
+
+    with patch(target, side_effect=OperationalError) as list_messages:
+        post_message(create_token_client(token), "Hello")
+        wait_until(lambda: list_messages.called)
+
+    assert socket.wait_for_event("message:new")["row"]["body"] == "Hello"
 
 
 def test_customer_deletion_closes_visitor_socket(connect_socket, organization, token):
