@@ -6,7 +6,6 @@ import httpx
 from baton.conversations.models import Message
 from baton.conversations.tasks import deliver_queued_messages
 from baton.conversations.tests.helpers import post_message
-from baton.organizations.context import open_context
 
 
 class FakeGraph:
@@ -39,14 +38,8 @@ class FakeGraph:
         return response(request) if callable(response) else response
 
 
-def run_task(task, *args):
-    """Suspend the test's organization context, so that the task has to open its own."""
-    with open_context(org_id=None, actor=""):
-        task(*args)
-
-
 def run_delivery(message):
-    run_task(deliver_queued_messages, message.org_id, message.conversation_id)
+    deliver_queued_messages(message.org_id, message.conversation_id)
     message.refresh_from_db()
     return message
 

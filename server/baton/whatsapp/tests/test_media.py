@@ -9,7 +9,6 @@ from baton.conversations.models import Message
 from baton.whatsapp import graph as graph_module
 from baton.whatsapp import tasks
 from baton.whatsapp.models import MediaDownload
-from baton.whatsapp.tests.fake_graph import run_task
 from baton.whatsapp.tests.webhooks import build_item, build_revoke, post_items
 
 MEDIA_URL = "https://lookaside.fbsbx.com/attachments/1"
@@ -28,7 +27,7 @@ def receive_file(number, graph):
 
 def run_download():
     download = MediaDownload.objects.get()
-    run_task(tasks.download_media, download.org_id, download.id)
+    tasks.download_media(download.org_id, download.id)
     return Message.objects.get()
 
 

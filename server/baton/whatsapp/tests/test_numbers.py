@@ -10,7 +10,7 @@ from baton.whatsapp.errors import CredentialsRefusedError, NumberInUseError
 from baton.whatsapp.models import BusinessNumber
 from baton.whatsapp.services.numbers import connect_number
 from baton.whatsapp.tests.factories import ACCESS_TOKEN, BusinessNumberFactory
-from baton.whatsapp.tests.fake_graph import run_delivery, run_task, send_reply
+from baton.whatsapp.tests.fake_graph import run_delivery, send_reply
 from baton.whatsapp.tests.webhooks import post_change
 
 
@@ -88,7 +88,7 @@ def test_expired_token_emails_admins_once(
     for _ in range(2):
         graph.add_error(190)
         reply = send_reply(agent_client, conversation)
-        run_task(tasks.send_problem_alert, number.org_id, number.channel_id)
+        tasks.send_problem_alert(number.org_id, number.channel_id)
 
     assert reply.failure_reason == "credentials_invalid"
     assert [email.to for email in mailoutbox] == [[admin.user.email]]

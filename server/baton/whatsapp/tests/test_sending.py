@@ -10,7 +10,7 @@ from baton.attachments.tests.factories import encode_image
 from baton.conversations.tests.helpers import post_action, post_message
 from baton.whatsapp import tasks
 from baton.whatsapp.models import ReadReceipt
-from baton.whatsapp.tests.fake_graph import run_delivery, run_task, send_reply
+from baton.whatsapp.tests.fake_graph import run_delivery, send_reply
 from baton.whatsapp.tests.webhooks import WA_ID, build_status, build_text, post_change, post_items
 
 
@@ -179,7 +179,7 @@ def test_opening_thread_sends_one_receipt_for_newest_message(
     receipt = ReadReceipt.objects.get()
 
     for _ in range(2):
-        run_task(tasks.send_read_receipt, receipt.org_id, receipt.id)
+        tasks.send_read_receipt(receipt.org_id, receipt.id)
 
     expected = {"messaging_product": "whatsapp", "status": "read", "message_id": newest.external_id}
     assert graph.message_bodies == [expected]

@@ -14,7 +14,7 @@ from baton.whatsapp.template_rendering import (
     render_template_preview,
 )
 from baton.whatsapp.tests.factories import MessageTemplateFactory
-from baton.whatsapp.tests.fake_graph import run_delivery, run_task
+from baton.whatsapp.tests.fake_graph import run_delivery
 from baton.whatsapp.tests.webhooks import build_text, post_change, post_items
 from tests.factories import CustomerFactory
 
@@ -58,7 +58,7 @@ def test_status_webhook_syncs_approved_templates_of_every_page(number, graph):
     graph.add_json(data=last_page, paging={"cursors": cursors})
 
     post_change(number, "message_template_status_update", metadata=None, event="PAUSED")
-    run_task(tasks.sync_due_templates, number.org_id, number.channel_id)
+    tasks.sync_due_templates(number.org_id, number.channel_id)
 
     assert [template.name for template in list_templates()] == ["first", "second"]
     assert [request.url.params.get("after") for request in graph.requests] == [None, "cursor-1"]
