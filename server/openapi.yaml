@@ -1647,7 +1647,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/LeadFieldsRequest'
+              $ref: '#/components/schemas/NewLeadRequest'
         required: true
       security:
       - tokenAuth: []
@@ -2722,7 +2722,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/TaskFieldsRequest'
+              $ref: '#/components/schemas/NewTaskRequest'
         required: true
       security:
       - tokenAuth: []
@@ -4106,64 +4106,6 @@ components:
       - row_id
       - sequence
       - type
-    LeadFieldsRequest:
-      type: object
-      properties:
-        name:
-          type: string
-          minLength: 1
-          maxLength: 200
-        phone:
-          type: string
-          nullable: true
-          description: As typed in the organization's country, or with + and a country
-            code.
-          maxLength: 40
-        email:
-          nullable: true
-          oneOf:
-          - type: string
-            format: email
-            maxLength: 254
-          - type: string
-            maxLength: 0
-        source:
-          enum:
-          - whatsapp
-          - web
-          - manual
-          type: string
-          x-spec-enum-id: f709a9def8cccd76
-        stage:
-          enum:
-          - new
-          - contacted
-          - qualified
-          - won
-          - lost
-          type: string
-          x-spec-enum-id: 23f0d755414918ad
-        value_cents:
-          type: integer
-          maximum: 99999999999999
-          minimum: 0
-          format: int64
-          nullable: true
-        value:
-          type: string
-          description: An amount as typed in the organization's country, in place
-            of `value_cents`.
-          maxLength: 40
-        owner_id:
-          type: string
-          format: uuid
-          description: Defaults to the caller.
-        customer_id:
-          type: string
-          format: uuid
-          nullable: true
-      required:
-      - name
     LeadSummary:
       type: object
       properties:
@@ -4740,6 +4682,95 @@ components:
       - row_id
       - sequence
       - type
+    NewLeadRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          description: As typed in the organization's country, or with + and a country
+            code.
+          maxLength: 40
+        email:
+          nullable: true
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        source:
+          enum:
+          - whatsapp
+          - web
+          - manual
+          type: string
+          x-spec-enum-id: f709a9def8cccd76
+        stage:
+          enum:
+          - new
+          - contacted
+          - qualified
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 23f0d755414918ad
+        value_cents:
+          type: integer
+          maximum: 99999999999999
+          minimum: 0
+          format: int64
+          nullable: true
+        value:
+          type: string
+          description: An amount as typed in the organization's country, in place
+            of `value_cents`.
+          maxLength: 40
+        owner_id:
+          type: string
+          format: uuid
+          description: Defaults to the caller.
+        customer_id:
+          type: string
+          format: uuid
+          nullable: true
+        client_id:
+          type: string
+          format: uuid
+          description: A request that repeats it returns the row of the first.
+      required:
+      - name
+    NewTaskRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 140
+        due_at:
+          type: string
+          format: date-time
+          nullable: true
+        assignee_id:
+          type: string
+          format: uuid
+          description: Defaults to the caller.
+        customer_id:
+          type: string
+          format: uuid
+          nullable: true
+        done:
+          type: boolean
+        client_id:
+          type: string
+          format: uuid
+          description: A request that repeats it returns the row of the first.
+      required:
+      - title
     NewTemplateLinkRequest:
       type: object
       properties:
@@ -4820,6 +4851,10 @@ components:
     NoteFieldsRequest:
       type: object
       properties:
+        client_id:
+          type: string
+          format: uuid
+          description: A request that repeats it returns the row of the first.
         customer_id:
           type: string
           format: uuid
@@ -5868,29 +5903,6 @@ components:
       - row_id
       - sequence
       - type
-    TaskFieldsRequest:
-      type: object
-      properties:
-        title:
-          type: string
-          minLength: 1
-          maxLength: 140
-        due_at:
-          type: string
-          format: date-time
-          nullable: true
-        assignee_id:
-          type: string
-          format: uuid
-          description: Defaults to the caller.
-        customer_id:
-          type: string
-          format: uuid
-          nullable: true
-        done:
-          type: boolean
-      required:
-      - title
     TemplateLink:
       type: object
       properties:
