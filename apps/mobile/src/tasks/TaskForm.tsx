@@ -1,4 +1,4 @@
-import type { Task, TaskFieldsRequest } from '@baton/contracts';
+import type { NewTaskRequest, Task } from '@baton/contracts';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ import { showToast } from '../ui/toast';
 import { DueField } from './DueField';
 import { useTaskCompletion } from './useTaskCompletion';
 
-type TaskValues = Required<Omit<TaskFieldsRequest, 'done'>>;
+type TaskValues = Required<Omit<NewTaskRequest, 'client_id' | 'done'>>;
 
 interface TaskFormProps {
   /** Omitted for a new task. */
