@@ -382,9 +382,7 @@ paths:
           format: uuid
         required: true
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - in: query
@@ -415,11 +413,11 @@ paths:
           x-spec-enum-id: de3be9837f5fe4d6
           minLength: 1
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       - in: query
         name: status
         schema:
@@ -744,17 +742,15 @@ paths:
           format: uuid
         required: true
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       - in: query
         name: q
         schema:
@@ -923,17 +919,15 @@ paths:
           format: uuid
         required: true
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       tags:
       - device-tokens
       security:
@@ -1030,17 +1024,15 @@ paths:
           type: string
           format: uuid
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       - in: query
         name: state
         schema:
@@ -1256,17 +1248,15 @@ paths:
           format: uuid
         required: true
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       tags:
       - knowledge-entries
       security:
@@ -1425,17 +1415,15 @@ paths:
           format: uuid
         required: true
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       - in: query
         name: state
         schema:
@@ -1580,9 +1568,7 @@ paths:
           format: uuid
         required: true
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - in: query
@@ -1591,11 +1577,11 @@ paths:
           type: string
           format: uuid
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       - in: query
         name: q
         schema:
@@ -1871,9 +1857,7 @@ paths:
           format: uuid
         required: true
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - in: query
@@ -1892,11 +1876,11 @@ paths:
           x-spec-enum-id: e6bcda40397ea3a8
           minLength: 1
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       tags:
       - learned-examples
       security:
@@ -2010,17 +1994,15 @@ paths:
           format: uuid
         required: true
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       tags:
       - members
       security:
@@ -2061,17 +2043,15 @@ paths:
           format: uuid
         required: true
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       - in: query
         name: until_id
         schema:
@@ -2209,17 +2189,15 @@ paths:
           format: uuid
         required: true
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       tags:
       - mode-changes
       security:
@@ -2253,9 +2231,7 @@ paths:
           type: string
           format: uuid
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - in: query
@@ -2264,11 +2240,11 @@ paths:
           type: string
           format: uuid
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       tags:
       - notes
       security:
@@ -2392,17 +2368,15 @@ paths:
           format: uuid
         required: true
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       tags:
       - review-queue
       security:
@@ -2458,17 +2432,15 @@ paths:
           format: uuid
         required: true
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       tags:
       - saved-replies
       security:
@@ -2670,9 +2642,7 @@ paths:
           type: string
           format: uuid
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - in: query
@@ -2685,11 +2655,11 @@ paths:
         schema:
           type: boolean
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       tags:
       - tasks
       security:
@@ -2912,17 +2882,15 @@ paths:
       operationId: webchat_messages_list
       parameters:
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - name: page_size
-        required: false
         in: query
-        description: Number of results to return per page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100
       tags:
       - webchat
       security:

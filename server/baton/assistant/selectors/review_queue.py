@@ -1,5 +1,5 @@
-from django.db.models import F, Func, Prefetch, Q, QuerySet, TextField, Value
-from django.db.models.functions import Coalesce, Collate, Concat
+from django.db.models import F, Prefetch, Q, QuerySet
+from django.db.models.functions import Coalesce
 
 from baton.conversations.choices import Direction, DraftState
 from baton.conversations.models import AiDraft
@@ -28,7 +28,7 @@ def list_review_queue(*, member: Membership) -> QuerySet[AiDraft]:
         list_reviewable_drafts(member=member)
         # True for every pending draft. It lets the join use a partial index.
         .filter(conversation__has_pending_draft=True)
-        .annotate(sort_key=_build_sort_key())
+        .annotate(waiting_since=Coalesce("conversation__waiting_since", "created_at"))
         .prefetch_related(
             Prefetch("conversation", list_conversations()),
             Prefetch(
@@ -37,20 +37,5 @@ def list_review_queue(*, member: Membership) -> QuerySet[AiDraft]:
                 to_attr="waiting_messages",
             ),
         )
-        .order_by("sort_key")
+        .order_by("waiting_since", "conversation_id")
     )
-
-
-def _build_sort_key() -> Collate:
-    """Return a unique key in the order of waiting time, then conversation id.
-
-    The page cursor resolves ties with an offset, which skips rows once earlier ones are reviewed.
-    WhatsApp timestamps are whole seconds, so waiting times do tie.
-    """
-    timestamp = Func(
-        Coalesce("conversation__waiting_since", "created_at"),
-        Value("YYYYMMDDHH24MISSUS"),
-        function="to_char",
-        output_field=TextField(),
-    )
-    return Collate(Concat(timestamp, "conversation_id", output_field=TextField()), "C")

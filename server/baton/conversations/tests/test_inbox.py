@@ -76,3 +76,12 @@ def test_pages_cover_rows_with_equal_timestamps(agent_client):
 )
 def test_invalid_parameter_is_named_in_error(agent_client, name, value):
     assert list(agent_client.get("/conversations", {name: value}).json()["fields"]) == [name]
+
+
+def test_next_page_skips_nothing_after_earlier_row_leaves_list(agent_client):
+    older, newer = ConversationFactory.create_batch(2, last_message_at=timezone.now())
+    next_url = agent_client.get("/conversations?filter=all&page_size=1").json()["next"]
+
+    newer.save_changes(status="closed")
+
+    assert list_ids(agent_client.get(next_url)) == [str(older.id)]
