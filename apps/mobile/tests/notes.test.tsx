@@ -35,11 +35,15 @@ function countClientIds() {
   return new Set(server.listRequests('POST /notes').map(({ body }) => body.client_id)).size;
 }
 
+async function openNoteForm() {
+  await pressButton('More actions');
+  await pressButton('Add note');
+}
+
 it.each(['training', 'automation', 'human'])('adds a note from the menu in %s mode', async mode => {
   await openThread(mode);
 
-  await pressButton('More actions');
-  await pressButton('Add note');
+  await openNoteForm();
   await fillField('Internal note', NOTE_BODY);
   await pressButton('Save');
 
@@ -96,6 +100,24 @@ it('gives a second note with the same text its own client_id', async () => {
   await pressButton('Save note');
 
   expect(countClientIds()).toBe(2);
+});
+
+it('continues a half-written note after a colleague closes the conversation', async () => {
+  await typeNote();
+  await applyChange(() => server.saveRow('conversations', { ...conversation, status: 'closed' }));
+
+  await openNoteForm();
+
+  expect(screen.getByLabelText('Internal note')).toHaveDisplayValue(NOTE_BODY);
+});
+
+it("empties the thread's note field once the form saves its text", async () => {
+  await typeNote();
+  await openNoteForm();
+
+  await pressButton('Save');
+
+  expect(screen.queryByDisplayValue(NOTE_BODY)).toBeNull();
 });
 
 it('refuses a note of 2,001 characters', async () => {

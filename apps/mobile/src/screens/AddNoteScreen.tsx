@@ -10,6 +10,7 @@ import { validateText } from '../session/formFields';
 import { FormLayout } from '../session/FormLayout';
 import { useSession } from '../session/sessionContext';
 import { useIdempotentRequest } from '../session/useIdempotentRequest';
+import { buildNoteKey, clearComposer, selectComposer } from '../state/composers';
 import { mergeRows } from '../state/store';
 import { FormTextField } from '../ui/FormTextField';
 import { Notice } from '../ui/Notice';
@@ -19,13 +20,19 @@ export function AddNoteScreen({ route }: ScreenProps<'AddNote'>): ReactNode {
   const { t } = useTranslation();
   const { api, store } = useSession();
   const createNoteOnce = useIdempotentRequest(createNote);
-  const form = useForm({ defaultValues: { body: '' } });
+  const { customerId, conversationId } = route.params;
+  // The thread hides its note field when it closes or leaves Human mode, so that text continues here.
+  const composerKey = conversationId && buildNoteKey(conversationId);
+  const composerText = composerKey ? selectComposer(store.getState(), composerKey).text : '';
+  const form = useForm({ defaultValues: { body: composerText } });
   const limits = { maxLength: MAX_NOTE_LENGTH, blankMessage: t('notes.blank') };
 
   async function saveNote({ body }: { body: string }): Promise<void> {
-    const { customerId, conversationId } = route.params;
     const fields = { customer_id: customerId, conversation_id: conversationId, body };
     mergeRows(store, 'notes', [await createNoteOnce(api, fields)]);
+    if (composerKey) {
+      clearComposer(store, composerKey, composerText);
+    }
   }
 
   return (
