@@ -42,6 +42,14 @@ def test_bulk_created_message_is_found(agent_client, conversation):
     assert fetch_message_ids(agent_client, "leaves") == [str(message.id)]
 
 
+def test_customer_is_found_by_whatsapp_spelling_of_phone(agent_client, conversation):
+    update_customer(
+        customer_id=conversation.customer_id, phone="+5531988550142", wa_id="553188550142"
+    )
+
+    assert fetch_conversation_ids(agent_client, "+55 31 8855-0142") == [str(conversation.id)]
+
+
 def test_renamed_customer_is_found_by_new_name_only(agent_client, message):
     update_customer(customer_id=message.conversation.customer_id, name="Marta Souza")
 

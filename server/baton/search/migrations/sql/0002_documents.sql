@@ -5,7 +5,13 @@ BEGIN
     VALUES (
         customer.id,
         customer.org_id,
-        concat_ws(E'\n', normalize_search_text(customer.name), normalize_search_text(customer.phone))
+        concat_ws(
+            E'\n',
+            normalize_search_text(customer.name),
+            normalize_search_text(customer.phone),
+            -- In Brazil and Mexico, WhatsApp spells a number differently from how it is dialled.
+            normalize_search_text(customer.wa_id)
+        )
     )
     ON CONFLICT (customer_id) DO UPDATE SET search_text = excluded.search_text;
 END
@@ -52,7 +58,7 @@ END
 $$;
 
 CREATE TRIGGER sync_search_document
-    AFTER INSERT OR DELETE OR UPDATE OF name, phone
+    AFTER INSERT OR DELETE OR UPDATE OF name, phone, wa_id
     ON customers_customer FOR EACH ROW EXECUTE FUNCTION handle_customer_write();
 CREATE TRIGGER sync_search_document
     AFTER INSERT OR DELETE OR UPDATE OF body, created_at, conversation_id
