@@ -21,7 +21,7 @@ def parse_phone(text: str, *, country: str) -> str:
     Raises ValidationError with the code `phone_ambiguous` if `text` lacks its area code or the
     plus sign of its country code, and `phone_invalid` otherwise.
     """
-    # phonenumbers would map letters to keypad digits, and drop an extension.
+    # phonenumbers would map letters to keypad digits.
     number = None if any(map(str.isalpha, text)) else _parse_number(text, country)
     if number is None:
         raise _build_invalid_error()
@@ -70,6 +70,9 @@ def _normalize_phone(phone: str) -> str:
 def _parse_number(text: str, country: str | None) -> PhoneNumber | None:
     try:
         typed_number = phonenumbers.parse(text, country)
+        if typed_number.extension:
+            # E.164 has no extension, so it would be lost.
+            return None
         typed_phone = _format_number(typed_number)
         phone = _normalize_phone(typed_phone)
         return typed_number if phone == typed_phone else phonenumbers.parse(phone)

@@ -35,6 +35,7 @@ def test_typed_phone_is_converted_to_e164(text, country, expected):
         ("123", "MX", "phone_invalid"),
         ("1-800-FLOWERS", "US", "phone_invalid"),
         ("55 5550 0142 ext 3", "MX", "phone_invalid"),
+        ("55 5550 0142#12", "MX", "phone_invalid"),
         ("9" * 300, "MX", "phone_invalid"),
     ],
 )
