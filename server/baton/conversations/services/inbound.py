@@ -112,17 +112,18 @@ def store_echo(*, channel: Channel, customer_id: UUID, inbound: InboundMessage) 
 
 
 def lock_or_create_open_conversation(*, channel: Channel, customer_id: UUID) -> Conversation:
+    defaults: dict[str, Any] = {
+        "mode": channel.default_mode,
+        "last_customer_message_at": partial(
+            find_window_start, channel_id=channel.id, customer_id=customer_id
+        ),
+    }
     conversation, is_new = Conversation.objects.lock_rows().get_or_create(
         org_id=channel.org_id,
         channel=channel,
         customer_id=customer_id,
         status=ConversationStatus.OPEN,
-        defaults={
-            "mode": channel.default_mode,
-            "last_customer_message_at": partial(
-                find_window_start, channel_id=channel.id, customer_id=customer_id
-            ),
-        },
+        defaults=defaults,
     )
     conversation.channel = channel
     if is_new:
