@@ -24,13 +24,12 @@ export function buildTimelineItems(
   firstUnreadId?: string
 ): TimelineItem[] {
   const items: TimelineItem[] = [];
-  let previousDay = '';
+  let nextMidnightMs = 0;
 
   function appendItem(item: TimelineItem, timestamp: string): void {
-    const day = new Date(timestamp).toDateString();
-    if (day !== previousDay) {
+    if (Date.parse(timestamp) >= nextMidnightMs) {
       items.push({ type: 'day', key: `day/${item.key}`, timestamp });
-      previousDay = day;
+      nextMidnightMs = new Date(timestamp).setHours(24, 0, 0, 0);
     }
     if (item.key === firstUnreadId) {
       items.push({ type: 'unread', key: 'unread' });
