@@ -2,7 +2,6 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
 from django.utils.http import urlsafe_base64_decode, urlsafe_base64_encode
 from rest_framework import serializers
 from rest_framework.fields import get_attribute
@@ -26,9 +25,7 @@ class CursorPagination(BasePagination):
 
     next_url: str | None = None
 
-    def paginate_queryset(
-        self, queryset: QuerySet[Any], request: Request, view: Any = None
-    ) -> list[Any]:
+    def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any]:
         ordering = [str(field) for field in queryset.query.order_by or DEFAULT_ORDERING]
         time_field, id_field = (field.removeprefix("-") for field in ordering)
         if cursor := request.query_params.get("cursor"):
