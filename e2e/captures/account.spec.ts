@@ -28,4 +28,7 @@ test('organizations and settings', async ({ app, page }) => {
   await app.getRow('Casa Verde Plants').click();
   await app.openTab('Settings');
   await captureScreen(page, 'settings');
+
+  await app.getRow('Switch').click();
+  await captureScreen(page, 'switch-organization');
 });

@@ -1,9 +1,9 @@
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
+import { openSampleOrganization } from '../support/sampleData';
 
 test('inbox and threads', async ({ app, page }) => {
-  await app.signIn('ana@example.com');
-  await app.getRow('Casa Verde Plants').click();
+  await openSampleOrganization(app);
   await app.getRow('Lucía Fernández').waitFor();
   await captureScreen(page, 'inbox');
 
@@ -22,6 +22,12 @@ test('inbox and threads', async ({ app, page }) => {
   await app.openThread('Tom Becker');
   await app.getText('Today').waitFor();
   await captureScreen(page, 'thread-handoff');
+
+  await app.getButton('More actions').click();
+  await captureScreen(page, 'thread-menu');
+  await app.getButton('Assign').click();
+  await captureScreen(page, 'thread-assign');
+  await app.getButton('Close').click({ position: { x: 10, y: 10 } });
 
   await app.selectMenuItem('Change mode');
   await captureScreen(page, 'thread-change-mode');

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
+import { openSampleOrganization } from '../support/sampleData';
 
 const TALL_VIEWPORTS = [
   { width: 320, height: 2100 },
@@ -10,8 +11,7 @@ const TALL_VIEWPORTS = [
 
 test('WhatsApp messages', async ({ app, page }) => {
   await page.setViewportSize(TALL_VIEWPORTS[0]);
-  await app.signIn('ana@example.com');
-  await app.getRow('Casa Verde Plants').click();
+  await openSampleOrganization(app);
   await app.getRow('James Whitfield').waitFor();
   await captureScreen(page, 'inbox-previews', TALL_VIEWPORTS);
 

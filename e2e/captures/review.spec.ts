@@ -1,9 +1,9 @@
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
+import { openSampleOrganization } from '../support/sampleData';
 
 test('review queue, readiness and proposals', async ({ app, page, context }) => {
-  await app.signIn('ana@example.com');
-  await app.getRow('Casa Verde Plants').click();
+  await openSampleOrganization(app);
   await app.openTab('Review');
   await app.getButton('Reject').click({ trial: true });
   await captureScreen(page, 'review');
@@ -17,6 +17,9 @@ test('review queue, readiness and proposals', async ({ app, page, context }) => 
   await app.getButton(/Proposals/).click();
   await app.getButton('Accept').first().click({ trial: true });
   await captureScreen(page, 'proposals');
+  await app.getButton('Rewrite').first().click();
+  await captureScreen(page, 'proposal-editor');
+  await app.getButton('Back').click();
   await app.getButton('Back').click();
 
   await context.setOffline(true);

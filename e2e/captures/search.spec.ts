@@ -1,9 +1,10 @@
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
+import { openSampleOrganization } from '../support/sampleData';
 import { SEARCH_LABEL, searchInbox } from '../support/search';
 
 test('search', async ({ app, page, context }) => {
-  await app.signIn('dan@example.com');
+  await openSampleOrganization(app);
   await searchInbox(app, '');
   await captureScreen(page, 'search-hint');
 
@@ -28,7 +29,7 @@ test('search', async ({ app, page, context }) => {
 });
 
 test('saved replies', async ({ app, page }) => {
-  await app.signIn('dan@example.com');
+  await openSampleOrganization(app);
   await app.openThread('Tom Becker');
   await app.getField('Message').fill('/');
   await app.getText('/checking').waitFor();

@@ -21,6 +21,16 @@ test('widget conversation', async ({ page, widget, thread, supervisorApi }) => {
   await widget.launcher.click();
   await widget.chat.getByAltText('Photo').waitFor();
   await captureScreen(page, 'widget-conversation');
+
+  await widget.sendMessage('monstera'.repeat(20));
+  await widget.composer.fill('A very long question. '.repeat(200));
+  await captureScreen(page, 'widget-long');
+
+  await page.route('**/webchat/messages*', () => undefined);
+  await page.reload();
+  await widget.launcher.click();
+  await widget.chat.getByText('Loading messages').waitFor({ state: 'attached' });
+  await captureScreen(page, 'widget-loading');
 });
 
 test('widget states', async ({ page, context, widget }) => {

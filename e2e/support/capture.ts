@@ -1,26 +1,28 @@
 import type { Page } from '@playwright/test';
 
-const VIEWPORTS = [
+const LAYOUT_FRAME_COUNT = 8;
+
+export const PHONE_VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
 ];
 
 /** Writes `screenshots/<name>-<theme>-<width>.png` for both themes and both widths. */
-export async function captureScreen(page: Page, name: string, viewports = VIEWPORTS) {
+export async function captureScreen(page: Page, name: string, viewports = PHONE_VIEWPORTS) {
   await page.evaluate('document.fonts.ready');
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await waitForFrames(page, 8);
+      await waitForLayout(page);
       await page.screenshot({ path: `screenshots/${name}-${colorScheme}-${viewport.width}.png` });
     }
   }
 }
 
 /** Lists measure their rows over several frames after a resize. */
-async function waitForFrames(page: Page, frameCount: number) {
-  for (let index = 0; index < frameCount; index++) {
+export async function waitForLayout(page: Page) {
+  for (let index = 0; index < LAYOUT_FRAME_COUNT; index++) {
     await page.evaluate('new Promise(requestAnimationFrame)');
   }
 }
