@@ -10,6 +10,7 @@ import { bindTransportToNetwork } from '../fakes/transport';
 import { bindLauncherToBrowser } from './browserLauncher';
 import { browserPhotoSources, canvasImageEditor } from './browserPhotos';
 import { BrowserPlayer } from './BrowserPlayer';
+import { cancelClicksAfterDrag } from './dragClicks';
 import { DevicePanel } from './panel/DevicePanel';
 
 const rootElement = document.getElementById('app');
@@ -17,6 +18,7 @@ const panelElement = document.getElementById('device');
 if (!rootElement || !panelElement) {
   throw new Error('index.html needs elements with the ids "app" and "device".');
 }
+cancelClicksAfterDrag(rootElement);
 
 const device = createFakeDevice(localStorage);
 device.camera = { ...device.camera, ...browserPhotoSources };
