@@ -54,7 +54,7 @@
     --color-border: #26313a;
     --color-text: #f7fafc;
     --color-text-muted: #b8c4cc;
-    --color-text-subtle: #8d9aa4;
+    --color-text-subtle: #929fa9;
     --color-on-accent: #0a1117;
     --color-accent: #7dd3fc;
     --color-accent-fill: #16384a;
@@ -64,7 +64,7 @@
     --color-warning-fill: #33290f;
     --color-success: #34d399;
     --color-success-fill: #10302a;
-    --color-danger: #f87171;
+    --color-danger: #f97575;
     --color-danger-fill: #381c20;
     --color-whatsapp: #15803d;
     --color-webchat: #0369a1;
