@@ -35,6 +35,8 @@ export function TabNavigator(): ReactNode {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        // The bar's size is fixed, so enlarged labels and badges would be clipped.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textSubtle,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
@@ -100,5 +102,5 @@ function buildTabOptions(title: string, icon: IconName): BottomTabNavigationOpti
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: fontSize.badge, fontWeight: '700' },
+  label: { fontFamily: 'System', fontSize: fontSize.badge, fontWeight: '700' },
 });

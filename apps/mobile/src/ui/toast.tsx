@@ -1,6 +1,7 @@
-import { radius, spacing } from '@baton/design';
+import { duration, radius, spacing } from '@baton/design';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -30,12 +31,14 @@ export function showToast(text: string, options: ToastOptions = {}): void {
 
 export function ToastHost(): ReactNode {
   const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const slideDuration = useReducedMotion() ? 0 : duration.normal;
   return (
     <Toast
       config={TOAST_CONFIG}
       type="notice"
       position="bottom"
       bottomOffset={bottomOffset}
+      animationConfig={{ type: 'timing', duration: slideDuration }}
       visibilityTime={VISIBILITY_MS}
     />
   );
