@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { PHONE_VIEWPORTS, waitForLayout } from '../support/capture';
 import { DELIVERY_ENTRY, test } from '../support/fixtures';
 
 test.beforeEach(async ({ app, organization, supervisorApi, visitor, startConversation }) => {
@@ -45,4 +46,13 @@ test('Jump to latest returns from older history', async ({ app, page }) => {
 
   await expect(app.getText('Reply 70')).toBeInViewport();
   await expect(app.getButton('Jump to latest')).toBeHidden();
+});
+
+test('the newest message stays in view when the window is resized', async ({ app, page }) => {
+  for (const viewport of [...PHONE_VIEWPORTS, ...PHONE_VIEWPORTS]) {
+    await page.setViewportSize(viewport);
+    await waitForLayout(page);
+
+    await expect(app.getText('Reply 70')).toBeInViewport();
+  }
 });

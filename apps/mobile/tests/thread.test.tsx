@@ -113,6 +113,27 @@ describe('for an agent', () => {
     expect(screen.getByText(conversation.last_message_preview)).toBeOnTheScreen();
   });
 
+  it('explains how to hand a conversation to a colleague', async () => {
+    await renderThread(environment);
+
+    await pressButton('More actions');
+    await pressButton('Assign');
+
+    expect(screen.getByText(/leave it unassigned or ask a supervisor/)).toBeOnTheScreen();
+  });
+
+  it("starts a task for the conversation's customer", async () => {
+    const conversation = await renderThread(environment);
+
+    await pressButton('More actions');
+    await pressButton('Add task');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'TaskEditor',
+      params: { customerId: conversation.customer_id },
+    });
+  });
+
   it("shows Not found for another organization's conversation", async () => {
     await renderApp(environment);
 

@@ -12,6 +12,7 @@ import { Card } from '../ui/Card';
 import { IconCircle } from '../ui/IconCircle';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 
 interface AssignSheetProps {
   conversation: Conversation;
@@ -24,9 +25,8 @@ export function AssignSheet({ conversation, onClose }: AssignSheetProps): ReactN
   const activeMembers = useActiveMembers();
   const assign = useRowMutation('conversations', assignConversation, onClose);
   const isDisabled = useIsOffline() || assign.isBusy;
-  const candidates = hasPermission(currentMember, 'assign_anyone')
-    ? activeMembers
-    : [currentMember];
+  const canAssignAnyone = hasPermission(currentMember, 'assign_anyone');
+  const candidates = canAssignAnyone ? activeMembers : [currentMember];
 
   return (
     <Sheet title={t('thread.menu.assign')} onClose={onClose}>
@@ -50,6 +50,11 @@ export function AssignSheet({ conversation, onClose }: AssignSheetProps): ReactN
           onPress={() => assign.run(conversation.id, null)}
         />
       </Card>
+      {!canAssignAnyone && (
+        <Text variant="detail" color="textSubtle">
+          {t('thread.assign.agentHint')}
+        </Text>
+      )}
     </Sheet>
   );
 }

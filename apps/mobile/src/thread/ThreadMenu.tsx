@@ -114,6 +114,12 @@ function useMenuItems(
         navigation.navigate('AddNote', { customerId, conversationId: conversation.id }),
     },
     {
+      icon: 'calendar-plus',
+      title: t('tasks.add'),
+      isAvailable: true,
+      onPress: () => navigation.navigate('TaskEditor', { customerId }),
+    },
+    {
       icon: 'account-star-outline',
       title: t('leads.create'),
       isAvailable: hasPermission(member, 'manage_leads'),
