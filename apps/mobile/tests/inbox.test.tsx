@@ -38,6 +38,24 @@ it.each([
   expect(listShownNames()).toEqual(['Customer matching']);
 });
 
+it('says that all is done when the last open conversation closes', async () => {
+  const conversation = saveConversation('last');
+  await renderApp(environment);
+
+  await applyChange(() => server.saveRow('conversations', { ...conversation, status: 'closed' }));
+
+  expect(await screen.findByText('All done')).toBeOnTheScreen();
+});
+
+it('offers the closed conversations when none is open', async () => {
+  saveConversation('closed', { status: 'closed' });
+  await renderApp(environment);
+
+  await pressButton('Show closed');
+
+  expect(listShownNames()).toEqual(['Customer closed']);
+});
+
 it.each([
   ['Automation', { mode: 'automation' }],
   ['Closed', { status: 'closed' }],

@@ -6,15 +6,21 @@ import { PagedListView } from '../session/PagedListView';
 import { useSession } from '../session/sessionContext';
 import { usePagedList } from '../session/usePagedList';
 import { EmptyState } from '../ui/EmptyState';
-import { defineInboxList, hasExtraFilters, type InboxQuery } from './inboxList';
+import { EmptyInbox } from './EmptyInbox';
+import {
+  DEFAULT_INBOX_QUERY,
+  defineInboxList,
+  hasExtraFilters,
+  type InboxQuery,
+} from './inboxList';
 import { SwipeableConversationRow } from './SwipeableConversationRow';
 
 interface ConversationListProps {
   query: InboxQuery;
-  onClearFilters: () => void;
+  onQueryChange: (query: InboxQuery) => void;
 }
 
-export function ConversationList({ query, onClearFilters }: ConversationListProps): ReactNode {
+export function ConversationList({ query, onQueryChange }: ConversationListProps): ReactNode {
   const { t } = useTranslation();
   const memberId = useSession().membership.id;
   const definition = useMemo(() => defineInboxList(query, memberId), [query, memberId]);
@@ -22,18 +28,17 @@ export function ConversationList({ query, onClearFilters }: ConversationListProp
 
   const emptyState =
     query.filter === 'all' && !hasExtraFilters(query) ? (
-      <EmptyState
-        icon="forum-outline"
-        title={t('inbox.empty.title')}
-        message={t('inbox.empty.message')}
-      />
+      <EmptyInbox onQueryChange={onQueryChange} />
     ) : (
       <EmptyState
         icon="check-all"
         tone="success"
         title={t('inbox.noMatches.title')}
         message={t('inbox.noMatches.message')}
-        action={{ label: t('inbox.noMatches.action'), onPress: onClearFilters }}
+        action={{
+          label: t('inbox.noMatches.action'),
+          onPress: () => onQueryChange(DEFAULT_INBOX_QUERY),
+        }}
       />
     );
 

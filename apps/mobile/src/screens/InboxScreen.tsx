@@ -35,7 +35,7 @@ export function InboxScreen(): ReactNode {
       <OfflineBanner />
       <FailedMessageBanner />
       <NotificationHint />
-      <ConversationList query={query} onClearFilters={() => setQuery(DEFAULT_INBOX_QUERY)} />
+      <ConversationList query={query} onQueryChange={setQuery} />
       {isFilterSheetOpen && (
         <InboxFilterSheet
           query={query}
