@@ -3,7 +3,11 @@ from contextlib import contextmanager, nullcontext
 from django.db import connection
 from rest_framework.test import APIClient
 
-from baton.accounts.services.session_tokens import create_session_token
+from baton.accounts.services.session_tokens import (
+    authenticate_session_token,
+    create_session_token,
+    record_organization_use,
+)
 from baton.organizations.context import open_context
 
 
@@ -30,8 +34,15 @@ def create_token_client(token, org_id=None):
     return ApiClient(headers=headers)
 
 
+def create_member_token(member):
+    """Return the token of a session that has already opened the member's organization."""
+    token = create_session_token(user=member.user)
+    record_organization_use(authenticate_session_token(token=token), org_id=member.org_id)
+    return token
+
+
 def create_member_client(member):
-    return create_token_client(create_session_token(user=member.user), member.org_id)
+    return create_token_client(create_member_token(member), member.org_id)
 
 
 def list_ids(response):

@@ -2,6 +2,7 @@ from datetime import timedelta
 from typing import ClassVar, Self
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models.functions import Lower
 from django.utils import timezone
@@ -38,6 +39,9 @@ class SessionToken(models.Model):
     device_name = models.CharField(max_length=100, blank=True)
     created_at = models.DateTimeField(default=timezone.now)
     last_used_at = models.DateTimeField(default=timezone.now)
+    used_org_ids = ArrayField(
+        models.UUIDField(), default=list, help_text="The organizations that it has opened"
+    )
 
     def __str__(self) -> str:
         return f"SessionToken {self.id}"

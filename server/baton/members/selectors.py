@@ -3,7 +3,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from baton.accounts.models import SessionToken
-from baton.accounts.selectors import list_valid_session_tokens
+from baton.accounts.selectors import list_user_sessions
 from baton.organizations.models import Membership
 from baton.organizations.selectors import list_members
 
@@ -18,6 +18,10 @@ def get_member_details(*, member_id: UUID) -> Membership:
 
 
 def list_member_sessions(member: Membership) -> QuerySet[SessionToken]:
-    """Return the sessions that can open the organization. A deactivated member has none."""
-    sessions = list_valid_session_tokens().filter(user_id=member.user_id).order_by("-last_used_at")
-    return sessions if member.active else sessions.none()
+    """Return the sessions that have opened the organization. A deactivated member has none."""
+    sessions = list_user_sessions(user_id=member.user_id)
+    return (
+        sessions.filter(used_org_ids__contains=[member.org_id])
+        if member.active
+        else sessions.none()
+    )

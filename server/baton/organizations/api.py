@@ -15,6 +15,7 @@ from rest_framework.routers import SimpleRouter
 from rest_framework.viewsets import GenericViewSet
 
 from baton.accounts.authentication import get_session_token
+from baton.accounts.services.session_tokens import record_organization_use
 from baton.common.schema import ApiSchema
 from baton.common.serializers import Serializer
 from baton.organizations.context import open_user_context
@@ -71,9 +72,10 @@ class OrganizationViewSet(ContextViewSet):
 
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         super().initial(request, *args, **kwargs)
-        user_id = get_session_token(request).user_id
-        self.enter_context(open_user_context(user_id, _parse_org_id(request)))
-        self.member = get_active_membership(user_id=user_id)
+        session = get_session_token(request)
+        self.enter_context(open_user_context(session.user_id, _parse_org_id(request)))
+        self.member = get_active_membership(user_id=session.user_id)
+        record_organization_use(session, org_id=self.member.org_id)
 
 
 def _parse_org_id(request: Request) -> UUID:

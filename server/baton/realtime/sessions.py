@@ -6,7 +6,10 @@ from uuid import UUID
 from socketio.exceptions import ConnectionRefusedError as HandshakeError
 
 from baton.accounts.selectors import list_valid_session_tokens
-from baton.accounts.services.session_tokens import authenticate_session_token
+from baton.accounts.services.session_tokens import (
+    authenticate_session_token,
+    record_organization_use,
+)
 from baton.organizations.context import open_system_context
 from baton.organizations.errors import MembershipRequiredError
 from baton.organizations.selectors import list_members, list_user_memberships
@@ -35,6 +38,8 @@ def authenticate_sessions(*, token: str, org_id: UUID | None = None) -> list[Mem
     ]
     if not sessions:
         raise HandshakeError(MembershipRequiredError.code)
+    if org_id:
+        record_organization_use(session_token, org_id=org_id)
     return sessions
 
 

@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import F, Func, Value
 from django.utils import timezone
 
 from baton.accounts.models import SessionToken, User
@@ -31,6 +32,14 @@ def authenticate_session_token(*, token: str) -> SessionToken | None:
     if now - session.last_used_at > LAST_USED_RESOLUTION:
         SessionToken.objects.filter(id=session.id).update(last_used_at=now)
     return session
+
+
+def record_organization_use(session: SessionToken, *, org_id: UUID) -> None:
+    """Let the admins of `org_id` see and revoke `session`. Only the first use runs a query."""
+    if org_id not in session.used_org_ids:
+        SessionToken.objects.filter(id=session.id).exclude(used_org_ids__contains=[org_id]).update(
+            used_org_ids=Func(F("used_org_ids"), Value(org_id), function="array_append")
+        )
 
 
 @transaction.atomic

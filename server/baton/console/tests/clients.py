@@ -1,8 +1,7 @@
 from django.urls import reverse
 
-from baton.accounts.services.session_tokens import create_session_token
 from baton.console.sessions import SESSION_COOKIE
-from tests.clients import ApiClient
+from tests.clients import ApiClient, create_member_token
 
 
 class BrowserClient(ApiClient):
@@ -15,7 +14,7 @@ class ConsoleClient(BrowserClient):
     def __init__(self, member, **options):
         super().__init__(**options)
         self.org_id = member.org_id
-        self.cookies[SESSION_COOKIE] = create_session_token(user=member.user)
+        self.cookies[SESSION_COOKIE] = create_member_token(member)
 
     def build_url(self, url_name, *args):
         return reverse(f"console:{url_name}", args=[self.org_id, *args])

@@ -5,6 +5,7 @@ from baton.accounts.services.session_tokens import create_session_token
 from baton.console.tests.clients import get_form_errors
 from baton.console.tests.helpers import sign_in_by_code
 from baton.members.models import Invitation
+from tests.clients import create_token_client
 from tests.factories import UserFactory
 
 INVITEE = {"display_name": "<b>Nara</b>", "email": "nara@example.com", "role": "supervisor"}
@@ -79,6 +80,31 @@ def test_admin_cannot_revoke_device_of_non_member(admin_console, agent):
     token_id = SessionToken.objects.get(user=user).id
 
     assert admin_console.submit_form("session-revoke", agent.id, token_id).status_code == 404
+
+
+def test_device_is_hidden_until_it_opens_organization(admin_console, agent):
+    client = create_token_client(
+        create_session_token(user=agent.user, device_name="Pixel 9"), agent.org_id
+    )
+    assert "Pixel 9" not in admin_console.get_page("member", agent.id).text
+
+    client.get("/members")
+
+    assert "Pixel 9" in admin_console.get_page("member", agent.id).text
+
+
+def test_admin_cannot_revoke_device_of_other_organization(admin_console, agent, other_organization):
+    session = agent.user.session_tokens.create(used_org_ids=[other_organization.id])
+
+    assert admin_console.submit_form("session-revoke", agent.id, session.id).status_code == 404
+
+
+def test_member_revokes_own_device_of_other_organization(agent_console, agent, other_organization):
+    session = agent.user.session_tokens.create(used_org_ids=[other_organization.id])
+
+    agent_console.submit_form("session-revoke", agent.id, session.id)
+
+    assert not SessionToken.objects.filter(id=session.id).exists()
 
 
 def test_password_set_after_code_sign_in_works_in_app(agent_console, agent, anonymous_client):

@@ -3,11 +3,11 @@ from typing import Any
 from django.core.exceptions import ValidationError
 from django.http import HttpRequest, HttpResponse
 
+from baton.accounts.selectors import list_user_sessions
 from baton.accounts.services.passwords import set_password
 from baton.console.forms.members import NewPasswordForm
 from baton.console.sessions import is_recently_code_verified
 from baton.console.views.base import ConsoleActionView, ConsoleFormView
-from baton.members.selectors import list_member_sessions
 from baton.members.services.memberships import revoke_member_session
 
 
@@ -21,7 +21,7 @@ class AccountView(ConsoleFormView):
     def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
         return super().get_context_data(
             can_set_password=is_recently_code_verified(self.request, self.session),
-            sessions=list_member_sessions(self.member),
+            sessions=list_user_sessions(user_id=self.member.user_id),
             **kwargs,
         )
 

@@ -25,6 +25,7 @@ from django.views.generic.base import ContextMixin, TemplateResponseMixin, View
 from django.views.generic.edit import FormMixin
 
 from baton.accounts.models import SessionToken
+from baton.accounts.services.session_tokens import record_organization_use
 from baton.common.errors import ForbiddenError, RateLimitError, ServiceError
 from baton.console.forms.base import ConsoleForm, SearchForm
 from baton.console.navigation import list_navigation_items
@@ -159,6 +160,7 @@ class ConsoleView(SignedInView):
     def authorize_request(self) -> None:
         super().authorize_request()
         self.enter_member_context(user_id=self.session.user_id, org_id=self.kwargs["org_id"])
+        record_organization_use(self.session, org_id=self.member.org_id)
         if self.permission is not None:
             require_permission(self.member, self.permission)
 

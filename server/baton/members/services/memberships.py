@@ -3,6 +3,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from baton.accounts.selectors import list_user_sessions
 from baton.accounts.services.session_tokens import revoke_session_token
 from baton.events.member_events import MemberEvent
 from baton.events.services import record_event
@@ -32,10 +33,12 @@ def reactivate_member(*, member: Membership, member_id: UUID) -> None:
 
 def revoke_member_session(*, member: Membership, member_id: UUID, token_id: UUID) -> None:
     """Sign out one device of `member_id`. Only an admin may do so for another member."""
-    if member_id != member.id:
+    if member_id == member.id:
+        sessions = list_user_sessions(user_id=member.user_id)
+    else:
         require_permission(member, Permission.MANAGE_ORGANIZATION)
-    session = list_member_sessions(Membership.objects.get(id=member_id)).get(id=token_id)
-    revoke_session_token(token_id=session.id)
+        sessions = list_member_sessions(Membership.objects.get(id=member_id))
+    revoke_session_token(token_id=sessions.get(id=token_id).id)
 
 
 def lock_managed_member(*, member: Membership, member_id: UUID) -> Membership:

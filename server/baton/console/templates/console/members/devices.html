@@ -9,6 +9,6 @@
     {% if session == view.session %}<span class="badge accent">This browser</span>{% else %}<button class="button">Sign out device</button>{% endif %}
   </form>
   {% empty %}
-  <p class="row muted">Not signed in on any device.</p>
+  <p class="row muted">No signed-in device has opened this organization.</p>
   {% endfor %}
 </section>
