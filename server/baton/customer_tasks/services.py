@@ -42,10 +42,15 @@ def create_task(
 
 
 @transaction.atomic
-def update_task(*, task_id: UUID, **changes: Unpack[TaskFields]) -> Task:
-    """Only a different `due_at` schedules another notification."""
+def update_task(*, task_id: UUID, member: Membership, **changes: Unpack[TaskFields]) -> Task:
+    """Only a different `due_at` schedules another notification.
+
+    A reopened task goes to `member` if its assignee was deactivated.
+    """
     task = Task.objects.lock_rows().get(id=task_id)
     _validate_references(changes)
+    if changes.get("done") is False and not task.assignee.active:
+        changes.setdefault("assignee_id", member.id)
     due_at = changes.get("due_at", task.due_at)
     notification_due_at = task.notification_due_at if due_at == task.due_at else due_at
     task.save_changes(**changes, notification_due_at=notification_due_at)

@@ -33,7 +33,8 @@ class TaskViewSet(OrganizationViewSet):
 
     @extend_schema(request=TaskFieldsSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
-        update_task(task_id=pk, **TaskFieldsSerializer.parse_input(request.data, partial=True))
+        changes = TaskFieldsSerializer.parse_input(request.data, partial=True)
+        update_task(task_id=pk, member=self.member, **changes)
         return self.retrieve(request, pk)
 
     def destroy(self, request: Request, pk: UUID) -> Response:

@@ -49,10 +49,14 @@ def delete_lead(*, lead_id: UUID, member: Membership) -> None:
 
 @transaction.atomic
 def reopen_lead(*, lead_id: UUID, member: Membership) -> Lead:
-    """Return a won or lost lead to its last open stage. An open lead is unchanged."""
+    """Return a won or lost lead to its last open stage. An open lead is unchanged.
+
+    `member` replaces an owner who was deactivated.
+    """
     lead = _lock_lead(lead_id, member)
     if lead.stage in CLOSED_STAGES:
-        _save_lead(lead, stage=lead.stage_before_closing, closed_at=None)
+        owner = lead.owner if lead.owner.active else member
+        _save_lead(lead, stage=lead.stage_before_closing, closed_at=None, owner=owner)
     return lead
 
 

@@ -40,9 +40,13 @@ def reopen_conversation(*, conversation_id: UUID) -> None:
     window_start = find_window_start(
         channel_id=conversation.channel_id, customer_id=conversation.customer_id
     )
+    assignee = conversation.assignee
     try:
         update_conversation(
-            conversation, status=ConversationStatus.OPEN, last_customer_message_at=window_start
+            conversation,
+            status=ConversationStatus.OPEN,
+            last_customer_message_at=window_start,
+            assignee=assignee if assignee and assignee.active else None,
         )
     except IntegrityError as error:
         raise OpenConversationExistsError(

@@ -55,7 +55,7 @@ def test_repeated_job_sends_no_second_notification(task, run_scheduler_after):
 def test_edit_that_keeps_the_due_time_sends_no_second_notification(task, run_scheduler_after):
     run_scheduler_after(2 * HOUR)
 
-    update_task(task_id=task.id, title="Call Tom again", due_at=task.due_at)
+    update_task(task_id=task.id, member=task.assignee, title="Call Tom again", due_at=task.due_at)
     run_scheduler_after(HOUR)
 
     assert Notification.objects.get().sequence == 1
@@ -64,7 +64,7 @@ def test_edit_that_keeps_the_due_time_sends_no_second_notification(task, run_sch
 def test_rescheduled_task_notifies_at_its_new_time(task, run_scheduler_after):
     run_scheduler_after(2 * HOUR)
 
-    update_task(task_id=task.id, due_at=timezone.now() + HOUR)
+    update_task(task_id=task.id, member=task.assignee, due_at=timezone.now() + HOUR)
     run_scheduler_after(2 * HOUR)
 
     assert Notification.objects.get().sequence == 2
@@ -72,7 +72,7 @@ def test_rescheduled_task_notifies_at_its_new_time(task, run_scheduler_after):
 
 @pytest.mark.parametrize("changes", [{"done": True}, {"due_at": None}])
 def test_completed_or_undated_task_sends_no_notification(task, run_scheduler_after, agent, changes):
-    update_task(task_id=task.id, **changes)
+    update_task(task_id=task.id, member=task.assignee, **changes)
 
     run_scheduler_after(2 * HOUR)
 
@@ -80,8 +80,8 @@ def test_completed_or_undated_task_sends_no_notification(task, run_scheduler_aft
 
 
 def test_undone_completion_keeps_the_notification(task, run_scheduler_after, agent):
-    update_task(task_id=task.id, done=True)
-    update_task(task_id=task.id, done=False)
+    update_task(task_id=task.id, member=task.assignee, done=True)
+    update_task(task_id=task.id, member=task.assignee, done=False)
 
     run_scheduler_after(2 * HOUR)
 

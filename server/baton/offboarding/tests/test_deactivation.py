@@ -47,6 +47,34 @@ def test_open_work_goes_to_successor(admin, agent, colleague, supervisor_client)
         assert (row[field], row["revision"]) == (str(colleague.id), 2)
 
 
+def test_reopened_conversation_is_unassigned(admin, agent, supervisor_client):
+    conversation = ConversationFactory(assignee=agent, status=ConversationStatus.CLOSED)
+    run_deactivation(admin, agent, admin)
+
+    response = supervisor_client.post(f"/conversations/{conversation.id}/reopen")
+
+    assert response.json()["assignee_id"] is None
+
+
+def test_reopened_task_goes_to_caller(admin, agent, supervisor, supervisor_client):
+    task = TaskFactory(assignee=agent, done=True)
+    run_deactivation(admin, agent, admin)
+
+    response = supervisor_client.patch(f"/tasks/{task.id}", {"done": False})
+
+    assert response.json()["assignee_id"] == str(supervisor.id)
+
+
+def test_reopened_lead_goes_to_caller(admin, agent, supervisor, supervisor_client):
+    lead = LeadFactory(owner=agent)
+    supervisor_client.patch(f"/leads/{lead.id}", {"stage": LeadStage.WON})
+    run_deactivation(admin, agent, admin)
+
+    response = supervisor_client.post(f"/leads/{lead.id}/reopen")
+
+    assert response.json()["owner_id"] == str(supervisor.id)
+
+
 def test_finished_work_keeps_its_member(admin, agent, colleague):
     conversation = ConversationFactory(assignee=agent, status=ConversationStatus.CLOSED)
     task = TaskFactory(assignee=agent, done=True)
