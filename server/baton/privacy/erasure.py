@@ -14,7 +14,9 @@ from baton.leads.events import LeadEvent
 from baton.organizations.models import Membership
 from baton.organizations.permissions import Permission, require_permission
 from baton.privacy.selectors import list_customer_records
-from baton.whatsapp.services.retention import block_webhook_replays
+from baton.spreadsheets.leads import LeadImporter
+from baton.spreadsheets.services import list_preview_ids
+from baton.whatsapp.services.retention import block_webhook_replays, erase_held_edits
 
 # A phone drops every row that refers to a deleted customer or conversation. These rows need their
 # own events, because its files, notifications and totals can exist without the row.
@@ -41,7 +43,10 @@ def erase_customer(*, member: Membership, customer_id: UUID) -> None:
 
     attachment_ids = list(records["files"].values_list("id", flat=True))
     block_webhook_replays(customer_id=customer_id)
+    erase_held_edits(customer)
     records["leads"].delete()
     customer.delete()
     unreferenced = Attachment.objects.filter(id__in=attachment_ids, messages=None)
-    delete_attachments(attachment_ids=unreferenced.values_list("id", flat=True))
+    # A lead preview can name the customer in any spelling, so every one is discarded.
+    preview_ids = list_preview_ids(importer_name=LeadImporter.name)
+    delete_attachments(attachment_ids=[*unreferenced.values_list("id", flat=True), *preview_ids])

@@ -52,7 +52,7 @@ def create_preview(*, importer: Importer, file: IO[bytes], filename: str) -> UUI
         ignored_headings=table.ignored_headings,
     )
     content = BytesIO(preview.model_dump_json().encode())
-    return store_file(file=content, mime=_build_mime(importer), uploader=importer.member).id
+    return store_file(file=content, mime=_build_mime(importer.name), uploader=importer.member).id
 
 
 @transaction.atomic
@@ -80,14 +80,20 @@ def discard_preview(*, importer: Importer, preview_id: UUID) -> None:
     delete_attachments(attachment_ids=[_lock_preview(importer, preview_id).id])
 
 
+def list_preview_ids(*, importer_name: str) -> list[UUID]:
+    """Return the unconfirmed previews of all members."""
+    previews = Attachment.objects.filter(mime=_build_mime(importer_name), messages=None)
+    return list(previews.values_list("id", flat=True))
+
+
 def _lock_preview(importer: Importer, preview_id: UUID) -> Attachment:
     return Attachment.objects.lock_rows().get(
-        id=preview_id, uploader=importer.member, mime=_build_mime(importer)
+        id=preview_id, uploader=importer.member, mime=_build_mime(importer.name)
     )
 
 
-def _build_mime(importer: Importer) -> str:
-    return f"application/vnd.baton.{importer.name}-preview+json"
+def _build_mime(importer_name: str) -> str:
+    return f"application/vnd.baton.{importer_name}-preview+json"
 
 
 def _parse_rows(

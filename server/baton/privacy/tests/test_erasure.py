@@ -3,6 +3,7 @@ from django.core.files.storage import default_storage
 from django.db import connection
 
 from baton.assistant.tasks import reply_to_conversation
+from baton.attachments.models import Attachment
 from baton.conversations.tasks import deliver_queued_messages
 from baton.customers.models import Customer
 from baton.events.selectors import get_latest_sequence
@@ -13,8 +14,10 @@ from baton.organizations.errors import RoleForbiddenError
 from baton.privacy.erasure import erase_customer
 from baton.privacy.selectors import count_customer_records
 from baton.search.tests.helpers import fetch_results
+from baton.spreadsheets.leads import LeadImporter
+from baton.spreadsheets.tests.helpers import upload_text
 from baton.webchat.tests.helpers import create_visitor_client, post_message
-from baton.whatsapp.tests.webhooks import post_items
+from baton.whatsapp.tests.webhooks import build_edit, build_text, post_items
 from tests.factories import CustomerFactory
 
 
@@ -61,6 +64,33 @@ def test_replayed_webhook_restores_nothing(subject, admin, agent_client):
 
     assert not Customer.objects.exists()
     assert fetch_results(agent_client, "zelmira") == []
+
+
+def test_edit_without_message_is_erased(subject, admin):
+    post_items(subject.number, build_edit("wamid.missing", "Zelmira corrects"))
+    assert find_tables_matching("corrects") == {"whatsapp_pendingupdate"}
+
+    erase_as_member(admin, subject.customer)
+
+    assert find_tables_matching("corrects") == set()
+
+
+def test_late_message_of_erased_edit_restores_nothing(subject, admin):
+    post_items(subject.number, build_edit("wamid.late", "Zelmira corrects"))
+    erase_as_member(admin, subject.customer)
+
+    post_items(subject.number, build_text("Zelmira writes", id="wamid.late"))
+
+    assert not Customer.objects.exists()
+
+
+def test_lead_import_preview_is_deleted(subject, admin, supervisor):
+    preview_id = upload_text(LeadImporter(supervisor), "name\nZelmira R.")
+    storage_path = Attachment.objects.get(id=preview_id).storage_path
+
+    erase_as_member(admin, subject.customer)
+
+    assert not default_storage.exists(storage_path)
 
 
 def test_phones_receive_deletion_events(subject, admin, agent_client):

@@ -4,7 +4,8 @@ from django.utils import timezone
 
 from baton.conversations.choices import ChannelKind
 from baton.conversations.models import Message
-from baton.whatsapp.models import PendingUpdate
+from baton.customers.models import Customer
+from baton.whatsapp.models import CustomerAlias, PendingUpdate
 from baton.whatsapp.webhooks.updates import ErasureMarker, build_pending_update
 
 
@@ -19,6 +20,14 @@ def block_webhook_replays(*, customer_id: UUID) -> None:
         if message.external_id
     ]
     PendingUpdate.objects.bulk_create(markers, batch_size=1000)
+
+
+def erase_held_edits(customer: Customer) -> None:
+    """Replace each edit whose message never arrived with a marker that blocks the message."""
+    aliases = CustomerAlias.objects.filter(customer=customer).values_list("identifier", flat=True)
+    identifiers = [value for value in (customer.wa_id, customer.wa_user_id, *aliases) if value]
+    edits = PendingUpdate.objects.filter(payload__customer_identifiers__has_any_keys=identifiers)
+    edits.update(payload=ErasureMarker().model_dump(), expires_at=None)
 
 
 def delete_expired_updates() -> None:

@@ -27,7 +27,7 @@ def ingest_message(
     if item.group_id or not identity.lock_keys:
         return
     sent_at = item.timestamp or timezone.now()
-    if targeted_update := _parse_update(item, direction, sent_at):
+    if targeted_update := _parse_update(item, identity, direction, sent_at):
         updates.submit_update(channel, *targeted_update)
         return
 
@@ -64,7 +64,7 @@ def _build_identity(item: MessageItem, contacts: list[Contact], direction: Direc
 
 
 def _parse_update(
-    item: MessageItem, direction: Direction, at: datetime
+    item: MessageItem, identity: Identity, direction: Direction, at: datetime
 ) -> tuple[str, updates.MessageUpdate] | None:
     """Return the target's id and the update, if `item` changes another message."""
     if item.reaction:
@@ -76,7 +76,10 @@ def _parse_update(
         message_type = str(item.edit.message.get("type"))
         content = parse_content(message_type, item.edit.message.get(message_type))
         if content.kind != MessageKind.UNSUPPORTED:
-            edit = updates.EditUpdate(direction=direction, body=content.body, at=at)
+            identifiers = [value for value in (identity.wa_id, identity.user_id) if value]
+            edit = updates.EditUpdate(
+                direction=direction, body=content.body, at=at, customer_identifiers=identifiers
+            )
             return item.edit.original_message_id, edit
     return None
 

@@ -67,6 +67,8 @@ class EditUpdate(MessageUpdate):
     direction: Direction
     body: str
     at: datetime
+    # Lets an erasure find `body` while no message links it to its customer.
+    customer_identifiers: list[str]
 
     def apply_to_message(self, message: Message) -> None:
         if message.direction == self.direction:
