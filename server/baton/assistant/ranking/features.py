@@ -1,3 +1,4 @@
+from collections import Counter
 from difflib import SequenceMatcher
 from functools import lru_cache
 from zlib import crc32
@@ -18,6 +19,8 @@ MAX_CACHED_TEXT_COUNT = 30_000
 
 MIN_MISSPELLED_WORD_LENGTH = 5
 MIN_MISSPELLING_SIMILARITY = 0.85
+# A missing, extra or transposed letter is a typo. A replaced one turns "Ireland" into "Iceland".
+MAX_UNSHARED_LETTER_COUNT = 1
 
 
 def normalize_question(text: str) -> str:
@@ -58,5 +61,11 @@ def _is_same_word(first: str, second: str) -> bool:
         min(len(first), len(second)) >= MIN_MISSPELLED_WORD_LENGTH
         and (first + second).isalpha()
         and first[0] == second[0]
+        and _count_unshared_letters(first, second) <= MAX_UNSHARED_LETTER_COUNT
         and SequenceMatcher(a=first, b=second).ratio() >= MIN_MISSPELLING_SIMILARITY
     )
+
+
+def _count_unshared_letters(first: str, second: str) -> int:
+    shared_count = (Counter(first) & Counter(second)).total()
+    return len(first) + len(second) - 2 * shared_count

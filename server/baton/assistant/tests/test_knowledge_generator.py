@@ -85,6 +85,13 @@ def test_changed_meaning_is_no_exact_match(question):
     assert draft_reply(question, HOURS, DELIVERY, STOCK).confidence < EXACT_MATCH_CONFIDENCE
 
 
+@pytest.mark.parametrize(("known", "asked"), [("Austria", "Australia"), ("Ireland", "Iceland")])
+def test_similar_name_is_no_exact_match(known, asked):
+    shipping = build_entry("Shipping", f"Do you ship to {known}?")
+
+    assert draft_reply(f"Do you ship to {asked}?", shipping).confidence < EXACT_MATCH_CONFIDENCE
+
+
 def test_question_of_two_entries_is_no_exact_match():
     cafe_hours = build_entry("Café", "What time do you close?")
 
