@@ -2,7 +2,7 @@
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
-from django.db.models import Q
+from django.db.models import Func, Q
 from django.utils import timezone
 
 from baton.assistant.choices import ExampleKind, ModelFailure, ProposalState
@@ -23,6 +23,17 @@ class KnowledgeEntry(Record):
     answer = models.TextField()
     questions = ArrayField(models.TextField(), default=list)
     updated_at = models.DateTimeField(default=timezone.now)
+    search_text = models.GeneratedField(
+        expression=Func(
+            "title",
+            "answer",
+            "questions",
+            function="build_entry_search_text",
+            output_field=models.TextField(),
+        ),
+        output_field=models.TextField(),
+        db_persist=True,
+    )
 
     class Meta:
         indexes = [models.Index(fields=["org", "created_at", "id"], name="entry_by_creation")]

@@ -7,7 +7,7 @@ from baton.common.text_matching import build_match_condition
 ModelT = TypeVar("ModelT", bound=Model)
 
 
-def search_rows(rows: QuerySet[ModelT], query: str, *fields: str | Func) -> QuerySet[ModelT]:
+def search_rows(rows: QuerySet[ModelT], query: str, *fields: str) -> QuerySet[ModelT]:
     """Keep the rows in which one of `fields` contains `query`, ignoring case and accents."""
     if not query:
         return rows

@@ -4,10 +4,12 @@ from django.db.models import F, QuerySet
 
 from baton.assistant.choices import ProposalState
 from baton.assistant.models import KnowledgeEntry, KnowledgeProposal, LearnedExample
+from baton.common.text_matching import build_match_condition
 
 
-def list_knowledge_entries() -> QuerySet[KnowledgeEntry]:
-    return KnowledgeEntry.objects.all()
+def list_knowledge_entries(*, query: str = "") -> QuerySet[KnowledgeEntry]:
+    entries = KnowledgeEntry.objects.defer("search_text")
+    return entries.filter(build_match_condition(query, "search_text")) if query else entries
 
 
 def get_knowledge_entry(*, entry_id: UUID) -> KnowledgeEntry:

@@ -1,7 +1,6 @@
 from functools import cached_property
 from typing import Any
 
-from django.db.models import Func, TextField, Value
 from django.db.models.functions import Lower
 from django.forms import model_to_dict
 from django.http import HttpRequest, HttpResponse
@@ -18,7 +17,6 @@ from baton.assistant.services.knowledge import (
     update_knowledge_entry,
 )
 from baton.console.forms.knowledge import KnowledgeEntryForm
-from baton.console.search import search_rows
 from baton.console.views.base import ConsoleActionView, ConsoleFormView, ConsoleView
 from baton.organizations.permissions import Permission
 
@@ -37,11 +35,7 @@ class EntryListView(KnowledgeSectionView):
 
     def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
         query = self.get_search_query()
-        questions = Func(
-            "questions", Value(" | "), function="array_to_string", output_field=TextField()
-        )
-        entries = search_rows(list_knowledge_entries(), query, "title", "answer", questions)
-        page = self.get_page(entries.order_by(Lower("title"), "id"))
+        page = self.get_page(list_knowledge_entries(query=query).order_by(Lower("title"), "id"))
         return super().get_context_data(page=page, query=query, **kwargs)
 
 
