@@ -52,6 +52,7 @@ export function createFakeDevice(disk: FakeDisk = {}, fetchFile = fetch): FakeDe
     datePicker: fakeDatePicker,
     launcher: createFakeLauncher(),
     lifecycle,
+    locales: { listPreferred: () => ['en-US'] },
     mediaPlayer: createFakeMediaPlayer(),
     network,
     push: createFakePushGateway(disk, lifecycle),

@@ -24,6 +24,7 @@ const device = createFakeDevice(localStorage);
 device.camera = { ...device.camera, ...browserPhotoSources };
 device.imageEditor = canvasImageEditor;
 device.launcher = bindLauncherToBrowser(device.launcher);
+device.locales = { listPreferred: () => [...navigator.languages] };
 device.mediaPlayer.Player = BrowserPlayer;
 window.addEventListener('online', () => device.network.setHasNetwork(true));
 window.addEventListener('offline', () => device.network.setHasNetwork(false));

@@ -1,6 +1,7 @@
 import type { Error as ErrorBody } from '@baton/contracts';
 import axios, { type AxiosError, type AxiosInstance } from 'axios';
 
+import { getLanguage } from '../i18n/i18n';
 import { ApiError } from './errors';
 import type { Transport } from './transport';
 
@@ -33,6 +34,11 @@ export function createApiClient({
     headers: { Authorization: token && `Bearer ${token}`, 'X-Organization-Id': orgId },
     signal,
     timeout: TIMEOUT_MS,
+  });
+  client.interceptors.request.use(config => {
+    // The server writes this user's e-mails in the same language.
+    config.headers.set('Accept-Language', getLanguage());
+    return config;
   });
   client.interceptors.response.use(
     response => {

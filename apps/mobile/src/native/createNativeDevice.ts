@@ -10,6 +10,7 @@ import { createDeviceFiles } from './files';
 import { systemImageEditor } from './imageEditor';
 import { createLauncher } from './launcher';
 import { appLifecycle } from './lifecycle';
+import { systemLocales } from './locales';
 import { systemMediaPlayer } from './mediaPlayer';
 import { createNetworkMonitor } from './network';
 import { createNotifeePushGateway } from './notifeePushGateway';
@@ -29,6 +30,7 @@ export function createNativeDevice(): Device {
     imageEditor: systemImageEditor,
     launcher: createLauncher(Platform.OS),
     lifecycle: appLifecycle,
+    locales: systemLocales,
     mediaPlayer: systemMediaPlayer,
     network: createNetworkMonitor(),
     push: createNotifeePushGateway(storage.settings),

@@ -4,6 +4,7 @@ import { type ComponentType, type ReactNode, useEffect, useEffectEvent, useState
 import { useTranslation } from 'react-i18next';
 import type { PlatformOSType } from 'react-native';
 
+import { getLocale, i18n } from '../i18n/i18n';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { useColors, useThemeName } from '../ui/theme';
@@ -35,6 +36,7 @@ function IosDialog({ title, initialValue, onClose }: DatePickerProps): ReactNode
         mode="datetime"
         display="inline"
         value={value}
+        locale={getLocale()}
         accentColor={colors.accent}
         themeVariant={themeName}
         onValueChange={(_event, date) => setValue(date)}
@@ -60,6 +62,9 @@ function openAndroidDialog(mode: 'date' | 'time', value: Date): Promise<Date | n
     DateTimePickerAndroid.open({
       mode,
       value,
+      // The dialog takes no locale, so only its buttons follow the language chosen in Settings.
+      positiveButton: { label: i18n.t('forms.done') },
+      negativeButton: { label: i18n.t('common.cancel') },
       onValueChange: (_event, date) => resolve(date),
       onDismiss: () => resolve(null),
       onError: () => resolve(null),

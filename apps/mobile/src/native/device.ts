@@ -10,6 +10,7 @@ import type { DeviceFiles } from './files';
 import type { ImageEditor } from './imageEditor';
 import type { Launcher } from './launcher';
 import type { AppLifecycle } from './lifecycle';
+import type { DeviceLocales } from './locales';
 import type { MediaPlayer } from './mediaPlayer';
 import type { NetworkMonitor } from './network';
 import type { PushGateway } from './pushGateway';
@@ -29,6 +30,7 @@ export interface Device {
   imageEditor: ImageEditor;
   launcher: Launcher;
   lifecycle: AppLifecycle;
+  locales: DeviceLocales;
   mediaPlayer: MediaPlayer;
   network: NetworkMonitor;
   push: PushGateway;

@@ -52,6 +52,7 @@ export function createNotifeePushGateway(storage: KeyValueStorage): PushGateway 
       if (IS_ANDROID) {
         await storage.setItem(TOKEN_KEY, token);
         await startForegroundService();
+        await saveAlertChannel();
       }
     },
 
@@ -114,14 +115,19 @@ async function startForegroundService(): Promise<void> {
   });
 }
 
-async function showNotification(notification: LocalNotification): Promise<void> {
-  const { id, title, body, isSilent, target } = notification;
+/** Creates the channel, or renames it in the current language. */
+async function saveAlertChannel(): Promise<void> {
   await notifee.createChannel({
     id: ALERT_CHANNEL_ID,
     name: i18n.t('push.channels.alerts'),
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
+}
+
+async function showNotification(notification: LocalNotification): Promise<void> {
+  const { id, title, body, isSilent, target } = notification;
+  await saveAlertChannel();
   await notifee.displayNotification({
     id,
     title: escapeText(title),

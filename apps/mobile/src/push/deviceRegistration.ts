@@ -1,7 +1,7 @@
 import type { DeviceToken } from '@baton/contracts';
 
 import { deleteDeviceToken, postDeviceToken } from '../api/deviceTokens';
-import { i18n } from '../i18n/i18n';
+import { getLanguage, i18n } from '../i18n/i18n';
 import type { Device } from '../native/device';
 import type { Account } from '../session/account';
 import { createRetryingTask } from '../sync/retryingTask';
@@ -40,7 +40,7 @@ export function startRegistration({
     }
     await runSerially(() => device.push.register(token));
 
-    const { language } = i18n;
+    const language = getLanguage();
     const isCurrent =
       registered?.token === token &&
       registered.language === language &&

@@ -1,8 +1,10 @@
+import { getLocale } from '../i18n/i18n';
+
 const CENTS_PER_UNIT = 100;
 
 export function formatAmount(cents: number, currency: string): string {
   const digitCount = countFractionDigits(cents);
-  return (cents / CENTS_PER_UNIT).toLocaleString(undefined, {
+  return (cents / CENTS_PER_UNIT).toLocaleString(getLocale(), {
     style: 'currency',
     currency,
     currencyDisplay: 'narrowSymbol',

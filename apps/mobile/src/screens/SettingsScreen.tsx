@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppearanceRow } from '../account/AppearanceRow';
+import { LanguageRow } from '../account/LanguageRow';
 import { useSignOut } from '../account/useSignOut';
 import { LockRow } from '../lock/LockRow';
 import { NotificationsRow } from '../push/NotificationsRow';
@@ -64,6 +65,7 @@ export function SettingsScreen(): ReactNode {
           <LockRow />
           <NotificationsRow />
           <AppearanceRow />
+          <LanguageRow />
         </Card>
 
         <Button

@@ -17,6 +17,7 @@ import {
   writeAccount,
 } from './accountStorage';
 import { type AppLock, createAppLock } from './appLock';
+import { startLocaleSync } from './localeSync';
 import { openOrganizationSession, type OrganizationSession } from './organizationSession';
 import { createPreferences, type Preferences } from './preferences';
 
@@ -60,6 +61,7 @@ export function createAccount({
   defaultServerUrl = '',
 }: AccountOptions): Account {
   const preferences = createPreferences(device.storage.settings, defaultServerUrl);
+  startLocaleSync(device, preferences);
   const store = createStore<AccountState>(() => ({
     isRestoring: true,
     credentials: null,

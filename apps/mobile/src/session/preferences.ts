@@ -1,6 +1,7 @@
 import type { ThemeName } from '@baton/design';
 import { createStore, type StoreApi } from 'zustand';
 
+import type { LanguagePreference } from '../i18n/languages';
 import type { KeyValueStorage } from '../native/storage';
 import { createSerialQueue } from '../sync/serialQueue';
 
@@ -11,6 +12,7 @@ export interface PreferenceValues {
   /** Empty until the member enters an address. */
   serverUrl: string;
   appearance: 'system' | ThemeName;
+  language: LanguagePreference;
   isLockEnabled: boolean;
   areNotificationsEnabled: boolean;
   hasRequestedNotifications: boolean;
@@ -27,6 +29,7 @@ export function createPreferences(storage: KeyValueStorage, defaultServerUrl: st
   const store = createStore<PreferenceValues>(() => ({
     serverUrl: defaultServerUrl,
     appearance: 'system',
+    language: 'system',
     isLockEnabled: false,
     areNotificationsEnabled: true,
     hasRequestedNotifications: false,

@@ -88,6 +88,7 @@ export class FakeServer implements Transport {
       params: config.params ?? {},
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       orgId: config.headers['X-Organization-Id'],
+      language: config.headers['Accept-Language'],
       signal: config.signal,
       onUploadProgress: config.onUploadProgress,
     };

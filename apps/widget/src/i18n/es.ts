@@ -34,7 +34,7 @@ export const chat: ChatText = {
   formatTooLong: (length, limit) =>
     `El mensaje es demasiado largo: ${length} de ${limit} caracteres.`,
   profileTitle: 'Tus datos',
-  profilePrompt: 'Añade tu nombre y contacto',
+  profilePrompt: 'Agrega tu nombre y contacto',
   profileHint: 'Todo es opcional. Así podremos contactarte si sales de esta página.',
   name: 'Nombre',
   email: 'Correo electrónico',

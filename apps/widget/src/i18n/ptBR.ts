@@ -19,7 +19,7 @@ export const chat: ChatText = {
   loadFailed: 'Não foi possível carregar suas mensagens.',
   offline: 'Sem conexão. Suas mensagens serão enviadas quando ela voltar.',
   throttled: 'Foram muitas de uma vez. O restante será enviado após uma pausa.',
-  retry: 'Tentar novamente',
+  retry: 'Tentar de novo',
   you: 'Você',
   ai: 'IA',
   automaticReply: 'Resposta automática',
