@@ -1,6 +1,7 @@
 from typing import cast
 
 from django.utils.functional import SimpleLazyObject
+from django.utils.translation import get_language_from_request
 from rest_framework.authentication import TokenAuthentication
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.permissions import BasePermission
@@ -8,10 +9,18 @@ from rest_framework.request import Request
 
 from baton.accounts.models import SessionToken, User
 from baton.accounts.services.session_tokens import authenticate_session_token
+from baton.accounts.services.users import update_user_language
 
 
 class SessionTokenAuthentication(TokenAuthentication):
     keyword = "Bearer"
+
+    def authenticate(self, request: Request) -> tuple[User, SessionToken] | None:
+        credentials = super().authenticate(request)
+        if credentials and "Accept-Language" in request.headers:
+            user, _ = credentials
+            update_user_language(user=user, language=get_language_from_request(request))
+        return credentials
 
     def authenticate_credentials(self, key: str) -> tuple[User, SessionToken]:
         session = authenticate_session_token(token=key)

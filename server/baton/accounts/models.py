@@ -1,6 +1,7 @@
 from datetime import timedelta
 from typing import ClassVar, Self
 
+from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
@@ -9,6 +10,7 @@ from django.utils import timezone
 
 from baton.common.identifiers import generate_id
 
+MAX_LANGUAGE_LENGTH = 16
 CODE_LIFETIME = timedelta(minutes=10)
 TOKEN_IDLE_TIMEOUT = timedelta(days=30)
 
@@ -16,6 +18,9 @@ TOKEN_IDLE_TIMEOUT = timedelta(days=30)
 class User(AbstractBaseUser):
     id = models.UUIDField(primary_key=True, default=generate_id)
     email = models.EmailField(unique=True)
+    language = models.CharField(
+        max_length=MAX_LANGUAGE_LENGTH, blank=True, help_text="Blank until the user opens the app"
+    )
     created_at = models.DateTimeField(default=timezone.now)
 
     objects: ClassVar[BaseUserManager[Self]] = BaseUserManager()
@@ -56,6 +61,7 @@ class SignInCode(models.Model):
 
     id = models.UUIDField(primary_key=True, default=generate_id)
     email = models.EmailField(unique=True)
+    language = models.CharField(max_length=MAX_LANGUAGE_LENGTH, default=settings.LANGUAGE_CODE)
     code_hash = models.CharField(max_length=64, blank=True)
     attempt_count = models.PositiveSmallIntegerField(default=0)
     expires_at = models.DateTimeField()

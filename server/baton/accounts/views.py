@@ -1,5 +1,6 @@
 from http import HTTPStatus
 
+from django.utils.translation import get_language_from_request
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -26,7 +27,11 @@ class SignInCodeView(PublicView):
     def post(self, request: Request) -> Response:
         """E-mail a sign-in code. The response is the same for an address with no account."""
         data = SignInCodeSerializer.parse_input(request.data)
-        request_sign_in_code(**data, client_address=get_client_address(request))
+        request_sign_in_code(
+            **data,
+            language=get_language_from_request(request),
+            client_address=get_client_address(request),
+        )
         return Response(status=HTTPStatus.NO_CONTENT)
 
 

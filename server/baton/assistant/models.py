@@ -4,12 +4,15 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Func, Q
 from django.utils import timezone
+from django.utils.translation import gettext_noop
 
 from baton.assistant.choices import ExampleKind, ModelFailure, ProposalState
 from baton.conversations.models import AiDraft, Conversation
 from baton.organizations.models import Membership, Record
 
-DEFAULT_FALLBACK_REPLY = "Thanks for your message. Someone from our team will reply shortly."
+DEFAULT_FALLBACK_REPLY = gettext_noop(
+    "Thanks for your message. Someone from our team will reply shortly."
+)
 MAX_TITLE_LENGTH = 140
 MAX_QUESTION_COUNT = 500
 MAX_INSTRUCTIONS_LENGTH = 2000

@@ -2,7 +2,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
-from baton.accounts.models import SessionToken
+from baton.accounts.models import MAX_LANGUAGE_LENGTH, SessionToken
 from baton.common.identifiers import generate_id
 from baton.conversations.models import MAX_PREVIEW_LENGTH, Conversation
 from baton.customers.models import Customer
@@ -10,7 +10,6 @@ from baton.notifications.choices import NotificationKind, Platform
 from baton.organizations.models import Organization, OrganizationModel, Record
 
 MAX_TOKEN_LENGTH = 512
-MAX_LANGUAGE_LENGTH = 16
 
 
 class DeviceToken(models.Model):

@@ -1,9 +1,10 @@
 from django.conf import settings
 from rest_framework import serializers
 
+from baton.accounts.models import MAX_LANGUAGE_LENGTH
 from baton.common.serializers import Serializer
 from baton.notifications.choices import NotificationKind, Platform
-from baton.notifications.models import MAX_LANGUAGE_LENGTH, MAX_TOKEN_LENGTH
+from baton.notifications.models import MAX_TOKEN_LENGTH
 
 
 class RegisterDeviceSerializer(Serializer):

@@ -1,4 +1,5 @@
 from django import forms
+from django.conf import settings
 
 from baton.organizations import locales
 
@@ -18,4 +19,8 @@ class OrganizationFieldsForm(forms.Form):
     currency = forms.ChoiceField(
         choices=locales.get_currency_choices,
         help_text="Used for the value of leads. Changing it does not convert existing amounts.",
+    )
+    language = forms.ChoiceField(
+        choices=settings.LANGUAGES,
+        help_text="Used for invitations and for the assistant’s default fallback reply.",
     )

@@ -1,9 +1,10 @@
 from typing import Any, ClassVar, Self, TypeVar
 
+from django.conf import settings
 from django.db import models
 from django.utils import timezone
 
-from baton.accounts.models import User
+from baton.accounts.models import MAX_LANGUAGE_LENGTH, User
 from baton.common.identifiers import generate_id
 from baton.organizations.context import get_current_context
 
@@ -16,6 +17,7 @@ class Organization(models.Model):
     country = models.CharField(max_length=2, help_text="ISO 3166-1 alpha-2 code")
     time_zone = models.CharField(max_length=64, help_text="IANA name")
     currency = models.CharField(max_length=3, help_text="ISO 4217 code")
+    language = models.CharField(max_length=MAX_LANGUAGE_LENGTH, default=settings.LANGUAGE_CODE)
     created_at = models.DateTimeField(default=timezone.now)
 
     def __str__(self) -> str:

@@ -1,3 +1,4 @@
+from django.conf import settings
 from django.db import transaction
 
 from baton.accounts.services.users import get_or_create_user
@@ -7,19 +8,30 @@ from baton.organizations.models import Membership, Organization, Role
 from baton.organizations.permissions import Permission, require_permission
 
 
-def create_organization(*, name: str, country: str, time_zone: str, currency: str) -> Organization:
-    organization = Organization(name=name, country=country, time_zone=time_zone, currency=currency)
+def create_organization(
+    *,
+    name: str,
+    country: str,
+    time_zone: str,
+    currency: str,
+    language: str = settings.LANGUAGE_CODE,
+) -> Organization:
+    organization = Organization(
+        name=name, country=country, time_zone=time_zone, currency=currency, language=language
+    )
     with open_system_context(organization.id):
         organization.save(force_insert=True)
     return organization
 
 
 def update_organization(
-    *, member: Membership, name: str, country: str, time_zone: str, currency: str
+    *, member: Membership, name: str, country: str, time_zone: str, currency: str, language: str
 ) -> None:
     require_permission(member, Permission.MANAGE_ORGANIZATION)
     organizations = Organization.objects.filter(id=member.org_id)
-    organizations.update(name=name, country=country, time_zone=time_zone, currency=currency)
+    organizations.update(
+        name=name, country=country, time_zone=time_zone, currency=currency, language=language
+    )
 
 
 @transaction.atomic

@@ -5,7 +5,7 @@ from uuid import UUID
 from django.core.mail import send_mail
 from django.db import transaction
 from django.template.loader import render_to_string
-from django.utils import timezone
+from django.utils import timezone, translation
 from django.utils.crypto import constant_time_compare, salted_hmac
 from django.utils.translation import gettext
 
@@ -19,7 +19,7 @@ MAX_ATTEMPT_COUNT = 5
 SEND_RETRY_DELAY = timedelta(minutes=1)
 
 
-def request_sign_in_code(*, email: str, client_address: str) -> None:
+def request_sign_in_code(*, email: str, language: str, client_address: str) -> None:
     """Invalidate any earlier code for `email`, and schedule a new one."""
     email = normalize_email(email)
     consume_rate_limit(scope="sign_in_per_address", key=client_address)
@@ -28,6 +28,7 @@ def request_sign_in_code(*, email: str, client_address: str) -> None:
     sign_in_code, _ = SignInCode.objects.update_or_create(
         email=email,
         defaults={
+            "language": language,
             "code_hash": "",
             "attempt_count": 0,
             "expires_at": now + CODE_LIFETIME,
@@ -54,12 +55,13 @@ def send_sign_in_code(*, sign_in_code_id: UUID) -> None:
     # The conditional update lets only one of two concurrent workers continue.
     if not due_codes.update(code_hash=code_hash, send_due_at=now + SEND_RETRY_DELAY):
         return
-    send_mail(
-        subject=gettext("Your Baton sign-in code"),
-        message=render_to_string("accounts/sign_in_code.txt", {"code": code}),
-        from_email=None,
-        recipient_list=[email],
-    )
+    with translation.override(sign_in_code.language):
+        send_mail(
+            subject=gettext("Your Baton sign-in code"),
+            message=render_to_string("accounts/sign_in_code.txt", {"code": code}),
+            from_email=None,
+            recipient_list=[email],
+        )
     SignInCode.objects.filter(id=sign_in_code_id, code_hash=code_hash).update(send_due_at=None)
 
 

@@ -13,3 +13,8 @@ def get_or_create_user(*, email: str) -> User:
         email=normalize_email(email), defaults={"password": make_password(None)}
     )
     return user
+
+
+def update_user_language(*, user: User, language: str) -> None:
+    if user.language != language:
+        User.objects.filter(id=user.id).update(language=language)

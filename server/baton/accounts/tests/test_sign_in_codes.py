@@ -125,3 +125,21 @@ def test_code_requests_are_throttled_per_client_address(anonymous_client, settin
     response = anonymous_client.post("/auth/code", {"email": "second@example.com"})
 
     assert response.status_code == 429
+
+
+@pytest.mark.parametrize(
+    ("header", "expected_subject"),
+    [
+        ("es-419,en;q=0.8", "Tu código de acceso a Baton"),
+        ("pt-BR", "Seu código de acesso ao Baton"),
+        ("pt-PT", "Seu código de acesso ao Baton"),
+        ("fr", "Your Baton sign-in code"),
+        ("not a language", "Your Baton sign-in code"),
+    ],
+)
+def test_email_uses_request_language(anonymous_client, header, expected_subject):
+    anonymous_client.post("/auth/code", {"email": EMAIL}, headers={"Accept-Language": header})
+
+    run_worker()
+
+    assert mail.outbox[-1].subject == expected_subject

@@ -1,7 +1,11 @@
 from dataclasses import replace
 
 from baton.assistant.generators.base import DraftRequest, EarlierMessage
-from baton.assistant.selectors.settings import get_assistant_settings, get_model_name
+from baton.assistant.selectors.settings import (
+    get_assistant_settings,
+    get_fallback_reply,
+    get_model_name,
+)
 from baton.assistant.selectors.snapshots import get_knowledge_snapshot
 from baton.conversations.choices import Direction, MessageStatus
 from baton.conversations.models import Conversation, Message
@@ -18,7 +22,7 @@ def build_question_request(question: str) -> DraftRequest:
     return DraftRequest(
         question=question,
         knowledge=get_knowledge_snapshot(),
-        fallback_reply=assistant_settings.fallback_reply,
+        fallback_reply=get_fallback_reply(assistant_settings),
         instructions=assistant_settings.instructions,
     )
 

@@ -4,7 +4,7 @@ from django.db import transaction
 
 from baton.assistant.generators.base import GeneratedDraft
 from baton.assistant.selectors.handoffs import find_draft_handoff, find_repeat_handoff
-from baton.assistant.selectors.settings import get_assistant_settings
+from baton.assistant.selectors.settings import get_assistant_settings, get_fallback_reply
 from baton.common.errors import ServiceError
 from baton.conversations.choices import AuthorKind, HandoffReason
 from baton.conversations.models import Conversation
@@ -20,7 +20,7 @@ def send_safe_reply(conversation: Conversation, draft: GeneratedDraft) -> Handof
 
 
 def acknowledge_and_hand_off(conversation: Conversation, reason: HandoffReason) -> None:
-    _send_message(conversation, get_assistant_settings().fallback_reply)
+    _send_message(conversation, get_fallback_reply(get_assistant_settings()))
     hand_off_conversation(conversation, reason=reason)
 
 

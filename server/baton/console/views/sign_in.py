@@ -5,6 +5,7 @@ from django.http import HttpRequest, HttpResponse, HttpResponseBase, HttpRespons
 from django.shortcuts import redirect
 from django.urls import reverse
 from django.utils.http import url_has_allowed_host_and_scheme
+from django.utils.translation import get_language_from_request
 
 from baton.accounts.errors import InvalidCredentialsError
 from baton.accounts.models import User
@@ -25,7 +26,11 @@ class RequestCodeView(FormPageView):
 
     def submit_form(self, form: ConsoleForm) -> HttpResponse:
         email = form.cleaned_data["email"]
-        request_sign_in_code(email=email, client_address=get_client_address(self.request))
+        request_sign_in_code(
+            email=email,
+            language=get_language_from_request(self.request),
+            client_address=get_client_address(self.request),
+        )
         if email == sessions.get_pending_email(self.request):
             messages.success(self.request, "Use the newest code. Earlier ones no longer work.")
         response = redirect(reverse("console:sign-in-code", query=self.request.GET))

@@ -5,7 +5,7 @@ from django.conf import settings
 from django.core.mail import EmailMessage
 from django.db import transaction
 from django.template.loader import render_to_string
-from django.utils import timezone
+from django.utils import timezone, translation
 from django.utils.translation import gettext
 
 from baton.common.after_commit import enqueue_task
@@ -62,7 +62,8 @@ def send_invitation(*, org_id: UUID, invitation_id: UUID) -> None:
             send_due_at=now + FIRST_RETRY_DELAY * 2**invitation.attempt_count,
             attempt_count=invitation.attempt_count + 1,
         )
-        email = _build_email(invitation)
+        with translation.override(invitation.member.user.language or invitation.org.language):
+            email = _build_email(invitation)
     email.send()
     with open_system_context(org_id):
         claimed = Invitation.objects.filter(id=invitation_id, send_due_at=invitation.send_due_at)

@@ -16,6 +16,7 @@ from baton.organizations.models import Membership, Organization, Role
 from baton.organizations.overdue_work import list_overdue_work
 from baton.organizations.selectors import list_organization_ids
 from tests.clients import list_event_rows
+from tests.factories import UserFactory
 
 INVITEE = {"email": "nara@example.com", "display_name": "Nara", "role": Role.AGENT}
 COMMAND_OPTIONS = {
@@ -129,3 +130,21 @@ def test_command_names_invalid_option(db, option):
         call_command("create_organization", **COMMAND_OPTIONS | {option: "unknown"})
 
     assert list_organization_ids() == []
+
+
+def test_new_user_is_invited_in_organization_language(admin, send_overdue_invitations, mailoutbox):
+    Organization.objects.update(language="es")
+    invite_member(member=admin, **INVITEE)
+
+    send_overdue_invitations()
+
+    assert "te invitó" in mailoutbox[0].body
+
+
+def test_existing_user_is_invited_in_own_language(admin, send_overdue_invitations, mailoutbox):
+    UserFactory(email=INVITEE["email"], language="pt-br")
+    invite_member(member=admin, **INVITEE)
+
+    send_overdue_invitations()
+
+    assert "convidou você" in mailoutbox[0].body

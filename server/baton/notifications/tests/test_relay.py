@@ -163,3 +163,14 @@ def test_only_retired_token_is_deleted(relay, device, agent, error, expected_cou
     relay_task_due(agent)
 
     assert DeviceToken.objects.count() == expected_count
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"), [("es", "Venció una tarea"), ("pt-BR", "Uma tarefa venceu")]
+)
+def test_item_uses_device_language(relay, agent, language, expected):
+    DeviceTokenFactory(member=agent, language=language)
+
+    relay_task_due(agent)
+
+    assert relay.batches[0][0]["message"] == expected

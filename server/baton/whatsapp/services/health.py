@@ -1,12 +1,13 @@
 """Records what Meta reports about a number, and tells the admins when they must act."""
 
+from collections import defaultdict
 from datetime import timedelta
 from uuid import UUID
 
 from django.conf import settings
-from django.core.mail import send_mail
+from django.core.mail import EmailMessage, get_connection
 from django.template.loader import render_to_string
-from django.utils import timezone
+from django.utils import timezone, translation
 from django.utils.translation import gettext, gettext_lazy
 
 from baton.common.after_commit import enqueue_task
@@ -80,20 +81,30 @@ def send_problem_alert(*, org_id: UUID, channel_id: UUID) -> None:
         if number.problem is None or number.alert_due_at is None or number.alert_due_at > now:
             return
         number.save_changes(alert_due_at=now + ALERT_RETRY_DELAY)
-        admins = list_members().filter(role=Role.ADMIN, active=True)
-        recipients = list(admins.values_list("user__email", flat=True))
-        context = {
-            "organization": get_current_organization().name,
-            "phone": number.display_phone_number,
-            "advice": ADVICE_BY_PROBLEM[FailureReason(number.problem)],
-            "console_url": f"{settings.PUBLIC_URL}/console/",
-        }
-    send_mail(
-        subject=gettext("Your WhatsApp number needs attention"),
-        message=render_to_string("whatsapp/problem_alert.txt", context),
-        from_email=None,
-        recipient_list=recipients,
-    )
+        emails = _build_alert_emails(number, FailureReason(number.problem))
+    get_connection().send_messages(emails)
     with open_system_context(org_id):
         claimed = BusinessNumber.objects.filter(id=number.id, alert_due_at=number.alert_due_at)
         claimed.update(alert_due_at=None)
+
+
+def _build_alert_emails(number: BusinessNumber, problem: FailureReason) -> list[EmailMessage]:
+    """Return one e-mail for each language among the active admins."""
+    organization = get_current_organization()
+    recipients_by_language = defaultdict(list)
+    admins = list_members().filter(role=Role.ADMIN, active=True)
+    for address, language in admins.values_list("user__email", "user__language"):
+        recipients_by_language[language or organization.language].append(address)
+    context = {
+        "organization": organization.name,
+        "phone": number.display_phone_number,
+        "advice": ADVICE_BY_PROBLEM[problem],
+        "console_url": f"{settings.PUBLIC_URL}/console/",
+    }
+    emails = []
+    for language, recipients in recipients_by_language.items():
+        with translation.override(language):
+            subject = gettext("Your WhatsApp number needs attention")
+            body = render_to_string("whatsapp/problem_alert.txt", context)
+        emails.append(EmailMessage(subject=subject, body=body, to=recipients))
+    return emails

@@ -12,6 +12,7 @@ from baton.whatsapp.services.numbers import connect_number
 from baton.whatsapp.tests.factories import ACCESS_TOKEN, BusinessNumberFactory
 from baton.whatsapp.tests.fake_graph import run_delivery, send_reply
 from baton.whatsapp.tests.webhooks import post_change
+from tests.factories import MembershipFactory
 
 
 @pytest.fixture
@@ -92,6 +93,20 @@ def test_expired_token_emails_admins_once(
 
     assert reply.failure_reason == "credentials_invalid"
     assert [email.to for email in mailoutbox] == [[admin.user.email]]
+
+
+def test_alert_uses_language_of_each_admin(
+    number, admin, agent_client, conversation, graph, mailoutbox
+):
+    spanish_admin = MembershipFactory(role=admin.role, user__language="es")
+    graph.add_error(190)
+    send_reply(agent_client, conversation)
+
+    run_task(tasks.send_problem_alert, number.org_id, number.channel_id)
+
+    body_by_address = {address: email.body for email in mailoutbox for address in email.to}
+    assert "The access token" in body_by_address[admin.user.email]
+    assert "El token de acceso" in body_by_address[spanish_admin.user.email]
 
 
 def test_retry_after_repair_delivers_once(

@@ -24,6 +24,9 @@ class Command(BaseCommand):
         parser.add_argument("--country", required=True, type=str.upper, help="such as MX")
         parser.add_argument("--time-zone", required=True, help="such as America/Mexico_City")
         parser.add_argument("--currency", required=True, type=str.upper, help="such as MXN")
+        parser.add_argument(
+            "--language", default=settings.LANGUAGE_CODE, type=str.lower, help="such as es or pt-BR"
+        )
         parser.add_argument("--admin-name", required=True)
         parser.add_argument("--admin-email", required=True)
 
