@@ -1,4 +1,4 @@
-import { getLocales } from 'react-native-localize';
+import { getLocales, type Locale } from 'react-native-localize';
 
 export interface DeviceLocales {
   /** Returns the device's languages as language-region tags, most preferred first. */
@@ -6,5 +6,10 @@ export interface DeviceLocales {
 }
 
 export const systemLocales: DeviceLocales = {
-  listPreferred: () => getLocales().map(locale => `${locale.languageCode}-${locale.countryCode}`),
+  listPreferred: () => getLocales().map(buildTag),
 };
+
+function buildTag({ languageCode, countryCode }: Locale): string {
+  // The library reports Latin America (419) as UN, for which Intl would use Spain's formats.
+  return `${languageCode}-${countryCode === 'UN' ? '419' : countryCode}`;
+}
