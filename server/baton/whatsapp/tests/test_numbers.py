@@ -102,7 +102,7 @@ def test_alert_uses_language_of_each_admin(
     graph.add_error(190)
     send_reply(agent_client, conversation)
 
-    run_task(tasks.send_problem_alert, number.org_id, number.channel_id)
+    tasks.send_problem_alert(number.org_id, number.channel_id)
 
     body_by_address = {address: email.body for email in mailoutbox for address in email.to}
     assert "The access token" in body_by_address[admin.user.email]
