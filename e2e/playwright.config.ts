@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './support/chromium';
@@ -5,7 +7,8 @@ import { findChromium } from './support/chromium';
 export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   fullyParallel: true,
-  workers: 2,
+  // One server process answers every worker.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

@@ -2,7 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { AppPage } from './AppPage';
 import { createMemberApi, type MemberApi } from './memberApi';
-import { createOrganization, type TestOrganization } from './stack';
+import { allocateOrganization, type TestOrganization } from './stack';
 import { createVisitor, type Visitor } from './visitor';
 
 export const DELIVERY_ENTRY = {
@@ -28,7 +28,7 @@ export const test = baseTest.extend<Fixtures>({
     expect(uncaughtErrors).toEqual([]);
   },
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-  organization: async ({}, use) => use(await createOrganization()),
+  organization: async ({}, use) => use(await allocateOrganization()),
   supervisorApi: async ({ organization }, use) =>
     use(await createMemberApi(organization, 'supervisor')),
   visitor: ({ organization }, use) => use(createVisitor(organization.widget_key, 'Sofía Herrera')),

@@ -18,6 +18,10 @@ export interface TestOrganization {
 
 export const TEST_PASSWORD = 'baton-dev';
 
+// Starting Django costs more than creating this many organizations.
+const ORGANIZATION_BATCH_SIZE = 10;
+const unusedOrganizations: TestOrganization[] = [];
+
 export function getStackConfiguration(): StackConfiguration {
   return JSON.parse(process.env.E2E_STACK ?? '');
 }
@@ -26,12 +30,22 @@ export function getUrl(service: PortName, path = ''): string {
   return buildLocalUrl(getStackConfiguration().ports[service]) + path;
 }
 
+/** Returns an empty organization that no other test uses. */
+export async function allocateOrganization(): Promise<TestOrganization> {
+  if (unusedOrganizations.length === 0) {
+    unusedOrganizations.push(...(await createOrganizations(`--count=${ORGANIZATION_BATCH_SIZE}`)));
+  }
+  return unusedOrganizations.pop()!;
+}
+
 /** Runs the command behind `npm run dev:org`. */
-export async function createOrganization(agentEmail?: string): Promise<TestOrganization> {
-  const args = agentEmail ? ['--agent-email', agentEmail] : [];
-  return JSON.parse(
-    await runManagementCommand(getStackConfiguration(), 'create_test_organization', ...args)
-  );
+export async function createOrganizations(...args: string[]): Promise<TestOrganization[]> {
+  const configuration = getStackConfiguration();
+  const output = await runManagementCommand(configuration, 'create_test_organization', ...args);
+  return output
+    .trim()
+    .split('\n')
+    .map(line => JSON.parse(line));
 }
 
 /** Returns the parsed response. Throws unless its status is 2xx. */

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { AppPage } from '../support/AppPage';
 import { operateDevicePanel, pressDeviceButton, setDeviceCheckbox } from '../support/devicePanel';
 import { test } from '../support/fixtures';
-import { createOrganization, getUrl, requestJson } from '../support/stack';
+import { createOrganizations, getUrl, requestJson } from '../support/stack';
 import { createVisitor } from '../support/visitor';
 
 /** Resolves once the server delivers notifications to the page's socket. */
@@ -20,7 +20,7 @@ test('a tap for another organization unlocks, switches and opens the thread', as
   page,
   organization,
 }) => {
-  const second = await createOrganization(organization.emails.agent);
+  const [second] = await createOrganizations(`--agent-email=${organization.emails.agent}`);
   const subscription = waitForSubscription(page);
   await app.signIn(organization.emails.agent);
   await app.getRow(organization.org_name).click();
