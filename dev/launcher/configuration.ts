@@ -90,6 +90,8 @@ export function buildEnvironment(configuration: StackConfiguration): Record<stri
     PREVIEW_PORT: String(ports.preview),
     PYTHONPATH: [ROOT_DIRECTORY, path.join(ROOT_DIRECTORY, 'server')].join(path.delimiter),
     PYTHONUNBUFFERED: '1',
+    // Many container images set it, and then every process compiles each module again.
+    PYTHONDONTWRITEBYTECODE: '',
   };
 }
 
