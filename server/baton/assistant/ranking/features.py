@@ -23,6 +23,7 @@ MIN_MISSPELLING_SIMILARITY = 0.85
 MAX_UNSHARED_LETTER_COUNT = 1
 
 
+@lru_cache(maxsize=MAX_CACHED_TEXT_COUNT)
 def normalize_question(text: str) -> str:
     """Normalize `text`, and remove greetings and closings unless they are all that it says."""
     return COURTESY_PATTERN.sub("", normalize_text(truncate_question(text)))
