@@ -4,6 +4,7 @@ import { buildColleague, buildDraft } from './support/builders';
 import { createSignedInEnvironment } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
 import { applyChange, fillField, pressButton, renderThread } from './support/renderApp';
+import { waitForTapGuard } from './support/review';
 
 let server, conversation, draft;
 
@@ -13,6 +14,7 @@ beforeEach(async () => {
   conversation = await renderThread(environment);
   draft = buildDraft({ conversation_id: conversation.id });
   await applyChange(() => server.saveRow('drafts', draft));
+  await waitForTapGuard();
 });
 
 function setMode(mode: string) {
@@ -39,6 +41,18 @@ it("hides the actions from an agent in a colleague's conversation", async () => 
   });
 
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+it('ignores a tap on a draft that has just replaced another', async () => {
+  const replacement = buildDraft({ conversation_id: conversation.id });
+  await applyChange(() => {
+    server.saveRow('drafts', { ...draft, state: 'expired' });
+    server.saveRow('drafts', replacement);
+  });
+
+  await pressButton('Approve');
+
+  expect(server.listRequests(`POST /drafts/${replacement.id}/approve`)).toEqual([]);
 });
 
 it('keeps an edit when its draft expires', async () => {
@@ -71,6 +85,7 @@ it('restores unsent text when an edit ends', async () => {
   await setMode('human');
   await fillField('Message', 'Half a reply');
   await setMode('training');
+  await waitForTapGuard();
 
   await pressButton('Edit then send');
   await pressButton('Cancel');

@@ -26,6 +26,7 @@ function listBodies(path: string) {
 }
 
 async function sendEdit() {
+  await waitForTapGuard();
   await pressButton('Edit then send');
   await fillField('Edited reply', `Hi Lucia! ${ENTRY_TEXT.answer}`);
   await pressButton('Send');

@@ -11,6 +11,7 @@ import {
   renderApp,
   renderThread,
 } from './support/renderApp';
+import { waitForTapGuard } from './support/review';
 
 let environment, server;
 
@@ -214,6 +215,7 @@ describe('offline with a pending draft', () => {
   beforeEach(async () => {
     const { id } = await renderThread(environment, { has_pending_draft: true });
     await applyChange(() => server.saveRow('drafts', buildDraft({ conversation_id: id })));
+    await waitForTapGuard();
     await setHasNetwork(false);
   });
 

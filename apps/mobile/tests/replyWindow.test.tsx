@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildDraft } from './support/builders';
 import { HttpFailure } from './support/FakeServer';
 import { applyChange, fillField, pressButton, pressElement } from './support/renderApp';
+import { waitForTapGuard } from './support/review';
 import { buildWindowFields, renderWhatsAppThread } from './support/whatsApp';
 
 const NOTICE = 'Customer window closed; a template reply is required from the web console';
@@ -76,6 +77,7 @@ describe('with a pending draft', () => {
     ({ device, server, conversation } = await renderWhatsAppThread({ mode: 'training' }));
     draft = buildDraft({ conversation_id: conversation.id });
     await applyChange(() => server.saveRow('drafts', draft));
+    await waitForTapGuard();
   });
 
   it('disables Approve when the window closes, and keeps the draft', async () => {

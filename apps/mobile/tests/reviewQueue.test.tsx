@@ -152,6 +152,7 @@ describe('with two drafts', () => {
 
   it('advances after an approval in the opened thread', async () => {
     await pressButton('Open thread');
+    await waitForTapGuard();
     await pressButton('Approve');
     await pressButton('Back');
 

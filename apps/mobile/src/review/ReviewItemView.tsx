@@ -14,7 +14,6 @@ import { CustomerQuestion } from './CustomerQuestion';
 import { RejectionSheet } from './RejectionSheet';
 import { StaleDraftNotice } from './StaleDraftNotice';
 import type { ReviewCursor } from './useReviewCursor';
-import { useTapGuard } from './useTapGuard';
 
 interface CursorProps {
   cursor: ReviewCursor;
@@ -53,14 +52,13 @@ function DraftSection({ cursor }: CursorProps): ReactNode {
 function PendingDraft({ cursor }: CursorProps): ReactNode {
   const { t } = useTranslation();
   const { conversation, draft } = cursor;
-  const isGuarded = useTapGuard(draft.id);
   const isOffline = useIsOffline();
   const isWindowClosed = useIsWindowClosed(conversation);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
-      <DraftCard draft={draft} isGuarded={isGuarded} />
+      <DraftCard draft={draft} />
       {isWindowClosed && (
         <View style={styles.notice}>
           <WindowClosedNotice conversation={conversation} />

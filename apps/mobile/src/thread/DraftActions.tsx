@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { approveDraft, rejectDraft } from '../api/drafts';
 import { useIsWindowClosed } from '../messages/useReplyWindow';
 import { useDraftReview } from '../review/useDraftReview';
+import { useTapGuard } from '../review/useTapGuard';
 import { OfflineTooltip } from '../session/OfflineTooltip';
 import { useIsOffline, useSession, useStoredRow } from '../session/sessionContext';
 import { startDraftEdit } from '../state/composers';
@@ -14,16 +15,15 @@ import { Button } from '../ui/Button';
 
 export interface DraftProps {
   draft: Draft;
-  /** Disables the actions, for a draft that has only just appeared. */
-  isGuarded?: boolean;
 }
 
-export function DraftActions({ draft, isGuarded = false }: DraftProps): ReactNode {
+export function DraftActions({ draft }: DraftProps): ReactNode {
   const { t } = useTranslation();
   const { store } = useSession();
   const approve = useDraftReview(api => approveDraft(api, draft.id));
   const reject = useDraftReview(api => rejectDraft(api, draft.id));
   const isWindowClosed = useIsWindowClosed(useStoredRow('conversations', draft.conversation_id));
+  const isGuarded = useTapGuard(draft.id);
   const isDisabled = useIsOffline() || isGuarded || approve.isBusy || reject.isBusy;
 
   return (

@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
 import { DraftActions, type DraftProps } from './DraftActions';
 
-export function DraftCard({ draft, isGuarded }: DraftProps): ReactNode {
+export function DraftCard({ draft }: DraftProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const member = useCurrentMember();
@@ -50,7 +50,7 @@ export function DraftCard({ draft, isGuarded }: DraftProps): ReactNode {
           {t('thread.draft.colleagueReviews', { name: assigneeName })}
         </Text>
       ) : (
-        <DraftActions draft={draft} isGuarded={isGuarded} />
+        <DraftActions draft={draft} />
       )}
     </DraftFrame>
   );
