@@ -67,6 +67,25 @@ test('the template preview shows typed values', async ({ page, webConsole }) => 
   await expect(page.getByText('<b>Nara</b>')).toBeVisible();
 });
 
+test('leaving a refused form asks first', async ({ page, webConsole }) => {
+  await webConsole.signIn('olga@example.com');
+  await webConsole.followLink('Casa Verde Plants');
+  await webConsole.openSection('Members');
+  await webConsole.followLink('Invite a member');
+  await webConsole.submitForm('Send invitation', { Name: 'Dan', 'Work e-mail': 'dan@example.com' });
+  await page.getByText('Already a member').waitFor();
+  await page.waitForLoadState();
+  const dialogTypes: string[] = [];
+  page.once('dialog', dialog => {
+    dialogTypes.push(dialog.type());
+    return dialog.accept();
+  });
+
+  await webConsole.openSection('Home');
+
+  await expect.poll(() => dialogTypes).toEqual(['beforeunload']);
+});
+
 test('the chat preview shows an unsaved greeting', async ({ page, webConsole, organization }) => {
   await webConsole.signIn(organization.emails.admin);
   await webConsole.openSection('Channels');

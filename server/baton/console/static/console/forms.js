@@ -1,6 +1,9 @@
 const COPY_FEEDBACK_MS = 2000;
 
-const editedForms = new Set();
+// A form that the server refused still holds unsaved input.
+const editedForms = new Set(
+  document.querySelectorAll('[data-warn-unsaved]:has([aria-invalid="true"], [role="alert"])')
+);
 
 // A form with `data-warn-unsaved` asks before its edits are discarded.
 document.addEventListener('input', ({ target }) => {
@@ -16,7 +19,6 @@ window.addEventListener('beforeunload', event => {
   }
 });
 
-// A form with `data-download` leaves the page in place, so its button never becomes busy.
 document.addEventListener('submit', event => {
   const form = event.target;
   if (form.querySelector('[aria-busy]')) {
@@ -24,9 +26,7 @@ document.addEventListener('submit', event => {
     return;
   }
   editedForms.delete(form);
-  if (!form.hasAttribute('data-download')) {
-    event.submitter?.setAttribute('aria-busy', 'true');
-  }
+  event.submitter?.setAttribute('aria-busy', 'true');
 });
 
 window.addEventListener('pageshow', clearBusyButtons);
