@@ -5,8 +5,8 @@
   <form class="row" method="post" action="{% console_url 'session-revoke' target.id session.id %}">
     {% csrf_token %}
     <span class="avatar neutral">{% icon session|device_icon %}</span>
-    <span class="grow"><strong>{{ session.device_name|default:"Unnamed device" }}</strong><small>Signed in {{ session.created_at|date:"j M Y, H:i" }} · Last used {{ session.last_used_at|date:"j M" }}</small></span>
-    {% if session == view.session %}<span class="badge accent">This browser</span>{% else %}<button class="button">Sign out device</button>{% endif %}
+    <span class="grow"><strong>{{ session.device_name|default:"Unnamed device" }}</strong>{% if session == view.session %} <span class="badge accent">This browser</span>{% endif %}<small>Signed in {{ session.created_at|date:"j M Y, H:i" }} · Last used {{ session.last_used_at|date:"j M" }}</small></span>
+    {% if session != view.session %}<button class="button">Sign out device</button>{% endif %}
   </form>
   {% empty %}
   <p class="row muted">No signed-in device has opened this organization.</p>
