@@ -7,8 +7,16 @@ import time
 import pytest
 from hypothesis import given, strategies
 
-from baton.whatsapp.tests.webhooks import WA_ID, build_entry, build_status, post_body
+from baton.whatsapp.tests.webhooks import (
+    WA_ID,
+    build_entry,
+    build_status,
+    build_text,
+    post_body,
+    post_items,
+)
 from dev.sample_data.whatsapp.items import MESSAGE_BUILDERS, UPDATE_BUILDERS, build_item
+from tests.clients import list_event_rows
 from tests.fuzzing import boundary_values, configure_fuzzing, json_values, roll_back_example
 
 
@@ -70,3 +78,10 @@ def test_mutated_webhook_causes_no_server_error(envelopes, check_body, data):
 @given(body=strategies.binary() | json_values.map(lambda value: json.dumps(value).encode()))
 def test_arbitrary_body_causes_no_server_error(check_body, body):
     check_body(body)
+
+
+@pytest.mark.parametrize("timestamp", ["0001-01-01T00:00:00+14:00", "9999-12-31T23:59:59-14:00"])
+def test_message_with_out_of_range_timestamp_is_readable(number, agent_client, timestamp):
+    post_items(number, build_text("Hello", timestamp=timestamp))
+
+    assert [row["body"] for row in list_event_rows(agent_client, "message:new")] == ["Hello"]

@@ -3,6 +3,7 @@
 Lists stay unparsed until their items are handled, so that a malformed item fails alone.
 """
 
+from datetime import UTC, datetime
 from typing import Annotated, Any, TypeVar
 
 from pydantic import (
@@ -33,6 +34,10 @@ def _discard_invalid(value: Any, handler: ValidatorFunctionWrapHandler) -> Any:
 Lenient = Annotated[ValueT | None, WrapValidator(_discard_invalid)]
 WaId = Annotated[str, Field(pattern=r"^[!-~]{1,32}$", coerce_numbers_to_str=True)]
 UserId = Annotated[str, Field(pattern=r"^[!-~]{1,135}$")]
+# Near year 1 or 9999, PostgreSQL stores a time that Python cannot read back in UTC.
+Timestamp = Annotated[
+    AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC))
+]
 
 
 class Contact(BaseModel):
@@ -99,7 +104,7 @@ class SystemNotice(BaseModel):
 
 class MessageItem(BaseModel):
     id: MessageId
-    timestamp: Lenient[AwareDatetime] = None
+    timestamp: Lenient[Timestamp] = None
     type: Text = ""
     from_wa_id: Lenient[WaId] = Field(None, validation_alias="from")
     from_user_id: Lenient[UserId] = None
