@@ -1,9 +1,12 @@
-"""Recovery from outages. Each Redis test starts, and disrupts, a server of its own."""
+"""Recovery from outages. A test stops or suspends only a server that it started."""
 
 import asyncio
 import os
 import signal
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from unittest.mock import Mock
 
 import pytest
@@ -11,13 +14,15 @@ import redis
 from celery import Celery
 from django.db import connection
 from django.utils import timezone
+from psycopg_pool import ConnectionPool
 
 from baton.common import after_commit
 from baton.common.broadcast import publish_broadcast, receive_broadcasts
 from baton.common.circuit_breaker import CircuitBreaker
 from baton.common.database.roles import assume_login_role
-from bench.faults.data_stores import create_redis_server
+from bench.faults.data_stores import create_postgres_server, create_redis_server
 from bench.processes import ServiceProcess, build_worker_command
+from tests.concurrency import wait_until
 
 TASK_NAME = "baton.common.tasks.delete_expired_rate_counters"
 
@@ -130,3 +135,16 @@ def test_first_query_succeeds_after_every_pooled_connection_is_terminated():
         cursor.execute("SELECT pg_backend_pid()")
 
         assert cursor.fetchone()[0] not in process_ids
+
+
+def test_waiting_request_gets_connection_when_postgres_returns(settings, caplog):
+    options = settings.DATABASES["default"]["OPTIONS"]["pool"] | {"timeout": 60}
+    # Under root, PostgreSQL runs as a user who cannot enter pytest's directories.
+    with TemporaryDirectory() as directory, ThreadPoolExecutor() as executor:
+        server = create_postgres_server(Path(directory))
+        with ConnectionPool(server.url, open=False, **options) as pool:
+            request = executor.submit(pool.getconn)
+            wait_until(lambda: "reconnection attempt in pool" in caplog.text)
+
+            with server.process, request.result() as new_connection:
+                assert new_connection.execute("SELECT 1").fetchone() == (1,)

@@ -9,6 +9,7 @@ import django_stubs_ext
 import environ
 from corsheaders.defaults import default_headers
 from django.core.exceptions import ImproperlyConfigured
+from psycopg_pool import ConnectionPool
 
 django_stubs_ext.monkeypatch()
 
@@ -148,8 +149,9 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=WEB_THREADS + 4),
     "timeout": 10,
-    # The delay between attempts doubles until this time. The next request then starts again.
+    # The delay between attempts doubles until this time. `check` then starts a new series.
     "reconnect_timeout": 3,
+    "reconnect_failed": ConnectionPool.check,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
