@@ -5,6 +5,9 @@ from django.dispatch import Signal
 message_received = Signal()
 """Arguments: `message`, whose `conversation` is loaded."""
 
+message_revoked = Signal()
+"""Arguments: `message`, and the `body` that it had. Sent inside the transaction."""
+
 draft_reviewed = Signal()
 """Arguments: `draft`."""
 

@@ -18,6 +18,7 @@ from baton.conversations.services.updates import (
     expire_pending_draft,
     update_conversation,
 )
+from baton.conversations.signals import message_revoked
 from baton.events.services import record_event
 
 
@@ -47,7 +48,7 @@ def revoke_message(message: Message) -> None:
     """Remove everything that the author sent, and keep the row as a marker."""
     if message.kind == MessageKind.DELETED:
         return
-    attachment_id = message.attachment_id
+    attachment_id, body = message.attachment_id, message.body
     _replace_content(
         message,
         kind=MessageKind.DELETED,
@@ -59,6 +60,7 @@ def revoke_message(message: Message) -> None:
         quoted_message=None,
         edited_at=None,
     )
+    message_revoked.send(sender=Message, message=message, body=body)
     if attachment_id is not None:
         delete_attachments(attachment_ids=[attachment_id])
 
