@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as timeFormat from '../src/rules/timeFormat';
 import { selectTable } from '../src/state/tables';
@@ -33,6 +33,17 @@ function serveRows(route, rowCount, buildRow) {
   const results = Array.from({ length: rowCount }, (_, index) => buildRow(index)).reverse();
   server.setRoute(route, () => ({ results, next: null }));
   return results;
+}
+
+/** The mocked ScrollView sends no scroll events. Each mocked row is 100 points high. */
+function reportScrollToEnd() {
+  const [bubble] = screen.getAllByText('Can you deliver on Saturday?');
+  const nativeEvent = {
+    contentOffset: { x: 0, y: 999_200 },
+    contentSize: { width: 400, height: 1_000_100 },
+    layoutMeasurement: { width: 400, height: 900 },
+  };
+  fireEvent.scroll(bubble, { nativeEvent });
 }
 
 function countStoredRows(resource) {
@@ -81,7 +92,7 @@ describe('in a thread of 10,000 messages', () => {
   beforeEach(async () => {
     serveRows('GET /messages', 10_000, () => buildMessage({ conversation_id: 'long' }));
     conversation = await renderThread(environment, { id: 'long', mode: 'human' });
-    await applyChange(() => undefined, 2000);
+    await applyChange(reportScrollToEnd, 2000);
     // Each bubble formats its time once per render.
     renderBubble = jest.spyOn(timeFormat, 'formatTime');
   });
