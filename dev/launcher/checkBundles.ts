@@ -117,7 +117,8 @@ async function checkReleaseBundle(platform: Platform): Promise<void> {
     console.log(`${platform} bytecode: skipped, hermesc has no Linux binary for ${process.arch}`);
     return;
   }
-  await runInApp`${HERMESC_PATH} -O -w -emit-binary -out ${bundlePath}.hbc ${bundlePath}`;
+  // Hermes refuses unsupported syntax before it optimizes, which is most of its run time.
+  await runInApp`${HERMESC_PATH} -O0 -w -emit-binary -out ${bundlePath}.hbc ${bundlePath}`;
   console.log(`${platform} bytecode: compiled`);
 }
 

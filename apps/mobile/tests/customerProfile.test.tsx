@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildConversation } from './support/builders';
-import { buildLead, buildNote, renderCustomerThread, selectTab } from './support/customerRecords';
+import { buildLead, buildNote } from './support/customerRecords';
 import { createSignedInEnvironment } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
-import { applyChange, fillField, pressButton } from './support/renderApp';
+import {
+  applyChange,
+  fillField,
+  pressButton,
+  renderCustomerThread,
+  selectTab,
+} from './support/renderApp';
 
 let server, launcher, customer;
 

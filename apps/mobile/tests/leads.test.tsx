@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLead, renderCustomerThread, saveEditableRow } from './support/customerRecords';
+import { buildLead, saveEditableRow } from './support/customerRecords';
 import { createSignedInEnvironment } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
 import {
@@ -9,6 +9,7 @@ import {
   pressButton,
   pressElement,
   renderApp,
+  renderCustomerThread,
   selectOption,
 } from './support/renderApp';
 

@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMessage } from './support/builders';
-import { buildNote, renderCustomerThread, selectTab } from './support/customerRecords';
+import { buildNote } from './support/customerRecords';
 import { createSignedInEnvironment } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
-import { applyChange, fillField, pressButton } from './support/renderApp';
+import {
+  applyChange,
+  fillField,
+  pressButton,
+  renderCustomerThread,
+  selectTab,
+} from './support/renderApp';
 
 const NOTE_BODY = 'floor price 740';
 

@@ -1,10 +1,7 @@
 import type { Customer, Lead, Note, Task } from '@baton/contracts';
-import { screen } from '@testing-library/react-native';
 
 import { buildRecord } from './builders';
-import type { Environment } from './environment';
 import type { FakeServer } from './FakeServer';
-import { pressElement, renderThread } from './renderApp';
 
 export function buildCustomer(fields: Partial<Customer> = {}): Customer {
   return {
@@ -71,22 +68,4 @@ export function saveEditableRow(server: FakeServer, resource: string, row) {
     })
   );
   return server.saveRow(resource, row);
-}
-
-/** Opens the thread of a new customer. */
-export async function renderCustomerThread(
-  environment: Environment,
-  customerFields = {},
-  conversationFields = {}
-) {
-  const customer = saveEditableRow(environment.server, 'customers', buildCustomer(customerFields));
-  const conversation = await renderThread(environment, {
-    customer_id: customer.id,
-    ...conversationFields,
-  });
-  return { customer, conversation };
-}
-
-export function selectTab(name: string | RegExp) {
-  return pressElement(screen.getByRole('tab', { name }));
 }

@@ -2,6 +2,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
 import { buildConversation, buildMessage } from './builders';
+import { buildCustomer, saveEditableRow } from './customerRecords';
 import { advanceTime, type Environment } from './environment';
 
 export const user = userEvent.setup();
@@ -41,4 +42,22 @@ export function selectOption(name: string | RegExp) {
 
 export function fillField(label: string, text: string) {
   return user.paste(screen.getByLabelText(label), text);
+}
+
+/** Opens the thread of a new customer. */
+export async function renderCustomerThread(
+  environment: Environment,
+  customerFields = {},
+  conversationFields = {}
+) {
+  const customer = saveEditableRow(environment.server, 'customers', buildCustomer(customerFields));
+  const conversation = await renderThread(environment, {
+    customer_id: customer.id,
+    ...conversationFields,
+  });
+  return { customer, conversation };
+}
+
+export function selectTab(name: string | RegExp) {
+  return pressElement(screen.getByRole('tab', { name }));
 }
