@@ -13,6 +13,7 @@ import { formatServerUrl } from '../rules/serverUrl';
 import { useAccount, useAccountState, usePreference } from '../session/accountContext';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
+import { PasswordField } from './PasswordField';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -77,15 +78,9 @@ export function CredentialsForm({
         onSubmitEditing={() => (usesPassword ? setFocus('password') : void submitForm())}
       />
       {usesPassword && (
-        <FormTextField
+        <PasswordField
           control={control}
           name="password"
-          rules={{ required: t('account.signIn.passwordRequired') }}
-          label={t('account.signIn.password')}
-          secureTextEntry
-          autoComplete="current-password"
-          autoCapitalize="none"
-          enterKeyHint="go"
           onSubmitEditing={() => void submitForm()}
         />
       )}

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PasswordField } from '../account/PasswordField';
 import { describeError } from '../api/describeError';
 import { confirmPassword } from '../api/sessions';
 import { useAccount, useAccountState } from '../session/accountContext';
 import { Button } from '../ui/Button';
-import { FormTextField } from '../ui/FormTextField';
 
 export function PasswordUnlockForm(): ReactNode {
   const { t } = useTranslation();
@@ -27,17 +27,7 @@ export function PasswordUnlockForm(): ReactNode {
 
   return (
     <>
-      <FormTextField
-        control={control}
-        name="password"
-        rules={{ required: t('account.signIn.passwordRequired') }}
-        label={t('account.signIn.password')}
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
-        enterKeyHint="go"
-        onSubmitEditing={() => void submitForm()}
-      />
+      <PasswordField control={control} name="password" onSubmitEditing={() => void submitForm()} />
       <Button
         label={t('lock.unlock')}
         isBusy={formState.isSubmitting}

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { createTemplateLink } from '../api/templateLinks';
 import { useDevice } from '../native/device';
-import { OfflineTooltip } from '../session/OfflineTooltip';
-import { useIsOffline, useSession } from '../session/sessionContext';
+import { OnlineActionButton } from '../session/OnlineActionButton';
+import { useSession } from '../session/sessionContext';
 import { useAction } from '../session/useAction';
-import { Button } from '../ui/Button';
 import { showToast } from '../ui/toast';
 
 interface TemplateButtonProps {
@@ -20,7 +19,6 @@ export function TemplateButton({ label, recipient }: TemplateButtonProps): React
   const { t } = useTranslation();
   const { launcher } = useDevice();
   const { api } = useSession();
-  const isOffline = useIsOffline();
 
   const openForm = useAction(async () => {
     const { url } = await createTemplateLink(api, recipient);
@@ -30,16 +28,5 @@ export function TemplateButton({ label, recipient }: TemplateButtonProps): React
     }
   });
 
-  return (
-    <OfflineTooltip>
-      <Button
-        variant="secondary"
-        icon="whatsapp"
-        label={label}
-        isBusy={openForm.isBusy}
-        isDisabled={isOffline}
-        onPress={openForm.run}
-      />
-    </OfflineTooltip>
-  );
+  return <OnlineActionButton icon="whatsapp" label={label} action={openForm} />;
 }

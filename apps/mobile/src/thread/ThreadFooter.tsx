@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { reopenConversation } from '../api/conversations';
 import { WindowClosedNotice, WindowCountdown } from '../messages/ReplyWindowStatus';
 import { useIsWindowClosed } from '../messages/useReplyWindow';
-import { OfflineTooltip } from '../session/OfflineTooltip';
-import { useIsOffline } from '../session/sessionContext';
+import { OnlineActionButton } from '../session/OnlineActionButton';
 import { useRowMutation } from '../session/useRowMutation';
-import { Button } from '../ui/Button';
 import { Composer } from './Composer';
 import { ComposerSwitch } from './ComposerSwitch';
 import { DraftEditor } from './DraftEditor';
@@ -55,18 +53,6 @@ export function ThreadFooter({
 
 function ReopenButton({ conversationId }: { conversationId: string }): ReactNode {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const reopen = useRowMutation('conversations', api => reopenConversation(api, conversationId));
-  return (
-    <OfflineTooltip>
-      <Button
-        variant="secondary"
-        icon="restore"
-        label={t('thread.menu.reopen')}
-        isBusy={reopen.isBusy}
-        isDisabled={isOffline}
-        onPress={reopen.run}
-      />
-    </OfflineTooltip>
-  );
+  return <OnlineActionButton icon="restore" label={t('thread.menu.reopen')} action={reopen} />;
 }
