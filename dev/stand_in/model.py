@@ -60,7 +60,7 @@ def list_requests() -> Response:
 def complete_chat() -> tuple[Response, int]:
     body = request.get_json()
     received_requests.appendleft(body | {"authorization": request.headers.get("Authorization")})
-    scripted = _take_response(body["messages"])
+    scripted = _dequeue_response(body["messages"])
     if scripted.is_held:
         released.wait(HOLD_TIMEOUT_SECONDS)
     if scripted.status != HTTPStatus.OK:
@@ -78,7 +78,7 @@ def complete_chat() -> tuple[Response, int]:
     return jsonify(model=body["model"], choices=[choice]), HTTPStatus.OK
 
 
-def _take_response(messages: list[dict[str, str]]) -> ScriptedResponse:
+def _dequeue_response(messages: list[dict[str, str]]) -> ScriptedResponse:
     """Return the first matching scripted response, or else quote the prompt's first source."""
     for scripted in script:
         if scripted.match in messages[-1]["content"]:

@@ -4,16 +4,16 @@ import { DELIVERY_ENTRY } from '../support/fixtures';
 import { FIRST_QUESTION, test } from '../support/widgetFixtures';
 import { WidgetPage } from '../support/WidgetPage';
 
-/** Returns a function that puts the tab to sleep: it is hidden, and its socket loses every packet. */
-async function installSleepControl(page: Page) {
+/** Returns a function that suspends the tab: it is hidden, and its socket loses every packet. */
+async function installSuspensionControl(page: Page) {
   let isDroppingPackets = false;
   await page.routeWebSocket(/socket\.io/, socket => {
     socket.connectToServer().onMessage(packet => isDroppingPackets || socket.send(packet));
   });
-  return async (isAsleep: boolean) => {
-    isDroppingPackets ||= isAsleep;
+  return async (isSuspended: boolean) => {
+    isDroppingPackets ||= isSuspended;
     await page.frames()[1]!.evaluate(`
-      Object.defineProperty(document, 'hidden', { value: ${isAsleep}, configurable: true });
+      Object.defineProperty(document, 'hidden', { value: ${isSuspended}, configurable: true });
       document.dispatchEvent(new Event('visibilitychange'));
     `);
   };
@@ -58,15 +58,15 @@ test('a tab that sleeps through two replies shows both in order on wake', async 
   widget,
   thread,
 }) => {
-  const setAsleep = await installSleepControl(page);
+  const setSuspended = await installSuspensionControl(page);
   await widget.openChat();
   await thread.sendReply('One moment');
   await expect.poll(() => thread.listMessageValues('status')).toContain('read');
 
-  await setAsleep(true);
+  await setSuspended(true);
   await thread.sendReply('First');
   await thread.sendReply('Second');
-  await setAsleep(false);
+  await setSuspended(false);
 
   await expect(widget.bubbles).toHaveText([/monsteras/, /One moment/, /First/, /Second/]);
 });

@@ -24,14 +24,14 @@ beforeEach(async () => {
   environment.server.saveRow('conversations', rowOfB);
 });
 
-async function switchToB() {
+async function switchToOrganizationB() {
   await pressButton(/Switch organization/);
   await selectOption(/Norte Bikes/);
 }
 
 it('stays in the new organization after a restart', async () => {
   await renderApp(environment);
-  await switchToB();
+  await switchToOrganizationB();
   screen.unmount();
 
   await renderApp(await restartProcess(environment));
@@ -45,7 +45,7 @@ it("deletes the previous organization's cache", async () => {
   await applyChange(() => undefined, 2000);
   expect(JSON.stringify(environment.device.disk)).toContain('Customer of A');
 
-  await switchToB();
+  await switchToOrganizationB();
 
   expect(JSON.stringify(environment.device.disk)).not.toContain('Customer of A');
 });
@@ -56,7 +56,7 @@ it('discards a slow response for the previous organization', async () => {
     orgId === 'org-b' ? { results: [rowOfB], next: null } : slowResponse.promise
   );
   await renderApp(environment);
-  await switchToB();
+  await switchToOrganizationB();
 
   await applyChange(() => slowResponse.resolve({ results: [rowOfA], next: null }), 2000);
 
@@ -68,7 +68,7 @@ it('asks before it discards typed text', async () => {
   updateComposer(getSession(environment).store, rowOfA.id, { text: 'Half a reply' });
   await renderApp(environment);
 
-  await switchToB();
+  await switchToOrganizationB();
 
   expect(screen.getByText('1 message has not been sent')).toBeOnTheScreen();
 });
@@ -77,7 +77,7 @@ it('switches although the cache database is corrupt', async () => {
   await renderApp(environment);
   environment.device.storage.cache.clear = () => Promise.reject(new Error('SQLITE_CORRUPT'));
 
-  await switchToB();
+  await switchToOrganizationB();
 
   expect(screen.getByText('Customer of B')).toBeOnTheScreen();
 });

@@ -38,7 +38,7 @@ class NotificationNamespace:
         server.on("disconnect", self._handle_disconnect, namespace=NAMESPACE)
 
     def poll_organization(self, org_id: str) -> None:
-        self._emit_queue.put_id(org_id)
+        self._emit_queue.enqueue_id(org_id)
 
     def poll_all_organizations(self) -> None:
         for session in self._collect_sessions():
@@ -46,7 +46,7 @@ class NotificationNamespace:
 
     async def emit_continuously(self) -> None:
         while True:
-            await self._emit_notifications(await self._emit_queue.take_id())
+            await self._emit_notifications(await self._emit_queue.dequeue_id())
 
     async def disconnect_token(self, token_id: str) -> None:
         await self._disconnect_subscribers(lambda session: session.token_id == token_id)

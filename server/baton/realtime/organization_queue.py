@@ -8,12 +8,12 @@ class OrganizationQueue:
         self._queue: asyncio.Queue[str] = asyncio.Queue()
         self._queued_ids: set[str] = set()
 
-    def put_id(self, org_id: str) -> None:
+    def enqueue_id(self, org_id: str) -> None:
         if org_id not in self._queued_ids:
             self._queued_ids.add(org_id)
             self._queue.put_nowait(org_id)
 
-    async def take_id(self) -> str:
+    async def dequeue_id(self) -> str:
         org_id = await self._queue.get()
         self._queued_ids.remove(org_id)
         return org_id

@@ -39,29 +39,29 @@ class PresenceTracker:
     def add_viewer(self, socket_id: str, viewer: Viewer) -> None:
         """A socket views one thread at a time, so this replaces its previous thread."""
         self._viewers[socket_id] = viewer
-        self._save_queue.put_id(viewer.org_id)
+        self._save_queue.enqueue_id(viewer.org_id)
 
     def remove_viewer(self, socket_id: str, conversation_id: UUID | None = None) -> None:
         """With `conversation_id`, do nothing if the socket has since opened another thread."""
         viewer = self._viewers.get(socket_id)
         if viewer is not None and conversation_id in (None, viewer.conversation_id):
             del self._viewers[socket_id]
-            self._save_queue.put_id(viewer.org_id)
+            self._save_queue.enqueue_id(viewer.org_id)
 
     def poll_organization(self, org_id: str) -> None:
-        self._emit_queue.put_id(org_id)
+        self._emit_queue.enqueue_id(org_id)
 
     def renew_presence(self) -> None:
         for viewer in self._viewers.values():
-            self._save_queue.put_id(viewer.org_id)
+            self._save_queue.enqueue_id(viewer.org_id)
 
     async def save_continuously(self) -> None:
         while True:
-            await self._save_viewers(await self._save_queue.take_id())
+            await self._save_viewers(await self._save_queue.dequeue_id())
 
     async def emit_continuously(self) -> None:
         while True:
-            await self._emit_viewers(await self._emit_queue.take_id())
+            await self._emit_viewers(await self._emit_queue.dequeue_id())
 
     async def _save_viewers(self, org_id: str) -> None:
         member_ids: defaultdict[str, list[str]] = defaultdict(list)

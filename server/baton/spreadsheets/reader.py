@@ -57,7 +57,7 @@ def read_table(file: IO[bytes], schema: TableSchema) -> Table:
     for number, cells in records:
         if cells != header:
             has_extra_cells = any(cells[len(header) :])
-            rows.append(Row(number, _name_cells(cells, field_by_index), has_extra_cells))
+            rows.append(Row(number, _map_cells_to_fields(cells, field_by_index), has_extra_cells))
         if len(rows) > MAX_ROW_COUNT:
             message = gettext("The file has more than 50,000 rows. Split it into smaller files.")
             raise ValidationError(message, code="too_many_rows")
@@ -138,7 +138,7 @@ def _map_columns(header: list[str], schema: TableSchema) -> dict[int, str]:
     return field_by_index
 
 
-def _name_cells(cells: list[str], field_by_index: dict[int, str]) -> dict[str, str]:
+def _map_cells_to_fields(cells: list[str], field_by_index: dict[int, str]) -> dict[str, str]:
     named_cells: dict[str, str] = {}
     for index, cell in enumerate(cells):
         if cell and (name := field_by_index.get(index)):

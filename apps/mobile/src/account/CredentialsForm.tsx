@@ -13,10 +13,10 @@ import { formatServerUrl } from '../rules/serverUrl';
 import { useAccount, useAccountState, usePreference } from '../session/accountContext';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
-import { PasswordField } from './PasswordField';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { PasswordField } from './PasswordField';
 import { SignInLayout } from './SignInLayout';
 
 interface CredentialsFormProps {

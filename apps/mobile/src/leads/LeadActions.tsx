@@ -66,7 +66,7 @@ export function ConvertButton({
 }: { lead: Lead } & Pick<MutationButtonProps, 'variant' | 'style'>): ReactNode {
   const { t } = useTranslation();
 
-  function announceCustomer(row: Lead): void {
+  function showConversionToast(row: Lead): void {
     const name = formatCustomerName(row.customer_name ?? '', row.phone, t);
     showToast(t('leads.converted', { name }));
   }
@@ -77,7 +77,7 @@ export function ConvertButton({
         icon="account-convert-outline"
         label={t('leads.convert')}
         request={api => convertLead(api, lead.id)}
-        onSuccess={announceCustomer}
+        onSuccess={showConversionToast}
         {...props}
       />
     )

@@ -141,7 +141,7 @@ export function createAccount({
     await deleteCachedData(device);
   }
 
-  async function forgetAccount(lostAccess: AccountState['lostAccess']): Promise<void> {
+  async function clearAccount(lostAccess: AccountState['lostAccess']): Promise<void> {
     await Promise.allSettled([deleteAccount(device), closeSession()]);
     store.setState({ credentials: null, memberships: [], session: null, lostAccess });
   }
@@ -150,7 +150,7 @@ export function createAccount({
   function handleTokenLoss(credentials: Session): Promise<void> {
     return runTransition(async () => {
       if (store.getState().credentials === credentials) {
-        await forgetAccount('token');
+        await clearAccount('token');
       }
     });
   }
@@ -228,7 +228,7 @@ export function createAccount({
     }
     await runTransition(async () => {
       const api = createClient(store.getState().credentials?.token);
-      await forgetAccount(null);
+      await clearAccount(null);
       await deleteUnsentMessages(device);
       // If the server is unreachable, the token is gone from the device and expires unused.
       void Promise.allSettled([revokeSession(api)]);

@@ -56,7 +56,7 @@ export function useTimelineScroll(
     }
   }, [unsentCount, hasAnchor]);
 
-  function followEnd(): void {
+  function scrollIfFollowingEnd(): void {
     if (isFollowingEnd.current) {
       ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
@@ -64,7 +64,7 @@ export function useTimelineScroll(
 
   function scrollToEnd(): void {
     isFollowingEnd.current = true;
-    followEnd();
+    scrollIfFollowingEnd();
   }
 
   const scrollProps: ScrollProps = {
@@ -75,8 +75,8 @@ export function useTimelineScroll(
       onViewableItemsChanged: ({ viewableItems }) =>
         anchor.onEndVisibilityChange(viewableItems.some(({ index }) => index === items.length - 1)),
     }),
-    onLayout: followEnd,
-    onContentSizeChange: followEnd,
+    onLayout: scrollIfFollowingEnd,
+    onContentSizeChange: scrollIfFollowingEnd,
     onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
       const offset = contentOffset.y;
       const maxOffset = contentSize.height - layoutMeasurement.height;

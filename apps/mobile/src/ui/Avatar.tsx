@@ -22,7 +22,7 @@ interface AvatarProps {
 export function Avatar({
   name,
   size = 48,
-  tone = pickTone(name),
+  tone = selectTone(name),
   channel,
 }: AvatarProps): ReactNode {
   const { t } = useTranslation();
@@ -54,7 +54,7 @@ export function Avatar({
   );
 }
 
-function pickTone(name: string): Tone {
+function selectTone(name: string): Tone {
   const checksum = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return TONES[checksum % TONES.length] ?? 'accent';
 }

@@ -13,7 +13,7 @@ export class VisitorSession {
   private socket: Socket | null = null;
   /** The newest message that has no gap before it. A socket event can arrive after a gap. */
   private syncedMessageId: string | null = null;
-  private readonly catchUpTask = new RetryingTask(() => this.catchUpHistory());
+  private readonly catchUpTask = new RetryingTask(() => this.fetchMissedHistory());
 
   constructor(private readonly store: ChatStore) {}
 
@@ -85,7 +85,7 @@ export class VisitorSession {
     return socket;
   }
 
-  private async catchUpHistory(): Promise<void> {
+  private async fetchMissedHistory(): Promise<void> {
     if (!this.token) {
       return;
     }

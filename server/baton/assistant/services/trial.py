@@ -18,7 +18,7 @@ class Trial:
     """None if automation would send the draft without review."""
 
 
-def try_question(*, member: Membership, question: str) -> Trial:
+def run_trial(*, member: Membership, question: str) -> Trial:
     """Answer `question` as a new web visitor's first message, without storing or sending it.
 
     Call it with no transaction open, because it may wait for the model.

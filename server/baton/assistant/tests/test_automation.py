@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from baton.assistant.models import DEFAULT_FALLBACK_REPLY, UnansweredQuestion
 from baton.assistant.services.settings import set_automation_paused, update_assistant_settings
-from baton.assistant.services.trial import try_question
+from baton.assistant.services.trial import run_trial
 from baton.assistant.tests.factories import KnowledgeEntryFactory, ReviewedDraftFactory
 from baton.assistant.tests.helpers import (
     KNOWN_QUESTION,
@@ -190,9 +190,9 @@ def test_pause_during_generation_holds_reply(conversation, send_burst, superviso
     ],
 )
 def test_trial_reports_what_automation_would_do(supervisor, question, expected_reason):
-    assert try_question(member=supervisor, question=question).handoff_reason == expected_reason
+    assert run_trial(member=supervisor, question=question).handoff_reason == expected_reason
 
 
 def test_agent_cannot_try_question(agent):
     with pytest.raises(RoleForbiddenError):
-        try_question(member=agent, question=KNOWN_QUESTION)
+        run_trial(member=agent, question=KNOWN_QUESTION)

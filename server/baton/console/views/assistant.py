@@ -7,7 +7,7 @@ from baton.assistant.calibration import TARGET_PRECISION
 from baton.assistant.selectors import readiness
 from baton.assistant.selectors.settings import get_assistant_settings, get_model_name
 from baton.assistant.services.settings import set_automation_paused, update_assistant_settings
-from baton.assistant.services.trial import try_question
+from baton.assistant.services.trial import run_trial
 from baton.console.charts import build_review_chart, build_segments
 from baton.console.forms.assistant import AssistantSettingsForm, QuestionForm
 from baton.console.views.base import ConsoleActionView, ConsoleFormView, ConsoleView
@@ -59,7 +59,7 @@ class TrialView(AssistantSectionView):
 
     def submit_form(self, form: QuestionForm) -> HttpResponse:
         with self.suspend_member_context():
-            trial = try_question(member=self.member, **form.cleaned_data)
+            trial = run_trial(member=self.member, **form.cleaned_data)
         explanation = HANDOFF_EXPLANATIONS.get(trial.handoff_reason, "")
         return self.render_to_response(
             self.get_context_data(form=form, trial=trial, explanation=explanation)
