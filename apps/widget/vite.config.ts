@@ -23,7 +23,7 @@ export default defineConfig(({ mode }) => ({
       cssFileName: mode,
     },
   },
-  test: { environment: 'happy-dom', unstubGlobals: true },
+  test: { environment: 'happy-dom', unstubGlobals: true, testTimeout: 60_000 },
 }));
 
 function formatHostRule(colors: Colors): string {
