@@ -2,7 +2,7 @@ import type { Biometrics, PromptMethod, PromptResult } from '@baton/mobile/src/n
 
 import { createObservable, type Observable } from './observable';
 
-export interface OpenPrompt {
+interface OpenPrompt {
   method: PromptMethod;
   title: string;
   submitResult: (result: PromptResult) => void;

@@ -6,7 +6,7 @@ import getPort, { portNumbers } from 'get-port';
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const PYTHON_PATH = path.join(ROOT_DIRECTORY, 'server/.venv/bin/python');
 
-export const DEFAULT_PORTS = {
+const DEFAULT_PORTS = {
   server: 8000,
   standIn: 8025,
   smtp: 8026,

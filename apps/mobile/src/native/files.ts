@@ -13,12 +13,12 @@ import {
 
 const DOWNLOAD_TIMEOUT_MS = 15_000;
 
-export interface StoredFile {
+interface StoredFile {
   name: string;
   sizeBytes: number;
 }
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
   signal: AbortSignal;

@@ -1,7 +1,7 @@
 import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documents/viewer';
 import { Linking, type PlatformOSType, Share } from 'react-native';
 
-export interface LocalFile {
+interface LocalFile {
   uri: string;
   mime: string;
   title: string;

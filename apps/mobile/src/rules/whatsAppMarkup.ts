@@ -1,4 +1,4 @@
-export type SpanStyle = 'bold' | 'italic' | 'strikethrough' | 'code' | 'quote';
+type SpanStyle = 'bold' | 'italic' | 'strikethrough' | 'code' | 'quote';
 
 export interface Span {
   text: string;

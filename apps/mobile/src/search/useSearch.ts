@@ -9,7 +9,7 @@ import { mergeRows } from '../state/store';
 import { useDebouncedValue } from '../ui/useDebouncedValue';
 import { searchCachedRows } from './searchCachedRows';
 
-export interface ResultSet {
+interface ResultSet {
   query: string;
   results: SearchResult[];
   isFromCache: boolean;

@@ -13,7 +13,7 @@ import { createSerialQueue } from './serialQueue';
 
 const TRANSIENT_STATUSES: (number | null)[] = [401, 408, 429];
 
-export type NewMessage = Omit<OutboxEntry, 'clientId' | 'createdAt' | 'failureCode'>;
+type NewMessage = Omit<OutboxEntry, 'clientId' | 'createdAt' | 'failureCode'>;
 
 export interface Outbox {
   /** Resolves once the message is on disk. */

@@ -3,7 +3,7 @@ import type { Notification } from '@baton/contracts';
 import { ORG_ID } from './builders';
 import { advanceTime, type Environment } from './environment';
 
-export function buildNotification(fields: Partial<Notification> = {}): Notification {
+function buildNotification(fields: Partial<Notification> = {}): Notification {
   return {
     subject_id: fields.conversation_id ?? 'conversation',
     org_id: ORG_ID,
