@@ -68,7 +68,12 @@ function selectLastInboundMessages(messages: Message[]): Message[] {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', marginVertical: spacing.xs },
-  titles: { flex: 1, marginLeft: spacing.md },
-  link: { marginRight: -spacing.sm, maxWidth: '45%' },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginVertical: spacing.xs,
+  },
+  titles: { flex: 1, marginLeft: spacing.md, marginRight: spacing.sm, minWidth: '35%' },
+  link: { marginHorizontal: -spacing.sm },
 });

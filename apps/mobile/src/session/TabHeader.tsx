@@ -35,7 +35,7 @@ export function TabHeader({ title, trailing }: TabHeaderProps): ReactNode {
           {title}
         </Text>
       </View>
-      {trailing}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
@@ -43,12 +43,14 @@ export function TabHeader({ title, trailing }: TabHeaderProps): ReactNode {
 const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
+    columnGap: spacing.sm,
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  titles: { alignItems: 'flex-start', flex: 1 },
+  titles: { alignItems: 'flex-start', flex: 1, minWidth: '40%' },
+  trailing: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   // The padding extends the touch target over the title.
   organization: {
     alignItems: 'center',

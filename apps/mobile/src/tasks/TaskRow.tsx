@@ -61,19 +61,21 @@ export const TaskRow = memo(function TaskRow({
             {names[detail]}
           </Text>
         </View>
-        {task.due_at && (
-          <Text variant="detailStrong" color={isOverdue ? 'danger' : 'textSubtle'}>
-            {formatDueTime(task.due_at, now, t)}
-          </Text>
-        )}
-        {isOverdue && (
-          <Icon
-            name="alert-circle-outline"
-            size={16}
-            color="danger"
-            label={t('tasks.groups.overdue')}
-          />
-        )}
+        <View style={styles.dueTime}>
+          {task.due_at && (
+            <Text variant="detailStrong" color={isOverdue ? 'danger' : 'textSubtle'}>
+              {formatDueTime(task.due_at, now, t)}
+            </Text>
+          )}
+          {isOverdue && (
+            <Icon
+              name="alert-circle-outline"
+              size={16}
+              color="danger"
+              label={t('tasks.groups.overdue')}
+            />
+          )}
+        </View>
       </Touchable>
     </View>
   );
@@ -133,10 +135,12 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.xs,
     paddingVertical: spacing.md,
   },
   divided: { borderBottomColor: colors.border, borderBottomWidth: 1 },
-  texts: { flex: 1 },
+  texts: { flex: 1, minWidth: '55%' },
+  dueTime: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
   completed: { textDecorationLine: 'line-through' },
 }));

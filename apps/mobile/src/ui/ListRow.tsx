@@ -31,20 +31,23 @@ export function ListRow({
   isDisabled,
   isSelected,
 }: ListRowProps): ReactNode {
+  const accessory = isSelected ? <Icon name="check-circle" color="accent" /> : trailing;
   const content = (
     <>
       {avatar ?? (icon && <Icon name={icon} color={color ?? 'textSubtle'} />)}
-      <View style={styles.text}>
-        <Text variant={avatar ? 'rowTitle' : 'body'} color={color}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="detail" color="textSubtle">
-            {subtitle}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text variant={avatar ? 'rowTitle' : 'body'} color={color}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="detail" color="textSubtle">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {accessory && <View style={styles.accessory}>{accessory}</View>}
       </View>
-      {isSelected ? <Icon name="check-circle" color="accent" /> : trailing}
     </>
   );
   if (!onPress) {
@@ -72,5 +75,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
+  content: {
+    alignItems: 'center',
+    columnGap: spacing.md,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+  },
+  // An accessory that would leave the text less than this wraps below it.
+  text: { flex: 1, minWidth: '45%' },
+  accessory: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, maxWidth: '100%' },
 });

@@ -16,7 +16,7 @@ interface ValueRowProps {
   onPress?: () => void;
 }
 
-/** A card's row with a label and its value. A long value wraps. */
+/** A card's row with a label and its value. A long value moves below the label. */
 export function ValueRow({
   label,
   value,
@@ -25,12 +25,12 @@ export function ValueRow({
   onPress,
 }: ValueRowProps): ReactNode {
   const texts = (
-    <>
+    <View style={styles.texts}>
       <Text color="textSubtle">{label} </Text>
       <Text color={value === null ? 'textSubtle' : 'text'} style={styles.value}>
         {value ?? placeholder}
       </Text>
-    </>
+    </View>
   );
   if (!onPress) {
     return (
@@ -59,5 +59,13 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: spacing.lg,
   },
-  value: { flex: 1, minWidth: 0, paddingVertical: spacing.md, textAlign: 'right' },
+  texts: {
+    columnGap: spacing.sm,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingVertical: spacing.md,
+  },
+  value: { maxWidth: '100%' },
 });
