@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { AppPage } from '../support/AppPage';
+import { visitMainScreens } from '../support/appScreens';
 import { captureScreen } from '../support/capture';
 import { DELIVERY_ENTRY, test } from '../support/fixtures';
 import { openSampleOrganization } from '../support/sampleData';
@@ -22,49 +22,12 @@ async function emulateLargeText(page: Page) {
   await page.addStyleTag({ content: 'a[role=tab] div { font-size: 11px; }' });
 }
 
-async function captureMainScreens(app: AppPage, customerName: string, suffix: string) {
-  async function returnToTab(name: string) {
-    await app.getButton('Back').click();
-    await app.getButton('Back').click();
-    await app.openTab(name);
-  }
-
-  const steps = {
-    inbox: () => app.getRow(customerName).waitFor(),
-    thread: async () => {
-      await app.openThread(customerName);
-      await app.getButton('Approve').waitFor();
-    },
-    profile: async () => {
-      await app.getRow(customerName).click();
-      await app.getButton('Add task').waitFor();
-    },
-    'task-editor': () => app.getButton('Add task').click(),
-    review: async () => {
-      await app.getButton('Back').click();
-      await returnToTab('Review');
-      await app.getButton('Approve').waitFor();
-    },
-    tasks: () => app.openTab('Tasks'),
-    settings: () => app.openTab('Settings'),
-    leads: async () => {
-      await app.openTab('Leads');
-      await app.getRow(customerName).waitFor();
-    },
-    lead: () => app.getRow(customerName).click(),
-  };
-  for (const [screenName, openScreen] of Object.entries(steps)) {
-    await openScreen();
-    await captureScreen(app.page, `${screenName}-${suffix}`);
-  }
-}
-
 test.slow();
 
 test('text at 200%', async ({ app, page }) => {
   await openSampleOrganization(app);
   await emulateLargeText(page);
-  await captureMainScreens(app, 'Hotel Alameda', 'large-text');
+  await visitMainScreens(app, 'Hotel Alameda', name => captureScreen(page, `${name}-large-text`));
 });
 
 test('a 60-character name', async ({ app, page, organization, supervisorApi }) => {
@@ -85,7 +48,7 @@ test('a 60-character name', async ({ app, page, organization, supervisorApi }) =
   });
 
   await app.signIn(organization.emails.supervisor);
-  await captureMainScreens(app, LONG_NAME, 'long');
+  await visitMainScreens(app, LONG_NAME, name => captureScreen(page, `${name}-long`));
   await app.getButton(`Customer ${LONG_NAME}`).click();
   await app.getButton('Edit').click();
   await captureScreen(page, 'customer-editor-long');
