@@ -1,3 +1,4 @@
+import django.contrib.postgres.fields
 import django.db.models.deletion
 import django.db.models.functions.text
 import django.utils.timezone
@@ -25,6 +26,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("email", models.EmailField(max_length=254, unique=True)),
+                ("language", models.CharField(default="en", max_length=16)),
                 ("code_hash", models.CharField(blank=True, max_length=64)),
                 ("attempt_count", models.PositiveSmallIntegerField(default=0)),
                 ("expires_at", models.DateTimeField()),
@@ -48,6 +50,12 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("email", models.EmailField(max_length=254, unique=True)),
+                (
+                    "language",
+                    models.CharField(
+                        blank=True, help_text="Blank until the user opens the app", max_length=16
+                    ),
+                ),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
             ],
             options={
@@ -76,6 +84,15 @@ class Migration(migrations.Migration):
                 ("device_name", models.CharField(blank=True, max_length=100)),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("last_used_at", models.DateTimeField(default=django.utils.timezone.now)),
+                (
+                    "used_org_ids",
+                    django.contrib.postgres.fields.ArrayField(
+                        base_field=models.UUIDField(),
+                        default=list,
+                        help_text="The organizations that it has opened",
+                        size=None,
+                    ),
+                ),
                 (
                     "user",
                     models.ForeignKey(

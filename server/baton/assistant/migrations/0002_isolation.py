@@ -9,4 +9,7 @@ class Migration(migrations.Migration):
     operations = [
         IsolateModel("KnowledgeEntry"),
         IsolateModel("AssistantSettings"),
+        IsolateModel("LearnedExample"),
+        IsolateModel("KnowledgeProposal"),
+        IsolateModel("UnansweredQuestion"),
     ]

@@ -31,6 +31,9 @@ class Migration(migrations.Migration):
                 ("size_bytes", models.PositiveIntegerField()),
                 ("width", models.PositiveIntegerField(null=True)),
                 ("height", models.PositiveIntegerField(null=True)),
+                ("filename", models.CharField(max_length=255, null=True)),
+                ("duration_ms", models.PositiveIntegerField(null=True)),
+                ("cleanup_due_at", models.DateTimeField(null=True)),
                 (
                     "org",
                     models.ForeignKey(
@@ -40,9 +43,25 @@ class Migration(migrations.Migration):
                         to="organizations.organization",
                     ),
                 ),
+                (
+                    "uploader",
+                    models.ForeignKey(
+                        db_index=False,
+                        null=True,
+                        on_delete=django.db.models.deletion.RESTRICT,
+                        related_name="+",
+                        to="organizations.membership",
+                    ),
+                ),
             ],
             options={
-                "abstract": False,
+                "indexes": [
+                    models.Index(
+                        condition=models.Q(("cleanup_due_at__isnull", False)),
+                        fields=["cleanup_due_at"],
+                        name="attachment_cleanup_due",
+                    )
+                ],
             },
         ),
     ]

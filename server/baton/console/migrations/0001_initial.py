@@ -3,17 +3,16 @@ import django.utils.timezone
 from django.db import migrations, models
 
 import baton.common.identifiers
-from baton.organizations.isolation import IsolateModel
 
 
 class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
-        ("conversations", "0004_message_content"),
-        ("customers", "0003_search_text"),
-        ("leads", "0002_isolation"),
-        ("organizations", "0002_isolation"),
+        ("conversations", "0001_initial"),
+        ("customers", "0001_initial"),
+        ("leads", "0001_initial"),
+        ("organizations", "0001_initial"),
     ]
 
     operations = [
@@ -92,5 +91,4 @@ class Migration(migrations.Migration):
                 ],
             },
         ),
-        IsolateModel("TemplateLink"),
     ]

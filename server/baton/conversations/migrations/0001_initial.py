@@ -1,3 +1,4 @@
+import django.contrib.postgres.fields
 import django.db.models.deletion
 import django.utils.timezone
 from django.db import migrations, models
@@ -112,6 +113,8 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("last_message_author_id", models.UUIDField(null=True)),
+                ("last_message_duration_ms", models.PositiveIntegerField(null=True)),
+                ("last_message_failed", models.BooleanField(db_default=False, default=False)),
                 ("draft_due_at", models.DateTimeField(null=True)),
                 ("draft_deadline_at", models.DateTimeField(null=True)),
                 (
@@ -190,6 +193,36 @@ class Migration(migrations.Migration):
                 ),
                 ("confidence", models.FloatField(default=0)),
                 ("is_fallback", models.BooleanField(default=False)),
+                (
+                    "generator",
+                    models.CharField(
+                        choices=[("built_in", "Built In"), ("model", "Model")],
+                        default="built_in",
+                        max_length=16,
+                    ),
+                ),
+                (
+                    "unsupported_facts",
+                    django.contrib.postgres.fields.ArrayField(
+                        base_field=models.TextField(),
+                        default=list,
+                        help_text="Numbers and links that no source contains",
+                        size=None,
+                    ),
+                ),
+                (
+                    "rejection_reason",
+                    models.CharField(
+                        choices=[
+                            ("wrong_answer", "Wrong Answer"),
+                            ("outdated", "Outdated"),
+                            ("wrong_tone", "Wrong Tone"),
+                            ("no_reply_needed", "No Reply Needed"),
+                        ],
+                        max_length=16,
+                        null=True,
+                    ),
+                ),
                 ("reviewed_at", models.DateTimeField(null=True)),
                 (
                     "org",
@@ -251,6 +284,23 @@ class Migration(migrations.Migration):
                     models.CharField(default="text", help_text="A MessageKind", max_length=16),
                 ),
                 ("body", models.TextField(blank=True)),
+                (
+                    "content",
+                    models.JSONField(
+                        db_default={}, default=dict, help_text="MessageContentSerializer"
+                    ),
+                ),
+                (
+                    "reactions",
+                    models.JSONField(
+                        db_default={}, default=dict, help_text="{direction: {emoji, at}}"
+                    ),
+                ),
+                ("edited_at", models.DateTimeField(null=True)),
+                (
+                    "media_state",
+                    models.CharField(help_text="A MediaState", max_length=16, null=True),
+                ),
                 ("client_id", models.CharField(max_length=64, null=True)),
                 ("external_id", models.CharField(max_length=512, null=True)),
                 (
@@ -269,6 +319,10 @@ class Migration(migrations.Migration):
                 (
                     "failure_reason",
                     models.CharField(help_text="A FailureReason", max_length=32, null=True),
+                ),
+                (
+                    "failure_detail",
+                    models.TextField(help_text="The provider's own explanation", null=True),
                 ),
                 ("send_due_at", models.DateTimeField(null=True)),
                 ("send_started_at", models.DateTimeField(null=True)),
@@ -326,6 +380,16 @@ class Migration(migrations.Migration):
                         on_delete=django.db.models.deletion.CASCADE,
                         related_name="+",
                         to="organizations.organization",
+                    ),
+                ),
+                (
+                    "quoted_message",
+                    models.ForeignKey(
+                        db_index=False,
+                        null=True,
+                        on_delete=django.db.models.deletion.SET_NULL,
+                        related_name="+",
+                        to="conversations.message",
                     ),
                 ),
                 (
@@ -428,23 +492,31 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="conversation",
             index=models.Index(
-                condition=models.Q(("status", "open")),
-                fields=["org", "last_message_at", "id"],
-                name="conversation_open",
+                fields=["org", "status", "last_message_at", "id", "mode"],
+                name="conversation_by_status",
             ),
         ),
         migrations.AddIndex(
             model_name="conversation",
             index=models.Index(
-                fields=["org", "assignee", "status", "last_message_at", "id"],
-                name="conversation_by_assignee",
+                condition=models.Q(("assignee__isnull", False)),
+                fields=["assignee", "status", "last_message_at", "id", "mode"],
+                name="conversation_assigned",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="conversation",
+            index=models.Index(
+                condition=models.Q(("assignee__isnull", True)),
+                fields=["org", "status", "mode", "last_message_at", "id"],
+                name="conversation_unassigned",
             ),
         ),
         migrations.AddIndex(
             model_name="conversation",
             index=models.Index(
                 condition=models.Q(("has_pending_draft", True)),
-                fields=["org", "last_message_at", "id"],
+                fields=["org", "status", "last_message_at", "id", "mode"],
                 name="conversation_pending_draft",
             ),
         ),
@@ -476,6 +548,10 @@ class Migration(migrations.Migration):
             model_name="aidraft",
             index=models.Index(fields=["org", "state", "created_at", "id"], name="draft_by_state"),
         ),
+        migrations.AddIndex(
+            model_name="aidraft",
+            index=models.Index(fields=["org", "reviewed_at"], name="draft_by_review"),
+        ),
         migrations.AddConstraint(
             model_name="aidraft",
             constraint=models.UniqueConstraint(
@@ -496,6 +572,14 @@ class Migration(migrations.Migration):
                 condition=models.Q(("send_due_at__isnull", False)),
                 fields=["conversation", "send_due_at"],
                 name="message_send_due",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="message",
+            index=models.Index(
+                condition=models.Q(("quoted_message__isnull", False)),
+                fields=["quoted_message"],
+                name="message_by_quotation",
             ),
         ),
         migrations.AddConstraint(

@@ -9,8 +9,8 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
-        ("customers", "0003_search_text"),
-        ("organizations", "0002_isolation"),
+        ("customers", "0001_initial"),
+        ("organizations", "0001_initial"),
     ]
 
     operations = [
@@ -31,6 +31,10 @@ class Migration(migrations.Migration):
                 ("due_at", models.DateTimeField(null=True)),
                 ("done", models.BooleanField(default=False)),
                 ("notification_due_at", models.DateTimeField(null=True)),
+                (
+                    "client_id",
+                    models.UUIDField(help_text="The idempotency key of its creation", null=True),
+                ),
                 (
                     "assignee",
                     models.ForeignKey(
@@ -79,6 +83,11 @@ class Migration(migrations.Migration):
                         fields=["notification_due_at"],
                         name="task_notification_due",
                     ),
+                ],
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("org", "client_id"), name="task_unique_client_id"
+                    )
                 ],
             },
         ),

@@ -1,5 +1,6 @@
 import django.contrib.postgres.fields
 import django.db.models.deletion
+import django.db.models.functions.text
 import django.utils.timezone
 from django.db import migrations, models
 
@@ -10,6 +11,7 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
+        ("common", "0002_text_matching"),
         ("organizations", "0001_initial"),
     ]
 
@@ -40,6 +42,24 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 (
+                    "search_text",
+                    models.GeneratedField(
+                        db_persist=True,
+                        expression=models.Func(
+                            django.db.models.functions.text.Concat(
+                                "name",
+                                models.Value(" | "),
+                                "phone",
+                                models.Value(" | "),
+                                "email",
+                                output_field=models.TextField(),
+                            ),
+                            function="normalize_search_text",
+                        ),
+                        output_field=models.TextField(),
+                    ),
+                ),
+                (
                     "org",
                     models.ForeignKey(
                         db_index=False,
@@ -53,6 +73,11 @@ class Migration(migrations.Migration):
                 "indexes": [
                     models.Index(fields=["org", "created_at", "id"], name="customer_by_creation"),
                     models.Index(fields=["org", "phone"], name="customer_by_phone"),
+                    models.Index(
+                        condition=models.Q(("tags", []), _negated=True),
+                        fields=["org"],
+                        name="customer_tagged",
+                    ),
                 ],
                 "constraints": [
                     models.UniqueConstraint(fields=("org", "wa_id"), name="customer_unique_wa_id"),

@@ -10,8 +10,9 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
-        ("customers", "0003_search_text"),
-        ("organizations", "0002_isolation"),
+        ("common", "0002_text_matching"),
+        ("customers", "0001_initial"),
+        ("organizations", "0001_initial"),
     ]
 
     operations = [
@@ -88,6 +89,10 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 (
+                    "client_id",
+                    models.UUIDField(help_text="The idempotency key of its creation", null=True),
+                ),
+                (
                     "customer",
                     models.ForeignKey(
                         null=True,
@@ -119,6 +124,11 @@ class Migration(migrations.Migration):
                 "indexes": [
                     models.Index(fields=["org", "created_at", "id"], name="lead_by_creation"),
                     models.Index(fields=["org", "stage", "created_at", "id"], name="lead_by_stage"),
+                ],
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("org", "client_id"), name="lead_unique_client_id"
+                    )
                 ],
             },
         ),

@@ -3,14 +3,13 @@ import django.utils.timezone
 from django.db import migrations, models
 
 import baton.common.identifiers
-from baton.organizations.isolation import IsolateModel
 
 
 class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
-        ("organizations", "0002_isolation"),
+        ("organizations", "0001_initial"),
     ]
 
     operations = [
@@ -53,5 +52,4 @@ class Migration(migrations.Migration):
                 "abstract": False,
             },
         ),
-        IsolateModel("Invitation"),
     ]

@@ -9,9 +9,9 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
-        ("conversations", "0004_message_content"),
-        ("customers", "0003_search_text"),
-        ("organizations", "0002_isolation"),
+        ("conversations", "0001_initial"),
+        ("customers", "0001_initial"),
+        ("organizations", "0001_initial"),
     ]
 
     operations = [
@@ -29,6 +29,10 @@ class Migration(migrations.Migration):
                 ("revision", models.PositiveIntegerField(default=1)),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("body", models.CharField(max_length=2000)),
+                (
+                    "client_id",
+                    models.UUIDField(help_text="The idempotency key of its creation", null=True),
+                ),
                 (
                     "author",
                     models.ForeignKey(
@@ -70,6 +74,11 @@ class Migration(migrations.Migration):
                 "indexes": [
                     models.Index(fields=["org", "created_at", "id"], name="note_by_creation"),
                     models.Index(fields=["customer", "created_at", "id"], name="note_by_customer"),
+                ],
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("org", "client_id"), name="note_unique_client_id"
+                    )
                 ],
             },
         ),

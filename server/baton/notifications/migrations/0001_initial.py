@@ -11,9 +11,9 @@ class Migration(migrations.Migration):
 
     dependencies = [
         ("accounts", "0001_initial"),
-        ("conversations", "0003_draft_review_details"),
-        ("customers", "0002_isolation"),
-        ("organizations", "0002_isolation"),
+        ("conversations", "0001_initial"),
+        ("customers", "0001_initial"),
+        ("organizations", "0001_initial"),
     ]
 
     operations = [

@@ -29,6 +29,7 @@ class Migration(migrations.Migration):
                 ("country", models.CharField(help_text="ISO 3166-1 alpha-2 code", max_length=2)),
                 ("time_zone", models.CharField(help_text="IANA name", max_length=64)),
                 ("currency", models.CharField(help_text="ISO 4217 code", max_length=3)),
+                ("language", models.CharField(default="en", max_length=16)),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
             ],
         ),

@@ -8,4 +8,5 @@ class Migration(migrations.Migration):
 
     operations = [
         IsolateModel("Visitor"),
+        IsolateModel("WidgetSettings"),
     ]

@@ -9,9 +9,9 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
-        ("conversations", "0004_message_content"),
-        ("customers", "0003_search_text"),
-        ("organizations", "0002_isolation"),
+        ("conversations", "0001_initial"),
+        ("customers", "0001_initial"),
+        ("organizations", "0001_initial"),
     ]
 
     operations = [

@@ -5,16 +5,16 @@ from baton.organizations.isolation import IsolateModel
 # A webhook names a number or an account, and no organization. PL/pgSQL caches the query's plan.
 FIND_CHANNELS_SQL = """
 CREATE FUNCTION find_whatsapp_channels(phone_number_id text, account_id text)
-RETURNS TABLE (found_org_id uuid, found_channel_id uuid)
+RETURNS TABLE (found_org_id uuid, found_channel_id uuid, fingerprint bigint)
 LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
     RETURN QUERY
-    SELECT number.org_id, number.channel_id
+    SELECT number.org_id, channel.id, hashtextextended(number::text || channel::text, 0)
     FROM whatsapp_businessnumber number
     JOIN conversations_channel channel ON channel.id = number.channel_id
-    WHERE channel.kind = 'whatsapp' AND channel.external_id = phone_number_id
-    UNION ALL
-    SELECT org_id, channel_id FROM whatsapp_businessnumber WHERE waba_id = account_id;
+    WHERE number.waba_id = account_id OR number.channel_id = (
+        SELECT id FROM conversations_channel WHERE kind = 'whatsapp' AND external_id = phone_number_id
+    );
 END
 $$;
 

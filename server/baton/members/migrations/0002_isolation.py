@@ -1,0 +1,9 @@
+from django.db import migrations
+
+from baton.organizations.isolation import IsolateModel
+
+
+class Migration(migrations.Migration):
+    dependencies = [("members", "0001_initial"), ("organizations", "0002_isolation")]
+
+    operations = [IsolateModel("Invitation")]
