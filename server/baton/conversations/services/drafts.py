@@ -10,6 +10,7 @@ from baton.conversations.errors import DraftConflictError
 from baton.conversations.events import DraftEvent
 from baton.conversations.models import AiDraft, Conversation
 from baton.conversations.selectors import lock_conversation
+from baton.conversations.services.lifecycle import mark_conversation_read
 from baton.conversations.services.outbound import create_outbound_message
 from baton.conversations.services.updates import (
     NO_DRAFT_SCHEDULE,
@@ -92,4 +93,6 @@ def _record_review(draft: AiDraft, state: DraftState, reviewer: Membership, **fi
     draft.save_changes(state=state, reviewed_by=reviewer, reviewed_at=timezone.now(), **fields)
     record_event(DraftEvent.REVIEWED, draft.id)
     update_conversation(draft.conversation, has_pending_draft=False)
+    # The Review tab shows the customer's messages without opening the thread.
+    mark_conversation_read(conversation_id=draft.conversation_id)
     send_signal(draft_reviewed, draft=draft)

@@ -34,6 +34,15 @@ def test_review_clears_pending_flag(agent_client, conversation, draft, action):
     assert not conversation.has_pending_draft
 
 
+def test_review_clears_unread_count(agent_client, conversation, draft):
+    conversation.save_changes(unread_count=2)
+
+    review_draft(agent_client, draft, "approve")
+
+    conversation.refresh_from_db()
+    assert conversation.unread_count == 0
+
+
 def test_approve_sends_draft_as_ai(agent, agent_client, conversation, draft):
     review_draft(agent_client, draft, "approve")
 
