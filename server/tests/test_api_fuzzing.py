@@ -1,9 +1,7 @@
 """Schemathesis against openapi.yaml: no 5xx, and no response that breaks the schema."""
 
 import json
-from base64 import b64encode
 from contextlib import contextmanager
-from urllib.parse import urlencode
 
 import pytest
 import schemathesis
@@ -11,15 +9,17 @@ from django.conf import settings
 from django.core.handlers.wsgi import WSGIHandler
 from django.core.signals import request_finished, request_started
 from django.db import close_old_connections
+from django.utils.http import urlsafe_base64_encode
 from hypothesis import given, strategies
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi import checks
 
 from baton.accounts.services.session_tokens import create_session_token
+from baton.common.pagination import encode_cursor
 from baton.conversations.choices import Mode
 from baton.webchat.tests.helpers import post_message, post_visitor
 from tests.clients import create_token_client, suspend_context
-from tests.fuzzing import BOUNDARY_TEXTS, boundary_values, configure_fuzzing, roll_back_example
+from tests.fuzzing import boundary_values, configure_fuzzing, roll_back_example
 from tests.route_samples import RESOURCE_BY_FIELD, ROW_FACTORIES
 
 SCHEMA = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
@@ -32,9 +32,11 @@ CHECKS = [
     checks.response_schema_conformance,
 ]
 
-cursors = strategies.dictionaries(
-    strategies.sampled_from("opr"), strategies.sampled_from(["1", *BOUNDARY_TEXTS]), max_size=2
-).map(lambda parts: b64encode(urlencode(parts, errors="surrogatepass").encode()).decode())
+cursors = strategies.builds(
+    encode_cursor,
+    strategies.datetimes(timezones=strategies.none() | strategies.timezones()),
+    strategies.uuids(),
+) | strategies.binary(max_size=40).map(urlsafe_base64_encode)
 
 
 @contextmanager

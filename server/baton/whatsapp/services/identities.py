@@ -35,7 +35,9 @@ def resolve_customer(identity: Identity, *, at: datetime) -> Customer:
     """Lock or create the customer who had `identity` at `at`. The caller holds `lock_keys`."""
     name = identity.name[:MAX_NAME_LENGTH]
     owners = _lock_owners(identity)
-    customer = owners[0] if owners else _find_by_alias(identity, at) or _adopt_by_phone(identity)
+    customer = (
+        owners[0] if owners else _find_by_alias(identity, at) or _link_customer_by_phone(identity)
+    )
     if customer is None:
         return create_customer(**_build_id_fields(identity) | {"name": name})
 
@@ -66,18 +68,18 @@ def change_identity(customer: Customer, new_identity: Identity, *, at: datetime)
             merge_customers(source=owner, target=customer)
         else:
             # An earlier holder of the phone number, which the carrier has reassigned.
-            _retire_wa_id(owner, at)
+            _unlink_wa_id(owner, at)
 
     has_new_user_id = user_id not in (None, customer.wa_user_id)
     # A new user id means a new phone number, also when the notice does not disclose it.
     if wa_id or has_new_user_id:
-        _retire_wa_id(customer, at)
+        _unlink_wa_id(customer, at)
     if has_new_user_id and customer.wa_user_id:
         _save_alias(customer, customer.wa_user_id, retired_at=None)
     update_customer(customer_id=customer.id, **_build_id_fields(Identity(wa_id, user_id)))
 
 
-def _retire_wa_id(customer: Customer, at: datetime) -> None:
+def _unlink_wa_id(customer: Customer, at: datetime) -> None:
     if customer.wa_id:
         _save_alias(customer, customer.wa_id, retired_at=at)
         update_customer(customer_id=customer.id, wa_id=None, phone=None)
@@ -110,7 +112,7 @@ def _find_by_alias(identity: Identity, at: datetime) -> Customer | None:
     return lock_customer(customer_id=alias.customer_id) if alias else None
 
 
-def _adopt_by_phone(identity: Identity) -> Customer | None:
+def _link_customer_by_phone(identity: Identity) -> Customer | None:
     """Give `wa_id` to a customer who is known by phone, such as a converted lead."""
     if identity.phone is None:
         return None
