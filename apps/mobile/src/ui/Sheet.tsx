@@ -1,7 +1,7 @@
 import { duration, radius, spacing } from '@baton/design';
 import { type ReactNode, useEffect, useId, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +34,9 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   useBackHandler(onClose);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Animated.View entering={FadeIn.duration(duration.normal)} style={StyleSheet.absoluteFill}>
