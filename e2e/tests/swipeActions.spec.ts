@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import type { AppPage } from '../support/AppPage';
 import { test } from '../support/fixtures';
+import { createVisitor } from '../support/visitor';
 
 async function swipeRow(app: AppPage, name: string, distance: number) {
   const { x, y, width, height } = await app.getRow(name).boundingBox();
@@ -31,4 +32,20 @@ test('a swipe to the left closes the conversation until Undo', async ({ app, vis
   await app.getButton('Undo').click();
 
   await expect(app.getRow(visitor.name)).toBeVisible();
+});
+
+test('consecutive swipes close every conversation', async ({ app, organization, visitor }) => {
+  const names = [visitor.name];
+  for (let index = 0; index < 12; index++) {
+    names.unshift(`Visitor #${index}.`);
+    await createVisitor(organization.widget_key, names[0]).sendMessage('Hello');
+  }
+
+  for (const name of names) {
+    await app.getRow(name).hover();
+    await swipeRow(app, name, -150);
+    await expect(app.getRow(name)).toBeHidden();
+  }
+
+  await expect(app.getText('All done')).toBeVisible();
 });
