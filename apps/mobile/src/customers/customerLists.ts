@@ -1,18 +1,14 @@
-import type { Customer } from '@baton/contracts';
-
 import { fetchConversations } from '../api/conversations';
 import { fetchCustomers } from '../api/customers';
+import { type Contact, matchesContact } from '../rules/contactMatching';
 import { buildSortKey, getCreationKey } from '../rules/sortKey';
-import { buildSearchPattern, matchesPattern } from '../rules/textMatching';
+import { buildSearchPattern } from '../rules/textMatching';
 import type { ListDefinition } from '../sync/lists';
-
-type Contact = Pick<Customer, 'name' | 'phone' | 'email'>;
 
 /** Reproduces the `q` parameter of the customer and lead lists. An empty `query` matches all. */
 export function buildContactPredicate(query: string): (contact: Contact) => boolean {
   const pattern = buildSearchPattern(query);
-  return ({ name, phone, email }) =>
-    query === '' || matchesPattern([name, phone, email].join(' | '), pattern);
+  return contact => query === '' || matchesContact(contact, pattern);
 }
 
 export function defineCustomerList(query: string): ListDefinition<'customers'> {
