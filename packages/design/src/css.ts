@@ -1,5 +1,7 @@
 import { duration, fontSize, palettes, radius, spacing } from './tokens';
 
+const DEFAULT_ROOT_FONT_SIZE = 16;
+
 /** Returns a style sheet with every token as a custom property, such as `--color-text-muted`. */
 export function buildTokenStyleSheet(): string {
   return `/* Generated from packages/design by \`npm run generate\`. */
@@ -8,7 +10,7 @@ export function buildTokenStyleSheet(): string {
 ${formatProperties('color', palettes.light, '')}
 ${formatProperties('spacing', spacing, 'px')}
 ${formatProperties('radius', radius, 'px')}
-${formatProperties('font-size', fontSize, 'px')}
+${formatProperties('font-size', convertToRem(fontSize), 'rem')}
 ${formatProperties('duration', duration, 'ms')}
 }
 
@@ -18,6 +20,13 @@ ${formatProperties('color', palettes.dark, '').replaceAll('  ', '    ')}
   }
 }
 `;
+}
+
+/** Text in rem follows the font size that the reader set in the browser. */
+function convertToRem(pixelSizes: Record<string, number>): Record<string, number> {
+  return Object.fromEntries(
+    Object.entries(pixelSizes).map(([name, size]) => [name, size / DEFAULT_ROOT_FONT_SIZE])
+  );
 }
 
 function formatProperties(

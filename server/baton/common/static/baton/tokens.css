@@ -35,12 +35,12 @@
   --radius-bubble: 16px;
   --radius-sheet: 24px;
   --radius-pill: 999px;
-  --font-size-title: 28px;
-  --font-size-heading: 20px;
-  --font-size-row-title: 16px;
-  --font-size-body: 15px;
-  --font-size-detail: 13px;
-  --font-size-badge: 11px;
+  --font-size-title: 1.75rem;
+  --font-size-heading: 1.25rem;
+  --font-size-row-title: 1rem;
+  --font-size-body: 0.9375rem;
+  --font-size-detail: 0.8125rem;
+  --font-size-badge: 0.6875rem;
   --duration-fast: 120ms;
   --duration-normal: 200ms;
   --duration-slow: 320ms;
