@@ -8,14 +8,22 @@ export const PHONE_VIEWPORTS = [
 ];
 
 /** Writes `screenshots/<name>-<theme>-<width>.png` for both themes and both widths. */
-export async function captureScreen(page: Page, name: string, viewports = PHONE_VIEWPORTS) {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  viewports = PHONE_VIEWPORTS,
+  { fullPage = false } = {}
+) {
   await page.evaluate('document.fonts.ready');
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await waitForLayout(page);
-      await page.screenshot({ path: `screenshots/${name}-${colorScheme}-${viewport.width}.png` });
+      await page.screenshot({
+        path: `screenshots/${name}-${colorScheme}-${viewport.width}.png`,
+        fullPage,
+      });
     }
   }
 }
