@@ -5195,6 +5195,23 @@ components:
             type: string
             minLength: 1
             maxLength: 40
+          description: Replaces every tag, including any that a colleague just added.
+          maxItems: 20
+        added_tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          description: Appended after `removed_tags` are removed.
+          maxItems: 20
+        removed_tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          description: Matched in any case.
           maxItems: 20
     PatchedKnowledgeEntryFieldsRequest:
       type: object

@@ -9,10 +9,12 @@ MAX_TAG_LENGTH = 40
 MAX_TAG_COUNT = 20
 
 
-def build_contact_search_field() -> models.GeneratedField:
+def build_contact_search_field(*extra_field_names: str) -> models.GeneratedField:
     """Store the normalized `name`, `phone` and `email`, so that a search normalizes no rows."""
-    separator = models.Value(" | ")
-    text = Concat("name", separator, "phone", separator, "email", output_field=models.TextField())
+    parts: list[str | models.Value] = ["name"]
+    for field_name in ("phone", "email", *extra_field_names):
+        parts += [models.Value(" | "), field_name]
+    text = Concat(*parts, output_field=models.TextField())
     return models.GeneratedField(
         expression=models.Func(text, function="normalize_search_text"),
         output_field=models.TextField(),
@@ -29,7 +31,8 @@ class Customer(Record):
     # A customer with this id typed their own phone and e-mail: never match on those values.
     web_visitor_id = models.CharField(max_length=36, null=True)
     tags = ArrayField(models.CharField(max_length=MAX_TAG_LENGTH), default=list)
-    search_text = build_contact_search_field()
+    # In Brazil and Mexico, WhatsApp spells a number differently from how it is dialled.
+    search_text = build_contact_search_field("wa_id")
 
     class Meta:
         constraints = [

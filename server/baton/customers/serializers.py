@@ -6,6 +6,7 @@ from rest_framework.fields import empty
 from baton.common.serializers import Serializer
 from baton.customers.models import MAX_NAME_LENGTH, MAX_TAG_COUNT, MAX_TAG_LENGTH
 from baton.customers.phones import MAX_TYPED_PHONE_LENGTH
+from baton.customers.tags import deduplicate_tags
 from baton.organizations.serializers import RecordSerializer
 
 
@@ -30,18 +31,13 @@ class OptionalEmailField(serializers.EmailField):
 
 
 class TagsField(serializers.ListField):
-    """Of tags that differ only in case, keeps the first."""
-
     child = serializers.CharField(max_length=MAX_TAG_LENGTH)
 
-    def __init__(self) -> None:
-        super().__init__(max_length=MAX_TAG_COUNT, required=False)
+    def __init__(self, help_text: str | None = None) -> None:
+        super().__init__(max_length=MAX_TAG_COUNT, required=False, help_text=help_text)
 
     def to_internal_value(self, data: Any) -> list[str]:
-        tags: dict[str, str] = {}
-        for tag in super().to_internal_value(data):
-            tags.setdefault(tag.casefold(), tag)
-        return list(tags.values())
+        return deduplicate_tags(super().to_internal_value(data))
 
 
 class ContactFieldsSerializer(Serializer):
@@ -63,7 +59,9 @@ class CustomerFieldsSerializer(ContactFieldsSerializer):
 class CustomerChangesSerializer(Serializer):
     name = serializers.CharField(max_length=MAX_NAME_LENGTH, allow_blank=True)
     email = OptionalEmailField()
-    tags = TagsField()
+    tags = TagsField(help_text="Replaces every tag, including any that a colleague just added.")
+    added_tags = TagsField(help_text="Appended after `removed_tags` are removed.")
+    removed_tags = TagsField(help_text="Matched in any case.")
 
 
 class ContactQuerySerializer(Serializer):

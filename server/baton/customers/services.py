@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import TypedDict, Unpack
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from baton.customers.locks import lock_identifiers
 from baton.customers.models import Customer
 from baton.customers.phones import list_equivalent_phones
 from baton.customers.selectors import find_customer_by_phone, lock_customer
+from baton.customers.tags import apply_tag_changes
 from baton.events.services import record_event
 from baton.organizations.context import get_current_org_id
 
@@ -32,8 +34,19 @@ def create_customer(**fields: Unpack[CustomerFields]) -> Customer:
 
 
 @transaction.atomic
-def update_customer(*, customer_id: UUID, **changes: Unpack[CustomerFields]) -> Customer:
+def update_customer(
+    *,
+    customer_id: UUID,
+    added_tags: Sequence[str] = (),
+    removed_tags: Sequence[str] = (),
+    **changes: Unpack[CustomerFields],
+) -> Customer:
+    """`added_tags` and `removed_tags` apply to the locked row, so concurrent edits combine."""
     customer = lock_customer(customer_id=customer_id)
+    if added_tags or removed_tags:
+        changes["tags"] = apply_tag_changes(
+            changes.get("tags", customer.tags), added_tags=added_tags, removed_tags=removed_tags
+        )
     customer.save_changes(**changes)
     record_event(CustomerEvent.UPDATED, customer.id)
     return customer

@@ -9,15 +9,24 @@ import {
 import { TextField, type TextFieldProps } from './TextField';
 
 type FormTextFieldProps<Values extends FieldValues> = TextFieldProps &
-  Pick<ControllerProps<Values, FieldPathByValue<Values, string>>, 'control' | 'name' | 'rules'>;
+  Pick<ControllerProps<Values, FieldPathByValue<Values, string>>, 'control' | 'name' | 'rules'> & {
+    /** Makes the return key a Next key, which keeps the keyboard open. */
+    onNext?: () => void;
+  };
 
 /** A TextField that is bound to a react-hook-form field. */
 export function FormTextField<Values extends FieldValues>({
   control,
   name,
   rules,
+  onNext,
   ...props
 }: FormTextFieldProps<Values>): ReactNode {
+  const nextKeyProps: Partial<TextFieldProps> | undefined = onNext && {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: onNext,
+  };
   return (
     <Controller
       control={control}
@@ -30,6 +39,7 @@ export function FormTextField<Values extends FieldValues>({
           onChangeText={field.onChange}
           error={fieldState.error?.message}
           {...props}
+          {...nextKeyProps}
         />
       )}
     />

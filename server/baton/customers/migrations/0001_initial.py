@@ -52,6 +52,8 @@ class Migration(migrations.Migration):
                                 "phone",
                                 models.Value(" | "),
                                 "email",
+                                models.Value(" | "),
+                                "wa_id",
                                 output_field=models.TextField(),
                             ),
                             function="normalize_search_text",

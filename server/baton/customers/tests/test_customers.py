@@ -44,6 +44,37 @@ def test_tags_that_differ_in_case_are_stored_once(agent_client, customer):
     assert response.json()["tags"] == ["VIP", "indoor"]
 
 
+def test_tag_changes_of_two_members_combine(agent_client, supervisor_client):
+    customer = CustomerFactory(tags=["indoor", "wholesale"])
+
+    patch_customer(agent_client, customer, added_tags=["VIP"], removed_tags=["indoor"])
+    response = patch_customer(supervisor_client, customer, added_tags=["outdoor"])
+
+    assert response.json()["tags"] == ["wholesale", "VIP", "outdoor"]
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_tags"),
+    [
+        ({"added_tags": ["vip"]}, ["VIP"]),
+        ({"removed_tags": ["vip"]}, []),
+        ({"added_tags": ["vip"], "removed_tags": ["VIP"]}, ["vip"]),
+    ],
+)
+def test_tag_changes_ignore_case(agent_client, changes, expected_tags):
+    customer = CustomerFactory(tags=["VIP"])
+
+    assert patch_customer(agent_client, customer, **changes).json()["tags"] == expected_tags
+
+
+def test_added_tag_beyond_the_limit_is_refused(agent_client):
+    customer = CustomerFactory(tags=[str(index) for index in range(20)])
+
+    response = patch_customer(agent_client, customer, added_tags=["VIP"])
+
+    assert response.json()["field_codes"] == {"tags": ["too_many_tags"]}
+
+
 @pytest.mark.parametrize(
     "changes",
     [
@@ -79,6 +110,14 @@ def test_query_matches_name_phone_or_email(agent_client, customer, query):
     CustomerFactory(name="Tom Becker")
 
     assert list_ids(agent_client.get("/customers", {"q": query})) == [str(customer.id)]
+
+
+def test_query_matches_whatsapp_spelling_of_phone(agent_client):
+    customer = CustomerFactory(phone="+5531988550142", wa_id="553188550142")
+
+    response = agent_client.get("/customers", {"q": "+55 31 8855-0142"})
+
+    assert list_ids(response) == [str(customer.id)]
 
 
 def test_created_customer_has_an_e164_phone(agent_client):
