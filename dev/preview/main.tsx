@@ -7,6 +7,7 @@ import { createRoot } from 'react-dom/client';
 
 import { createFakeDevice } from '../fakes/device';
 import { bindTransportToNetwork } from '../fakes/transport';
+import { installAccessibilityFocus } from './accessibilityFocus';
 import { bindLauncherToBrowser } from './browserLauncher';
 import { browserPhotoSources, canvasImageEditor } from './browserPhotos';
 import { BrowserPlayer } from './BrowserPlayer';
@@ -19,6 +20,7 @@ if (!rootElement || !panelElement) {
   throw new Error('index.html needs elements with the ids "app" and "device".');
 }
 cancelClicksAfterDrag(rootElement);
+installAccessibilityFocus();
 
 const device = createFakeDevice(localStorage);
 device.camera = { ...device.camera, ...browserPhotoSources };

@@ -64,6 +64,15 @@ it('shows an inline error for a malformed e-mail address', async () => {
   expect(screen.getByText(/Enter your e-mail address/)).toBeOnTheScreen();
 });
 
+it('reveals the password on request', async () => {
+  await pressButton('Use a password');
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+
+  await pressButton('Show password');
+
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
 it('uses a new server address once a Baton server answers there', async () => {
   server.setRoute('GET /health', () => ({ database: true, redis: true }));
 

@@ -74,13 +74,15 @@ export function CredentialsForm({
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint={usesPassword ? 'next' : 'send'}
-        onSubmitEditing={() => (usesPassword ? setFocus('password') : void submitForm())}
+        enterKeyHint="send"
+        onSubmitEditing={() => void submitForm()}
+        onNext={usesPassword ? () => setFocus('password') : undefined}
       />
       {usesPassword && (
         <PasswordField
           control={control}
           name="password"
+          autoFocus={getValues('email') !== ''}
           onSubmitEditing={() => void submitForm()}
         />
       )}

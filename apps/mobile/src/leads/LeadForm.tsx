@@ -74,12 +74,14 @@ export function LeadForm({ lead, customer }: LeadFormProps): ReactNode {
         name="name"
         label={t('customers.fields.name')}
         rules={{ validate: name => validateText(name, nameLimits, t) }}
+        onNext={() => form.setFocus('phone')}
       />
       <FormTextField
         {...CONTACT_INPUTS.phone}
         control={control}
         name="phone"
         label={t('customers.fields.phone')}
+        onNext={() => form.setFocus('email')}
       />
       <FormTextField
         {...CONTACT_INPUTS.email}
@@ -87,11 +89,13 @@ export function LeadForm({ lead, customer }: LeadFormProps): ReactNode {
         name="email"
         label={t('customers.fields.email')}
         rules={{ validate: email => validateOptionalEmail(email, t) }}
+        onNext={() => form.setFocus('value')}
       />
       <FormTextField
         control={control}
         name="value"
         inputMode="decimal"
+        enterKeyHint="done"
         label={t('leads.fields.value', { currency: membership.org_currency })}
       />
       <Controller

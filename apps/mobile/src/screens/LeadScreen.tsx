@@ -64,7 +64,7 @@ function LeadContent({ lead }: { lead: Lead }): ReactNode {
         <View style={styles.identity}>
           <LeadAvatar lead={lead} size={56} />
           <View style={styles.texts}>
-            <Text variant="heading" selectable>
+            <Text role="heading" variant="heading" selectable>
               {lead.name}
             </Text>
             <Text color="textMuted">

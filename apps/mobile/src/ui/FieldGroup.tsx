@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from './Chip';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 interface FieldGroupProps {
@@ -26,11 +27,7 @@ export function FieldGroup({ label, error, children }: FieldGroupProps): ReactNo
         {label}
       </Text>
       {children}
-      {!!error && (
-        <Text role="alert" variant="detail" color="danger">
-          {error}
-        </Text>
-      )}
+      {error ? <FieldError message={error} /> : null}
     </View>
   );
 }

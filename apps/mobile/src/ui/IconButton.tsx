@@ -5,7 +5,12 @@ import { Icon, type IconName } from './Icon';
 import { createStyles } from './theme';
 import { Touchable } from './Touchable';
 
-const ICON_COLORS = { plain: 'text', raised: 'textMuted', primary: 'onAccent' } as const;
+const ICON_COLORS = {
+  plain: 'text',
+  subtle: 'textSubtle',
+  raised: 'textMuted',
+  primary: 'onAccent',
+} as const;
 
 interface IconButtonProps {
   icon: IconName;
@@ -44,6 +49,7 @@ const useStyles = createStyles(colors => ({
     width: MIN_TOUCH_SIZE,
   },
   plain: {},
+  subtle: {},
   raised: { backgroundColor: colors.surfaceRaised },
   primary: { backgroundColor: colors.accent },
 }));

@@ -1,7 +1,15 @@
 import { duration, radius, spacing } from '@baton/design';
-import { type ReactNode, useEffect, useId, useLayoutEffect } from 'react';
+import { type ReactNode, useEffect, useId, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  type Text as NativeText,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,9 +42,6 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   useBackHandler(onClose);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Animated.View entering={FadeIn.duration(duration.normal)} style={StyleSheet.absoluteFill}>
@@ -59,13 +64,29 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom }]}
         >
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
+          <SheetTitle title={title} />
           {children}
         </ScrollView>
       </Animated.View>
     </KeyboardAvoidingView>
+  );
+}
+
+/** Takes the screen reader's focus, once the panel has slid onto the screen. */
+function SheetTitle({ title }: { title: string }): ReactNode {
+  const ref = useRef<NativeText>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (ref.current) {
+        AccessibilityInfo.sendAccessibilityEvent(ref.current, 'focus');
+      }
+    }, duration.slow);
+    return () => clearTimeout(timer);
+  }, [title]);
+  return (
+    <Text ref={ref} accessible role="heading" variant="heading">
+      {title}
+    </Text>
   );
 }
 

@@ -1,5 +1,5 @@
 import { type ColorName, fontSize } from '@baton/design';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { useColors } from './theme';
@@ -7,6 +7,7 @@ import { useColors } from './theme';
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof styles;
   color?: ColorName;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
