@@ -1,4 +1,4 @@
-import { fontSize } from '@baton/design';
+import { type ColorName, fontSize } from '@baton/design';
 import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
@@ -31,6 +31,22 @@ export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   const overdueCount = useOverdueTaskCount();
   const draftCount = useLiveSummary('conversations', fetchReviewCount) ?? 0;
+
+  function buildBadgeOptions(
+    count: number,
+    color: ColorName,
+    accessibilityLabel: string
+  ): BottomTabNavigationOptions {
+    if (count === 0) {
+      return {};
+    }
+    return {
+      tabBarAccessibilityLabel: accessibilityLabel,
+      tabBarBadge: count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count,
+      tabBarBadgeStyle: [styles.label, { backgroundColor: colors[color], color: colors.onAccent }],
+    };
+  }
+
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -53,14 +69,7 @@ export function TabNavigator(): ReactNode {
         component={ReviewScreen}
         options={{
           ...buildTabOptions(t('review.title'), 'creation'),
-          ...(draftCount > 0 && {
-            tabBarAccessibilityLabel: t('review.tabLabel', { count: draftCount }),
-            tabBarBadge: draftCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : draftCount,
-            tabBarBadgeStyle: [
-              styles.label,
-              { backgroundColor: colors.accent, color: colors.onAccent },
-            ],
-          }),
+          ...buildBadgeOptions(draftCount, 'accent', t('review.tabLabel', { count: draftCount })),
         }}
       />
       <Tabs.Screen
@@ -68,14 +77,7 @@ export function TabNavigator(): ReactNode {
         component={TasksScreen}
         options={{
           ...buildTabOptions(t('tasks.title'), 'checkbox-marked-circle-outline'),
-          ...(overdueCount > 0 && {
-            tabBarAccessibilityLabel: t('tasks.tabLabel', { overdueCount }),
-            tabBarBadge: overdueCount,
-            tabBarBadgeStyle: [
-              styles.label,
-              { backgroundColor: colors.danger, color: colors.onAccent },
-            ],
-          }),
+          ...buildBadgeOptions(overdueCount, 'danger', t('tasks.tabLabel', { overdueCount })),
         }}
       />
       <Tabs.Screen
