@@ -1,5 +1,5 @@
 // These tests cannot import React Native, so a platform's preset would only add its load time.
-const LOGIC_TEST_PATTERN = '/src/(messages|photos|rules|state)/[^/]+\\.test\\.ts$';
+const LOGIC_TEST_PATTERN = '/src/(messages|photos|rules|search|state|thread)/[^/]+\\.test\\.ts$';
 
 const logicProject = {
   displayName: 'logic',

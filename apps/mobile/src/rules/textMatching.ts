@@ -1,6 +1,8 @@
 // Repeats the server's SQL functions normalize_search_text and build_search_pattern, for offline
 // search and highlighting. Both sides are tested against one file of cases.
 
+import { findFirstIndex } from './binarySearch';
+
 const IGNORED_MARKS =
   /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|[\u200e\u200f\u202a-\u202e]|\ufe0f/g;
 const PHONE_PUNCTUATION = /(\d)[\s().-]{1,3}(?=\d)|[+(]{1,2}(?=\d)/g;
@@ -49,19 +51,4 @@ export function findMatchRange(text: string, pattern: string): TextRange | null 
   const start = findFirstIndex(end, index => !matchesPattern(text.slice(index + 1, end), pattern));
   const trailingMarkLength = /^\p{M}*/u.exec(text.slice(end))?.[0].length ?? 0;
   return { start, end: end + trailingMarkLength };
-}
-
-/** `predicate` is false below some index, and true from there up to `maxIndex`. */
-function findFirstIndex(maxIndex: number, predicate: (index: number) => boolean): number {
-  let low = 0;
-  let high = maxIndex;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (predicate(middle)) {
-      high = middle;
-    } else {
-      low = middle + 1;
-    }
-  }
-  return low;
 }

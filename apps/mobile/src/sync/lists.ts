@@ -2,7 +2,7 @@ import { shallow } from 'zustand/shallow';
 
 import type { ApiClient } from '../api/client';
 import type { Page } from '../api/pages';
-import { sortByKey, type SortOrder } from '../rules/sortKey';
+import { insertByKey, type SortOrder } from '../rules/sortKey';
 import type { ListRange, OrganizationState, OrganizationStore } from '../state/store';
 import {
   buildRowChanges,
@@ -64,11 +64,24 @@ export function createListSelector<Name extends ResourceName>(
         rows.some((row, index) => row !== unsortedRows[index])
       ) {
         unsortedRows = rows;
-        sortedRows = sortByKey(rows, list.getSortKey, list.order);
+        sortedRows = updateSortedRows(sortedRows, rows, list);
       }
     }
     return sortedRows;
   };
+}
+
+/** Returns `rows` in order. A changed row is a new object, so the others need no sorting. */
+function updateSortedRows<Name extends ResourceName>(
+  sortedRows: Row<Name>[],
+  rows: Row<Name>[],
+  list: ListDefinition<Name>
+): Row<Name>[] {
+  const previousRows = new Set(sortedRows);
+  const currentRows = new Set(rows);
+  const unchangedRows = sortedRows.filter(row => currentRows.has(row));
+  const newRows = rows.filter(row => !previousRows.has(row));
+  return insertByKey(unchangedRows, newRows, list.getSortKey, list.order);
 }
 
 /** Omits rows beyond the loaded range, since rows between them may be missing. */

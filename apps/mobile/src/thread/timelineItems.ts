@@ -1,35 +1,41 @@
 import type { Draft, Message, ModeChange, Note } from '@baton/contracts';
 
-import { getCreationKey, sortByKey } from '../rules/sortKey';
+import { getCreationKey, insertByKey } from '../rules/sortKey';
 import type { OutboxEntry } from '../state/store';
 
-export type HistoryItem =
+type HistoryItem = { key: string } & (
   | { type: 'message'; row: Message }
   | { type: 'modeChange'; row: ModeChange }
-  | { type: 'note'; row: Note };
-
-export type TimelineItem = { key: string } & (
-  | HistoryItem
-  | { type: 'day'; timestamp: string }
-  | { type: 'unread' }
-  | { type: 'unsent'; entry: OutboxEntry }
-  | { type: 'draft'; draft: Draft }
+  | { type: 'note'; row: Note }
 );
 
+export type TimelineItem =
+  | HistoryItem
+  | { key: string; type: 'day'; timestamp: string }
+  | { key: string; type: 'unread' }
+  | { key: string; type: 'unsent'; entry: OutboxEntry }
+  | { key: string; type: 'draft'; draft: Draft };
+
+interface TimelineContents {
+  /** Newest first. */
+  messages: Message[];
+  modeChanges: ModeChange[];
+  notes: Note[];
+  unsentEntries: OutboxEntry[];
+  draft?: Draft;
+  firstUnreadId?: string;
+}
+
 /** Returns the history oldest first with day separators, then unsent messages, then the draft. */
-export function buildTimelineItems(
-  history: HistoryItem[],
-  unsent: OutboxEntry[],
-  draft: Draft | undefined,
-  firstUnreadId?: string
-): TimelineItem[] {
+export function buildTimelineItems(contents: TimelineContents): TimelineItem[] {
+  const { messages, unsentEntries, draft, firstUnreadId } = contents;
   const items: TimelineItem[] = [];
-  let nextMidnightMs = 0;
+  let nextMidnight = '';
 
   function appendItem(item: TimelineItem, timestamp: string): void {
-    if (Date.parse(timestamp) >= nextMidnightMs) {
+    if (timestamp >= nextMidnight) {
       items.push({ type: 'day', key: `day/${item.key}`, timestamp });
-      nextMidnightMs = new Date(timestamp).setHours(24, 0, 0, 0);
+      nextMidnight = getNextMidnight(timestamp);
     }
     if (item.key === firstUnreadId) {
       items.push({ type: 'unread', key: 'unread' });
@@ -37,14 +43,35 @@ export function buildTimelineItems(
     items.push(item);
   }
 
-  for (const item of sortByKey(history, ({ row }) => getCreationKey(row), 'ascending')) {
-    appendItem({ ...item, key: item.row.id }, item.row.created_at);
+  for (const item of mergeHistory(contents)) {
+    appendItem(item, item.row.created_at);
   }
-  for (const entry of unsent) {
+  for (const entry of unsentEntries) {
     // A message's event can arrive before the response that removes it from the outbox.
-    if (!history.some(item => item.type === 'message' && item.row.client_id === entry.clientId)) {
+    if (!messages.some(message => message.client_id === entry.clientId)) {
       appendItem({ type: 'unsent', key: entry.clientId, entry }, entry.createdAt);
     }
   }
-  return draft ? [...items, { type: 'draft', key: draft.id, draft }] : items;
+  if (draft) {
+    items.push({ type: 'draft', key: draft.id, draft });
+  }
+  return items;
+}
+
+function mergeHistory({ messages, modeChanges, notes }: TimelineContents): HistoryItem[] {
+  return insertByKey<HistoryItem>(
+    messages.map(row => ({ type: 'message', key: row.id, row }) as const).reverse(),
+    [
+      ...modeChanges.map(row => ({ type: 'modeChange', key: row.id, row }) as const),
+      ...notes.map(row => ({ type: 'note', key: row.id, row }) as const),
+    ],
+    ({ row }) => getCreationKey(row),
+    'ascending'
+  );
+}
+
+/** Returns the device's next midnight in UTC, as a string that compares with UTC timestamps. */
+function getNextMidnight(utcTimestamp: string): string {
+  const midnightMs = new Date(utcTimestamp).setHours(24, 0, 0, 0);
+  return new Date(midnightMs).toISOString().replace('.000Z', '');
 }
