@@ -55,6 +55,14 @@ describe('in the thread', () => {
     expect(screen.getByText('large')).toHaveStyle({ fontWeight: '700' });
   });
 
+  it('formats the caption in the photo viewer', async () => {
+    await saveMessage({ kind: 'image', attachment: buildAttachment(), body: 'The *large* one' });
+
+    await pressButton('View photo');
+
+    expect(screen.getByText('large')).toHaveStyle({ fontWeight: '700' });
+  });
+
   it('opens a link without the markers around it', async () => {
     await saveMessage({ body: 'See *https://example.com/a_b*' });
 

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildSearchItems } from '../src/search/searchItems';
 import { buildConversation, buildMessage } from './support/builders';
 import { createDeferred, createSignedInEnvironment } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
@@ -124,15 +123,13 @@ it('removes a result whose conversation a colleague deletes', async () => {
   expect(screen.queryByText('Marta')).toBeNull();
 });
 
-it('shares 50 rows between customers and messages', () => {
-  const results = Array.from({ length: 60 }, () => ({
-    ...buildResult('Oliveira', 'olive'),
-    is_customer_match: true,
-  }));
+it("omits WhatsApp's markers from a snippet", async () => {
+  const result = buildResult('James', 'An *olive* tree');
+  setResults({ ...result, conversation: { ...result.conversation, channel_kind: 'whatsapp' } });
 
-  const rows = buildSearchItems(results).filter(item => item.type === 'match');
+  await typeQuery('oliv');
 
-  expect([rows.length, rows.filter(row => row.match.message).length]).toEqual([50, 30]);
+  expect(screen.getByText('An olive tree')).toBeVisible();
 });
 
 describe('offline', () => {

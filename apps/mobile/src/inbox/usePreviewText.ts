@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { summarizeMessage } from '../messages/messageKinds';
 import { useAuthorName } from '../messages/useAuthorName';
-import { stripMarkup } from '../rules/whatsAppMarkup';
+import { usePlainText } from '../messages/usePlainText';
 
 /** Returns the last message, prefixed with its author unless the customer wrote it. */
 export function usePreviewText(conversation: Conversation): string {
@@ -12,7 +12,7 @@ export function usePreviewText(conversation: Conversation): string {
   const author = useAuthorName(authorKind, conversation.last_message_author_id);
   const summary = {
     kind: conversation.last_message_kind,
-    text: conversation.channel_kind === 'whatsapp' ? stripMarkup(preview) : preview,
+    text: usePlainText(preview, conversation.id),
     durationMs: conversation.last_message_duration_ms,
   };
   const text = summarizeMessage(summary, t);

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useContactLinks } from '../customers/useContactLinks';
 import { useStackNavigation } from '../routes/useStackNavigation';
 import { isAllowedUrl } from '../rules/links';
-import { stripMarkup } from '../rules/whatsAppMarkup';
 import { useStoredRow } from '../session/sessionContext';
 import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
@@ -13,6 +12,12 @@ import { MessageCard } from './MessageCard';
 import { summarizeMessage } from './messageKinds';
 import { MessageLabel } from './MessageLabel';
 import { useAuthorName } from './useAuthorName';
+import { usePlainText } from './usePlainText';
+
+interface QuoteCardProps {
+  quote: QuotedMessage;
+  conversationId: string;
+}
 
 /** What a message answers or came from. It is shown above the content. */
 export function MessageOrigin({ message }: { message: Message }): ReactNode {
@@ -25,7 +30,9 @@ export function MessageOrigin({ message }: { message: Message }): ReactNode {
       {productId ? (
         <MessageLabel icon="tag-outline" text={t('messages.product', { id: productId })} />
       ) : null}
-      {message.quoted_message && <QuoteCard quote={message.quoted_message} />}
+      {message.quoted_message && (
+        <QuoteCard quote={message.quoted_message} conversationId={message.conversation_id} />
+      )}
     </>
   );
 }
@@ -47,7 +54,7 @@ function ReferralCard({ referral }: { referral: Referral }): ReactNode {
   );
 }
 
-function QuoteCard({ quote }: { quote: QuotedMessage }): ReactNode {
+function QuoteCard({ quote, conversationId }: QuoteCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
@@ -57,16 +64,16 @@ function QuoteCard({ quote }: { quote: QuotedMessage }): ReactNode {
   const text = original ? original.body || original.content.filename : quote.preview;
   const summary = {
     kind: original?.kind ?? quote.kind,
-    text: stripMarkup(text ?? ''),
+    text: usePlainText(text ?? '', conversationId),
     durationMs: original?.attachment?.duration_ms,
   };
 
-  function showMessage({ id, conversation_id: conversationId }: Message): void {
-    navigation.navigate('Thread', { conversationId, messageId: id });
+  function showOriginal(): void {
+    navigation.navigate('Thread', { conversationId, messageId: quote.id });
   }
 
   return (
-    <MessageCard onPress={original && (() => showMessage(original))} style={styles.quote}>
+    <MessageCard onPress={original && showOriginal} style={styles.quote}>
       <Text variant="detailStrong" color="accent" numberOfLines={1}>
         {authorName}
       </Text>

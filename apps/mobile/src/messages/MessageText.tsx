@@ -4,25 +4,22 @@ import { Text as NativeText, Platform } from 'react-native';
 import { useContactLinks } from '../customers/useContactLinks';
 import { splitAtLinks } from '../rules/links';
 import { parseMarkup, type Span } from '../rules/whatsAppMarkup';
-import { useOrganizationState } from '../session/sessionContext';
-import { selectTable } from '../state/tables';
 import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
+import { useHasMarkup } from './useHasMarkup';
 
 interface MessageTextProps {
   text: string;
   conversationId: string;
 }
 
-/** Text with tappable links, formatted as the customer sees it: the web chat has no markup. */
+/** Text with tappable links, formatted as the customer sees it. */
 export const MessageText = memo(function MessageText({
   text,
   conversationId,
 }: MessageTextProps): ReactNode {
   const styles = useStyles();
-  const hasMarkup = useOrganizationState(
-    state => selectTable(state, 'conversations').get(conversationId)?.channel_kind === 'whatsapp'
-  );
+  const hasMarkup = useHasMarkup(conversationId);
 
   function renderSpan(span: Span, index: number): ReactNode {
     const children = renderLinks(span.text);

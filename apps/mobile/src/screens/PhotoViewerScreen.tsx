@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MediaCaption } from '../messages/MediaCaption';
 import { DarkScreen } from '../photos/DarkScreen';
 import { computeContainSize, getAspectRatio } from '../photos/geometry';
 import { usePanZoom } from '../photos/usePanZoom';
@@ -12,7 +13,6 @@ import { useStoredRow } from '../session/sessionContext';
 import { BottomBar } from '../ui/BottomBar';
 import { EmptyState } from '../ui/EmptyState';
 import { StackHeader } from '../ui/StackHeader';
-import { Text } from '../ui/Text';
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactNode {
   const { image, messageId = null } = route.params;
@@ -45,7 +45,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactN
       <ZoomStage uri={image.uri} panZoom={panZoom} onLayout={handleStageLayout} />
       {message?.body ? (
         <BottomBar>
-          <Text numberOfLines={4}>{message.body}</Text>
+          <MediaCaption message={message} />
         </BottomBar>
       ) : null}
     </DarkScreen>

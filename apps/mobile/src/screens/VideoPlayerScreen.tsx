@@ -3,18 +3,17 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MediaCaption } from '../messages/MediaCaption';
 import { createPlayback, type Playback } from '../messages/playback';
 import { PlaybackControls } from '../messages/PlaybackControls';
 import { PlaybackOutput } from '../messages/PlaybackOutput';
 import { DarkScreen } from '../photos/DarkScreen';
 import type { ScreenProps } from '../routes/routes';
 import { useStackNavigation } from '../routes/useStackNavigation';
-import { stripMarkup } from '../rules/whatsAppMarkup';
 import { useStoredRow } from '../session/sessionContext';
 import { BottomBar } from '../ui/BottomBar';
 import { EmptyState } from '../ui/EmptyState';
 import { StackHeader } from '../ui/StackHeader';
-import { Text } from '../ui/Text';
 
 export function VideoPlayerScreen({ route }: ScreenProps<'VideoPlayer'>): ReactNode {
   const { t } = useTranslation();
@@ -47,7 +46,7 @@ function VideoPlayer({ message }: { message: Message }): ReactNode {
         <PlaybackOutput playback={playback} />
       </View>
       <BottomBar>
-        {message.body !== '' && <Text numberOfLines={4}>{stripMarkup(message.body)}</Text>}
+        {message.body !== '' && <MediaCaption message={message} />}
         <PlaybackControls playback={playback} message={message} />
       </BottomBar>
     </>

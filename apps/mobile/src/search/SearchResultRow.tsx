@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { ConversationRowLayout } from '../inbox/ConversationRowLayout';
 import { usePreviewText } from '../inbox/usePreviewText';
+import { usePlainText } from '../messages/usePlainText';
 import { formatCustomerName } from '../rules/customerName';
 import { formatPhone } from '../rules/phoneFormat';
 import { formatSnippet } from '../rules/snippet';
@@ -27,7 +28,8 @@ export const SearchResultRow = memo(function SearchResultRow({
   const name = formatCustomerName(useCustomerName(conversation), phone, t);
   const previewText = usePreviewText(conversation);
   const { message } = match;
-  const detail = message ? formatSnippet(message.snippet, pattern) : phone && formatPhone(phone);
+  const snippet = usePlainText(message?.snippet ?? '', conversation.id);
+  const detail = message ? formatSnippet(snippet, pattern) : phone && formatPhone(phone);
 
   return (
     <ConversationRowLayout
