@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildConversation } from './support/builders';
 import { createDeferred, createSignedInEnvironment } from './support/environment';
@@ -78,6 +78,22 @@ it('removes a row that a colleague closes', async () => {
   await applyChange(() => server.saveRow('conversations', { ...conversation, status: 'closed' }));
 
   expect(listShownNames()).toEqual([]);
+});
+
+it.each([
+  ['Claim', 'assign'],
+  ['Close', 'close'],
+])('offers the swipe action %s to a screen reader', async (label, endpoint) => {
+  const { id } = saveConversation('waiting', { assignee_id: null });
+  await renderApp(environment);
+  const row = screen.getByRole('button', { name: /Customer waiting/ });
+  const { name: actionName } = row.props.accessibilityActions.find(
+    action => action.label === label
+  );
+
+  await applyChange(() => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }));
+
+  expect(server.listRequests(`POST /conversations/${id}/${endpoint}`)).toHaveLength(1);
 });
 
 it('updates the counts after a change', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { buildMessage } from './support/builders';
+import { buildDraft, buildMessage } from './support/builders';
 import { createSignedInEnvironment } from './support/environment';
 import { applyChange, renderThread } from './support/renderApp';
 
@@ -12,8 +12,11 @@ beforeEach(async () => {
   jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 });
 
-function receiveMessage(body) {
-  environment.server.saveRow('messages', buildMessage({ conversation_id: 'thread', body }));
+function receiveMessage(body, fields = {}) {
+  environment.server.saveRow(
+    'messages',
+    buildMessage({ conversation_id: 'thread', body, ...fields })
+  );
 }
 
 it('draws the divider above the messages that were unread', async () => {
@@ -36,10 +39,36 @@ it('draws no divider for a message that arrives in the open thread', async () =>
   expect(screen.queryByText('New messages')).toBeNull();
 });
 
-it('announces only the message that arrives in the open thread', async () => {
-  await renderThread(environment, { id: 'thread' });
+describe('a screen reader in the open thread', () => {
+  beforeEach(() => renderThread(environment, { id: 'thread', channel_kind: 'whatsapp' }));
 
-  await applyChange(() => receiveMessage('Hello'));
+  function listAnnouncements() {
+    return AccessibilityInfo.announceForAccessibility.mock.calls.map(([text]) => text);
+  }
 
-  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['New message. Hello']]);
+  it.each([
+    ['New message. The large one', 'The *large* one', 'text'],
+    ['New message. Photo', '', 'image'],
+  ])('announces "%s"', async (expectedText, body, kind) => {
+    await applyChange(() => receiveMessage(body, { kind }));
+
+    expect(listAnnouncements()).toEqual([expectedText]);
+  });
+
+  it('announces a new draft', async () => {
+    const draft = buildDraft({ conversation_id: 'thread' });
+
+    await applyChange(() => environment.server.saveRow('drafts', draft));
+
+    expect(listAnnouncements()).toEqual(['An AI draft is ready to review.']);
+  });
+
+  it('does not repeat the last customer message when a reply is discarded', async () => {
+    const reply = buildMessage({ conversation_id: 'thread', direction: 'outbound' });
+    await applyChange(() => environment.server.saveRow('messages', reply));
+
+    await applyChange(() => environment.server.deleteRow('messages', reply));
+
+    expect(listAnnouncements()).toEqual([]);
+  });
 });

@@ -1,12 +1,13 @@
 import type { Conversation } from '@baton/contracts';
 import { radius } from '@baton/design';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { KIND_ICONS } from '../messages/messageKinds';
 import { formatCustomerName } from '../rules/customerName';
 import { useCustomerName } from '../session/sessionContext';
+import type { AccessibilityActionProps } from '../ui/AvatarRow';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
@@ -15,13 +16,11 @@ import { usePreviewText } from './usePreviewText';
 
 const MAX_SHOWN_COUNT = 99;
 
-interface ConversationRowProps {
+interface ConversationRowProps extends AccessibilityActionProps {
   conversation: Conversation;
 }
 
-export const ConversationRow = memo(function ConversationRow({
-  conversation,
-}: ConversationRowProps): ReactNode {
+export function ConversationRow({ conversation, ...actionProps }: ConversationRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const name = useCustomerName(conversation);
@@ -33,6 +32,7 @@ export const ConversationRow = memo(function ConversationRow({
 
   return (
     <ConversationRowLayout
+      {...actionProps}
       conversation={conversation}
       title={formatCustomerName(name, conversation.customer_phone, t)}
       timestamp={conversation.last_message_at}
@@ -51,7 +51,7 @@ export const ConversationRow = memo(function ConversationRow({
       )}
     </ConversationRowLayout>
   );
-});
+}
 
 const useStyles = createStyles(colors => ({
   text: { flex: 1 },

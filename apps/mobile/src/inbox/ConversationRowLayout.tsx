@@ -9,11 +9,11 @@ import { useStackNavigation } from '../routes/useStackNavigation';
 import { formatTimeOrDay } from '../rules/timeFormat';
 import { useCustomerName } from '../session/sessionContext';
 import { Avatar } from '../ui/Avatar';
-import { AvatarRow } from '../ui/AvatarRow';
+import { type AccessibilityActionProps, AvatarRow } from '../ui/AvatarRow';
 import { Text } from '../ui/Text';
 import { ConversationBadges } from './ConversationBadges';
 
-interface ConversationRowLayoutProps {
+interface ConversationRowLayoutProps extends AccessibilityActionProps {
   conversation: Conversation;
   /** The message at which a press opens the thread. Defaults to the latest. */
   messageId?: string;
@@ -31,6 +31,7 @@ export function ConversationRowLayout({
   timestamp,
   isUnread,
   children,
+  ...actionProps
 }: ConversationRowLayoutProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -39,11 +40,12 @@ export function ConversationRowLayout({
 
   return (
     <AvatarRow
+      {...actionProps}
       avatar={<Avatar name={name} channel={conversation.channel_kind} />}
       onPress={() => navigation.navigate('Thread', { conversationId: conversation.id, messageId })}
     >
-      <View style={styles.line}>
-        <Text variant="rowTitle" numberOfLines={1} style={styles.text}>
+      <View style={[styles.line, styles.titleLine]}>
+        <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         <Text
@@ -60,6 +62,8 @@ export function ConversationRowLayout({
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
-  text: { flex: 1 },
+  line: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row' },
+  titleLine: { alignItems: 'baseline', flexWrap: 'wrap' },
+  // With large text, a time that would leave the title less than this wraps below it.
+  title: { flex: 1, minWidth: '60%' },
 });

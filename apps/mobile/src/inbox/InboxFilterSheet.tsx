@@ -21,7 +21,7 @@ export function InboxFilterSheet({ query, onChange, onClose }: InboxFilterSheetP
     <Sheet title={t('inbox.filterSheet.title')} onClose={onClose}>
       <View>
         <SectionLabel label={t('inbox.filterSheet.mode')} />
-        <View role="radiogroup" style={styles.chips}>
+        <View role="radiogroup" aria-label={t('inbox.filterSheet.mode')} style={styles.chips}>
           {[undefined, ...MODES].map(mode => (
             <Chip
               key={mode ?? 'any'}
@@ -32,7 +32,7 @@ export function InboxFilterSheet({ query, onChange, onClose }: InboxFilterSheetP
           ))}
         </View>
         <SectionLabel label={t('inbox.filterSheet.status')} />
-        <View role="radiogroup" style={styles.chips}>
+        <View role="radiogroup" aria-label={t('inbox.filterSheet.status')} style={styles.chips}>
           {(['open', 'closed'] as const).map(status => (
             <Chip
               key={status}

@@ -6,7 +6,7 @@ import { assignConversation } from '../api/conversations';
 import { useIsOffline, useSession } from '../session/sessionContext';
 import { useRowMutation } from '../session/useRowMutation';
 import { useCloseConversation } from '../thread/useCloseConversation';
-import { SwipeableRow } from '../ui/SwipeableRow';
+import { SwipeableRow, type SwipeAction } from '../ui/SwipeableRow';
 import { showToast } from '../ui/toast';
 import { ConversationRow } from './ConversationRow';
 
@@ -26,25 +26,34 @@ export const SwipeableConversationRow = memo(function SwipeableConversationRow({
   const canClose = !useIsOffline() && conversation.status === 'open';
   const canClaim = canClose && conversation.assignee_id === null;
 
-  const claimAction = {
-    label: t('inbox.row.claim'),
-    icon: 'account-check-outline',
-    color: 'accent',
-    onSwipe: () => assign.run(conversation.id, memberId),
-  } as const;
-  const closeAction = {
-    label: t('common.close'),
-    icon: 'check',
-    color: 'success',
-    onSwipe: () => close.run(conversation.id),
-  } as const;
+  const claimAction: SwipeAction | undefined = canClaim
+    ? {
+        label: t('inbox.row.claim'),
+        icon: 'account-check-outline',
+        color: 'accent',
+        onSwipe: () => assign.run(conversation.id, memberId),
+      }
+    : undefined;
+  const closeAction: SwipeAction | undefined = canClose
+    ? {
+        label: t('common.close'),
+        icon: 'check',
+        color: 'success',
+        onSwipe: () => close.run(conversation.id),
+      }
+    : undefined;
+  const actions = [claimAction, closeAction].filter(action => action !== undefined);
 
   return (
-    <SwipeableRow
-      leadingAction={canClaim ? claimAction : undefined}
-      trailingAction={canClose ? closeAction : undefined}
-    >
-      <ConversationRow conversation={conversation} />
+    <SwipeableRow leadingAction={claimAction} trailingAction={closeAction}>
+      {/* A screen reader takes the swipe gesture, and lists these actions instead. */}
+      <ConversationRow
+        conversation={conversation}
+        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions.find(({ label }) => label === nativeEvent.actionName)?.onSwipe()
+        }
+      />
     </SwipeableRow>
   );
 });

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useOrganizationState, useSession, useStoredRow } from '../session/sessionContext';
 import type { PagedList } from '../session/usePagedList';
 import { selectComposer } from '../state/composers';
-import { useIsScreenVisible } from '../thread/useMarkRead';
+import { useIsScreenVisible } from '../session/useIsScreenVisible';
 import type { QueueItem } from './useReviewQueue';
 
 const PREFETCH_ITEM_COUNT = 5;

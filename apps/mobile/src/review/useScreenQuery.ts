@@ -5,7 +5,7 @@ import { useSession } from '../session/sessionContext';
 import { useAction } from '../session/useAction';
 import { useLoader } from '../session/useLoader';
 import type { PagedList } from '../session/usePagedList';
-import { useIsScreenVisible } from '../thread/useMarkRead';
+import { useIsScreenVisible } from '../session/useIsScreenVisible';
 
 interface ScreenQuery<Data> extends Pick<
   PagedList<unknown>,

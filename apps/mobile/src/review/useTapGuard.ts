@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useIsScreenVisible } from '../thread/useMarkRead';
+import { useIsScreenVisible } from '../session/useIsScreenVisible';
 
 // Twice the platforms' double-tap timeout, and less than it takes to read a reply.
 export const TAP_GUARD_MS = 600;

@@ -41,6 +41,7 @@ export function Bubble({
     // Not one accessibility element, so that screen readers reach the links and buttons inside it.
     <Pressable
       accessible={false}
+      tabIndex={-1}
       onLongPress={copyText ? copyToClipboard : undefined}
       style={[styles.bubble, styles[side], !isTransparent && { backgroundColor }]}
     >

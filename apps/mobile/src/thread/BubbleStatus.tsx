@@ -28,7 +28,7 @@ export function BubbleStatus({ timestamp, status, isEdited }: BubbleStatusProps)
   const statusLabel = status && t(`thread.message.statuses.${status}`);
   const isQueued = status === 'queued';
   return (
-    <View style={styles.line}>
+    <View accessible style={styles.line}>
       {isEdited && (
         <Text variant="caption" color="textMuted">
           {t('messages.edited')}

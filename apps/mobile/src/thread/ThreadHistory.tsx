@@ -22,7 +22,7 @@ export function ThreadHistory({ messageId, ...props }: ThreadHistoryProps): Reac
   const { conversationId } = props;
   const latest = usePagedList(useMemo(() => defineMessageList(conversationId), [conversationId]));
   const firstUnreadId = useFirstUnreadId(conversationId, latest.rows);
-  useMessageAnnouncement(latest);
+  useMessageAnnouncement(conversationId, latest);
   return messageId ? (
     <AnchoredTimeline key={messageId} messageId={messageId} {...props} />
   ) : (

@@ -8,13 +8,14 @@ import { useSuppressNotification } from '../push/useSuppressNotification';
 import { LearningPrompt } from '../review/LearningPrompt';
 import { OfflineBanner } from '../session/OfflineBanner';
 import { useOrganizationState } from '../session/sessionContext';
+import { useIsScreenVisible } from '../session/useIsScreenVisible';
 import { selectComposer } from '../state/composers';
 import { BottomBar } from '../ui/BottomBar';
 import { ModeBanner } from './ModeBanner';
 import { ThreadFooter } from './ThreadFooter';
 import { ThreadHeader } from './ThreadHeader';
 import { ThreadHistory } from './ThreadHistory';
-import { useIsScreenVisible, useMarkRead } from './useMarkRead';
+import { useMarkRead } from './useMarkRead';
 import { usePendingDraft } from './usePendingDraft';
 import { useReportViewing } from './useViewers';
 

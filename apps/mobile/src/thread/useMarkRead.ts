@@ -1,20 +1,11 @@
 import type { Conversation } from '@baton/contracts';
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { markConversationRead } from '../api/conversations';
-import { useLifecycleState } from '../native/useLifecycleState';
-import { useLockStatus } from '../session/accountContext';
 import { useSession } from '../session/sessionContext';
+import { useIsScreenVisible } from '../session/useIsScreenVisible';
 import { useLoader } from '../session/useLoader';
 import { mergeRows } from '../state/store';
-
-/** Whether the member can see the calling screen right now. */
-export function useIsScreenVisible(): boolean {
-  const isFocused = useIsFocused();
-  const isUnlocked = useLockStatus() === 'unlocked';
-  return useLifecycleState() === 'active' && isFocused && isUnlocked;
-}
 
 /** Clears the team's unread count while the thread is visible. */
 export function useMarkRead(conversation: Conversation): void {

@@ -1,25 +1,21 @@
 import type { Message } from '@baton/contracts';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
+import { summarizeMessage } from '../messages/messageKinds';
+import { usePlainText } from '../messages/usePlainText';
+import { useChangeAnnouncement } from '../session/useChangeAnnouncement';
 import type { PagedList } from '../session/usePagedList';
-import { useIsScreenVisible } from './useMarkRead';
 
 /** Has the screen reader speak each customer message that arrives in the visible thread. */
-export function useMessageAnnouncement({ rows, isLoaded }: PagedList<Message>): void {
+export function useMessageAnnouncement(conversationId: string, messages: PagedList<Message>): void {
   const { t } = useTranslation();
-  const isVisible = useIsScreenVisible();
-  const newest = isLoaded ? rows[0] : undefined;
-  const previousId = useRef(newest?.id);
-
-  useEffect(() => {
-    const isArrival = previousId.current !== undefined && previousId.current !== newest?.id;
-    previousId.current = newest?.id;
-    if (isArrival && isVisible && newest?.direction === 'inbound') {
-      AccessibilityInfo.announceForAccessibility(
-        t('thread.timeline.announcement', { text: newest.body })
-      );
-    }
-  }, [newest, isVisible, t]);
+  const newest = messages.rows.find(message => message.direction === 'inbound');
+  const text = usePlainText(newest?.body ?? '', conversationId);
+  const announcement = newest && {
+    key: newest.id,
+    text: t('thread.timeline.announcement', {
+      text: summarizeMessage({ kind: newest.kind, text }, t),
+    }),
+  };
+  useChangeAnnouncement(announcement, messages.isLoaded);
 }

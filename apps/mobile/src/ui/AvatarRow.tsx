@@ -1,26 +1,37 @@
 import { spacing } from '@baton/design';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, type PressableProps, View } from 'react-native';
 
 import { createStyles } from './theme';
 
-interface AvatarRowProps {
+export type AccessibilityActionProps = Pick<
+  PressableProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+>;
+
+interface AvatarRowProps extends AccessibilityActionProps {
   avatar: ReactNode;
   onPress: () => void;
   children: ReactNode;
 }
 
 /** A full-width list row. Its divider starts after the avatar. */
-export function AvatarRow({ avatar, onPress, children }: AvatarRowProps): ReactNode {
+export function AvatarRow({
+  avatar,
+  onPress,
+  children,
+  ...actionProps
+}: AvatarRowProps): ReactNode {
   const styles = useStyles();
   return (
     <Pressable
+      {...actionProps}
       role="button"
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      {avatar}
       <View style={styles.content}>{children}</View>
+      {avatar}
     </Pressable>
   );
 }
@@ -44,7 +55,8 @@ export function RowLine({
 
 const useStyles = createStyles(colors => ({
   row: {
-    flexDirection: 'row',
+    // Screen readers follow the source order, and so start with the title.
+    flexDirection: 'row-reverse',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,

@@ -13,7 +13,7 @@ import { createStyles, useColors } from './theme';
 const ACTION_WIDTH = 112;
 const TRIGGER_DISTANCE = 88;
 
-interface SwipeAction {
+export interface SwipeAction {
   label: string;
   icon: IconName;
   color: 'accent' | 'success';
