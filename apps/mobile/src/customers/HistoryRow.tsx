@@ -1,6 +1,8 @@
 import type { Conversation } from '@baton/contracts';
+import { spacing } from '@baton/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { usePreviewText } from '../inbox/usePreviewText';
 import { useNow } from '../native/useNow';
@@ -38,9 +40,13 @@ export function HistoryRow({ conversation }: { conversation: Conversation }): Re
       <Text color="textSubtle" numberOfLines={1}>
         {previewText}
       </Text>
-      <RowLine>
+      <View style={styles.mode}>
         <ModeBadge mode={mode} />
-      </RowLine>
+      </View>
     </AvatarRow>
   );
 }
+
+const styles = StyleSheet.create({
+  mode: { alignItems: 'flex-start', marginTop: spacing.xs },
+});

@@ -25,12 +25,12 @@ export const LeadRow = memo(function LeadRow({ lead }: { lead: Lead }): ReactNod
       onPress={() => navigation.navigate('Lead', { leadId: lead.id })}
     >
       <RowLine trailing={<Text variant="rowTitle">{amount}</Text>}>
-        <Text variant="rowTitle" numberOfLines={1}>
+        <Text variant="rowTitle" numberOfLines={2}>
           {lead.name}
         </Text>
       </RowLine>
       <RowLine trailing={<StageBadge stage={lead.stage} />}>
-        <Text variant="detail" color="textSubtle" numberOfLines={1}>
+        <Text variant="detail" color="textSubtle">
           {ownerName} · {day}
         </Text>
       </RowLine>

@@ -36,13 +36,13 @@ export function AvatarRow({
   );
 }
 
-/** One line of an AvatarRow. `children` shrinks to leave `trailing` whole. */
+/** One line of an AvatarRow. `trailing` stays whole, and wraps if it needs about half the line. */
 export function RowLine({
   children,
   trailing,
 }: {
   children: ReactNode;
-  trailing?: ReactNode;
+  trailing: ReactNode;
 }): ReactNode {
   const styles = useStyles();
   return (
@@ -70,10 +70,10 @@ const useStyles = createStyles(colors => ({
   pressed: { backgroundColor: colors.surfaceRaised },
   line: {
     alignItems: 'center',
+    columnGap: spacing.sm,
     flexDirection: 'row',
-    gap: spacing.sm,
-    justifyContent: 'space-between',
+    flexWrap: 'wrap',
     marginVertical: 2,
   },
-  leading: { flexShrink: 1 },
+  leading: { flex: 1, minWidth: '55%' },
 }));
