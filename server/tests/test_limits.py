@@ -1,13 +1,18 @@
-"""Each documented limit accepts its maximum, and refuses a value far above it."""
+"""Each documented limit accepts its maximum, and refuses a value far above it.
+
+The tests of `attachments` and `spreadsheets` try the limits of a photo and of a CSV file.
+"""
 
 import json
 from uuid import uuid4
 
 import pytest
+from django.core.files.uploadedfile import SimpleUploadedFile
 
 from baton.attachments.tests.factories import upload_photo
+from baton.console.tests.clients import ConsoleClient, get_form_errors
 from baton.conversations.choices import Mode
-from baton.webchat.tests.helpers import create_visitor_client
+from baton.webchat.tests.helpers import create_visitor_client, post_message, post_visitor
 from baton.whatsapp.tests.factories import BusinessNumberFactory
 from baton.whatsapp.tests.webhooks import build_entry, build_text, post_body, post_items
 from tests.clients import list_ids
@@ -73,6 +78,28 @@ def test_whatsapp_caption_limit(agent_client, length, expected_status):
 
 def test_photo_far_above_5_mb_gets_413(agent_client):
     assert upload_photo(agent_client, bytes(50 * MEGABYTE)).status_code == 413
+
+
+def test_csv_far_above_10_mb_gets_form_error(supervisor):
+    file = SimpleUploadedFile("leads.csv", bytes(50 * MEGABYTE))
+
+    response = ConsoleClient(supervisor).submit_form("import", "leads", file=file)
+
+    assert "larger than 10 MB" in get_form_errors(response)["file"][0]
+
+
+def test_visitor_message_rate_limit(channel):
+    client = create_visitor_client(channel)
+
+    statuses = [post_message(client).status_code for _ in range(90)]
+
+    assert statuses == [201] * 30 + [429] * 60
+
+
+def test_new_visitor_rate_limit(channel):
+    statuses = [post_visitor(channel.external_id).status_code for _ in range(90)]
+
+    assert statuses == [201] * 30 + [429] * 60
 
 
 @pytest.mark.parametrize(("megabytes", "expected_status"), [(4, 200), (40, 413)])

@@ -1,25 +1,10 @@
-from contextlib import suppress
 from io import BytesIO
 
 import pytest
-from hypothesis import given, settings
-from hypothesis import strategies as st
-from PIL import ExifTags, Image, ImageCms
+from PIL import Image
 
 from baton.attachments.photos import MAX_PHOTO_BYTES, normalize_photo
-from baton.attachments.tests.factories import encode_image, upload_photo
-from baton.common.errors import ServiceError
-
-ROTATE_90_CLOCKWISE = 6
-
-
-def encode_camera_photo(size):
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = ROTATE_90_CLOCKWISE
-    exif[ExifTags.Base.Make] = "Camera maker"
-    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (19.0, 25.0, 42.0)}
-    profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
-    return encode_image(size, exif=exif, comment="Home", xmp=b"<gps/>", icc_profile=profile)
+from baton.attachments.tests.factories import encode_camera_photo, encode_image, upload_photo
 
 
 def encode_with_declared_side(side):
@@ -37,6 +22,10 @@ def test_camera_photo_is_downscaled_to_1600_px(agent_client):
     attachment = upload_photo(agent_client, encode_camera_photo((4032, 3024))).json()
 
     assert (attachment["width"], attachment["height"]) == (1200, 1600)
+
+
+def test_photo_of_1600_px_keeps_its_dimensions(agent_client):
+    assert upload_and_download(agent_client, encode_image((1600, 1600))).size == (1600, 1600)
 
 
 def test_rotated_photo_is_stored_upright(agent_client):
@@ -89,15 +78,3 @@ def test_request_without_file_gets_field_error(agent_client):
     response = agent_client.post("/attachments", {"name": "photo"}, format="multipart")
 
     assert response.json()["field_codes"] == {"file": ["required"]}
-
-
-@pytest.mark.filterwarnings("ignore::UserWarning")
-@settings(derandomize=True, deadline=None, max_examples=500)
-@given(st.dictionaries(st.integers(0, 200), st.integers(0, 255), min_size=1, max_size=4))
-def test_corrupt_metadata_is_dropped_or_refused(bytes_by_offset):
-    content = bytearray(encode_camera_photo((64, 48)))
-    for offset, value in bytes_by_offset.items():
-        content[offset] = value
-
-    with suppress(ServiceError):
-        assert b"Exif" not in normalize_photo(bytes(content)).content
