@@ -1,9 +1,8 @@
 """Converts a lead's typed fields to column values. Nothing here queries the database."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from functools import partial
-from typing import Any, TypedDict
-from uuid import UUID
+from typing import Any
 
 from django.core.exceptions import ValidationError
 
@@ -12,21 +11,7 @@ from baton.leads.amounts import parse_amount
 from baton.organizations.models import Organization
 
 
-class LeadFields(TypedDict, total=False):
-    name: str
-    phone: str | None
-    """As typed."""
-    email: str | None
-    source: str
-    stage: str
-    value: str | None
-    """An amount as typed, in place of `value_cents`."""
-    value_cents: int | None
-    owner_id: UUID
-    customer_id: UUID | None
-
-
-def parse_lead_fields(fields: LeadFields, organization: Organization) -> dict[str, Any]:
+def parse_lead_fields(fields: Mapping[str, Any], organization: Organization) -> dict[str, Any]:
     """Blank text becomes None. Raises one ValidationError that names every invalid field."""
     if "value" in fields and "value_cents" in fields:
         raise ValidationError({"value": "Send either value or value_cents, not both."})

@@ -1,4 +1,4 @@
-from typing import Any, Unpack
+from typing import Any, TypedDict, Unpack
 from uuid import UUID
 
 from django.db import transaction
@@ -10,11 +10,25 @@ from baton.customers.services import find_or_create_customer
 from baton.events.services import record_event
 from baton.leads.errors import LeadClosedError
 from baton.leads.events import LeadEvent
-from baton.leads.fields import LeadFields, parse_lead_fields
+from baton.leads.fields import parse_lead_fields
 from baton.leads.models import CLOSED_STAGES, Lead, LeadStage
 from baton.organizations.models import Membership
 from baton.organizations.permissions import Permission, require_permission
 from baton.organizations.selectors import get_assignable_member, get_current_organization
+
+
+class LeadFields(TypedDict, total=False):
+    name: str
+    phone: str | None
+    """As typed."""
+    email: str | None
+    source: str
+    stage: str
+    value: str | None
+    """An amount as typed, in place of `value_cents`."""
+    value_cents: int | None
+    owner_id: UUID
+    customer_id: UUID | None
 
 
 @transaction.atomic

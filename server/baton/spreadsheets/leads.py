@@ -1,14 +1,11 @@
-import csv
-import io
 import re
 from collections import defaultdict
 from collections.abc import Iterable
-from decimal import Decimal
-from zoneinfo import ZoneInfo
 
 from django.core.exceptions import ValidationError
 from django.utils import timezone
 from django.utils.translation import gettext
+from rest_framework import serializers
 
 from baton.customers.phones import list_equivalent_phones
 from baton.events.services import record_event
@@ -17,9 +14,8 @@ from baton.leads.fields import parse_lead_fields
 from baton.leads.models import CLOSED_STAGES, Lead, LeadSource, LeadStage
 from baton.leads.serializers import LeadFieldsSerializer
 from baton.organizations.models import Membership
-from baton.organizations.permissions import Permission, require_permission
+from baton.organizations.permissions import Permission
 from baton.organizations.selectors import get_current_organization, list_members
-from baton.spreadsheets.formulas import escape_formulas
 from baton.spreadsheets.importer import BATCH_SIZE, DuplicateKey, Importer, RowValues
 from baton.spreadsheets.reader import TableSchema
 
@@ -33,9 +29,9 @@ HEADINGS = {
     "source": {"source"},
     "owner": {"owner", "responsable", "responsavel"},
 }
+OPTIONAL_FIELDS = ["phone", "email", "value", "stage", "source", "owner"]
 FOOTER_TEXT = re.compile(r"(grand |sub)?total(s| general| geral)?:?|[-=_*`]+", re.IGNORECASE)
 CHOICES = {"stage": LeadStage.values, "source": LeadSource.values}
-EXPORT_HEADER = ["name", "phone", "email", "stage", "source", "owner", "value", "created"]
 
 
 class LeadImporter(Importer):
@@ -53,11 +49,16 @@ class LeadImporter(Importer):
                 self._member_ids_by_label[label.casefold()].add(str(candidate.id))
 
     def parse_cells(self, cells: dict[str, str]) -> RowValues:
-        choices = {name: _parse_choice(name, cells[name]) for name in CHOICES if name in cells}
-        fields = self._serializer.run_validation(cells | choices | {"name": _parse_name(cells)})
-        values = parse_lead_fields(fields, self._organization)
-        if "owner" in cells:
-            values["owner_id"] = self._find_owner_id(cells["owner"])
+        """Each field is parsed by itself, so that one error hides no other."""
+        values: RowValues = {}
+        errors = {}
+        for field_name in ["name", *(name for name in OPTIONAL_FIELDS if name in cells)]:
+            try:
+                values |= self._parse_field(field_name, cells)
+            except (ValidationError, serializers.ValidationError) as error:
+                errors[field_name] = serializers.as_serializer_error(error)
+        if errors:
+            raise serializers.ValidationError(errors)
         return values
 
     def list_stored_values(self) -> Iterable[RowValues]:
@@ -83,42 +84,34 @@ class LeadImporter(Importer):
         Lead.objects.bulk_create(leads, batch_size=BATCH_SIZE)
         record_event(LeadEvent.IMPORTED, leads[-1].id)
 
+    def _parse_field(self, field_name: str, cells: dict[str, str]) -> RowValues:
+        if field_name == "owner":
+            return {"owner_id": self._find_owner_id(cells["owner"])}
+        if field_name in CHOICES:
+            return {field_name: _parse_choice(cells[field_name], CHOICES[field_name])}
+        text = _parse_name(cells) if field_name == "name" else cells[field_name]
+        value = self._serializer.fields[field_name].run_validation(text)
+        return parse_lead_fields({field_name: value}, self._organization)
+
     def _find_owner_id(self, label: str) -> str:
         member_ids = self._member_ids_by_label.get(label.casefold(), set())
         if len(member_ids) != 1:
-            message = gettext("Enter the e-mail of an active member, or leave it empty.")
-            raise ValidationError({"owner": message})
+            raise ValidationError(
+                gettext("Enter the e-mail of an active member, or leave it empty.")
+            )
         return next(iter(member_ids))
-
-
-def export_leads(*, member: Membership) -> bytes:
-    """Return all leads as CSV, oldest first. Excel needs the byte-order mark to read UTF-8."""
-    require_permission(member, Permission.MANAGE_LEADS)
-    time_zone = ZoneInfo(get_current_organization().time_zone)
-    email_by_member_id = dict(list_members().values_list("id", "user__email"))
-    leads = Lead.objects.order_by("created_at", "id").values_list(
-        "name", "phone", "email", "stage", "source", "owner_id", "value_cents", "created_at"
-    )
-    output = io.StringIO()
-    writer = csv.writer(output, quoting=csv.QUOTE_ALL)
-    writer.writerow(EXPORT_HEADER)
-    for *texts, owner_id, value_cents, created_at in leads:
-        cells = [escape_formulas(text or "") for text in (*texts, email_by_member_id[owner_id])]
-        value = "" if value_cents is None else Decimal(value_cents).scaleb(-2)
-        writer.writerow([*cells, value, f"{created_at.astimezone(time_zone):%Y-%m-%d %H:%M}"])
-    return output.getvalue().encode("utf-8-sig")
 
 
 def _parse_name(cells: dict[str, str]) -> str:
     name, last_name = cells.get("name", ""), cells.get("last_name", "")
     if FOOTER_TEXT.fullmatch(name) and cells.keys().isdisjoint({"phone", "email"}):
-        raise ValidationError({"name": gettext("This looks like a total or a divider.")})
+        raise ValidationError(gettext("This looks like a total or a divider."))
     full_name = name if name.endswith(f" {last_name}") else f"{name} {last_name}"
     return " ".join(full_name.split())
 
 
-def _parse_choice(field_name: str, text: str) -> str:
-    if text.casefold() not in CHOICES[field_name]:
+def _parse_choice(text: str, choices: list[str]) -> str:
+    if text.casefold() not in choices:
         message = gettext("Enter one of: %(choices)s.")
-        raise ValidationError({field_name: message % {"choices": ", ".join(CHOICES[field_name])}})
+        raise ValidationError(message, params={"choices": ", ".join(choices)})
     return text.casefold()

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
 from itertools import islice
@@ -20,8 +21,9 @@ MAX_COLUMN_COUNT = 1000
 MAX_HEADER_LINE_NUMBER = 50
 MAX_HEADER_LENGTH = 2000
 SEPARATORS = ",;\t|"
-# Among all code pages, a short Western European file is often taken for another one.
-ENCODINGS = ["utf_8", "utf_16", "cp1252", "mac_roman"]
+# A file does not name its code page, and a few names are too little text to infer it from:
+# byte 0x92 is an apostrophe in Windows-1252, and "í" in Mac Roman.
+ENCODINGS = ["utf_8", "utf_16"]
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -72,12 +74,16 @@ def _read_text(file: IO[bytes]) -> str:
     if len(content) > MAX_FILE_BYTES:
         message = gettext("The file is larger than 10 MB. Split it into smaller files.")
         raise ValidationError(message, code="too_large")
-    # Names are too unlike prose for language scores, and `best` can rank valid UTF-8 second.
-    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, language_threshold=1)
-    match = max(matches, key=lambda candidate: candidate.multi_byte_usage, default=None)
+    # A finite threshold would also reject valid UTF-8 that is unlike prose.
+    match = charset_normalizer.from_bytes(
+        content, cp_isolation=ENCODINGS, threshold=math.inf
+    ).best()
     if match is None:
-        message = gettext("This file cannot be read. In your spreadsheet, save it as “CSV UTF-8”.")
-        raise ValidationError(message, code="unreadable")
+        message = gettext(
+            "This file is not in UTF-8, so its accents cannot be read reliably. "
+            "In your spreadsheet, choose Save As, then “CSV UTF-8”."
+        )
+        raise ValidationError(message, code="not_unicode")
     return str(match)
 
 

@@ -14,9 +14,10 @@ from baton.console.forms.spreadsheets import UploadForm
 from baton.console.views.base import PAGE_SIZE, ConsoleFormView, ConsoleView
 from baton.organizations.permissions import Permission
 from baton.spreadsheets import services
+from baton.spreadsheets.export import export_leads
 from baton.spreadsheets.importer import Importer, RowValues
 from baton.spreadsheets.knowledge import KnowledgeImporter
-from baton.spreadsheets.leads import LeadImporter, export_leads
+from baton.spreadsheets.leads import LeadImporter
 
 IMPORTER_BY_NAME: dict[str, type[Importer]] = {
     LeadImporter.name: LeadImporter,

@@ -1,6 +1,12 @@
 from io import BytesIO
 
+from baton.spreadsheets.leads import LeadImporter
+from baton.spreadsheets.reader import read_table
 from baton.spreadsheets.services import create_preview, import_preview, load_preview
+
+
+def read_bytes(content):
+    return read_table(BytesIO(content), LeadImporter.schema)
 
 
 def upload_text(importer, text):

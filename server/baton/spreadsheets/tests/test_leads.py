@@ -1,15 +1,11 @@
-import csv
-import io
-
 import pytest
 
 from baton.attachments.models import Attachment
 from baton.conversations.tests.helpers import post_message
 from baton.events.models import Event
 from baton.leads.models import Lead
-from baton.leads.tests.factories import LeadFactory
 from baton.organizations.context import open_system_context
-from baton.spreadsheets.leads import LeadImporter, export_leads
+from baton.spreadsheets.leads import LeadImporter
 from baton.spreadsheets.services import import_preview, load_preview
 from baton.spreadsheets.tests.helpers import import_text, list_locations, upload_text
 from tests.concurrency import run_concurrently
@@ -62,6 +58,20 @@ def test_invalid_cell_skips_only_its_row(importer, field_name, text):
 
     assert list_locations(preview.errors) == [(2, field_name)]
     assert Lead.objects.get().name == "Bea"
+
+
+def test_every_invalid_cell_of_row_is_reported(importer):
+    header = "name,phone,email,value,stage,source,owner"
+
+    preview = import_text(importer, f"{header}\n,12,ana@,1.234,hot,fax,Nobody")
+
+    assert list_locations(preview.errors) == [(2, name) for name in header.split(",")]
+
+
+def test_invalid_choice_lists_valid_ones(importer):
+    [error] = import_text(importer, "name,source\nAna,fax").errors
+
+    assert error.message == "Enter one of: whatsapp, web, manual."
 
 
 @pytest.mark.parametrize("line", ["Ana,12,50", "Total,1200", "-----,", ",12", "A\0na,12"])
@@ -133,26 +143,3 @@ def test_preview_cannot_be_sent_to_customer(importer, supervisor_client):
     response = post_message(supervisor_client, conversation, attachment_id=preview_id)
 
     assert response.json()["code"] == "attachment_not_found"
-
-
-@pytest.mark.parametrize("separator", ",;\t")
-def test_export_has_no_formula_under_any_separator(supervisor, separator):
-    for name in ["=1+1", " @SUM(A1)", "-2", "a;=1", "a\t=1", "a\n=1", 'a;"=1']:
-        LeadFactory(name=name, phone="+525555500123")
-
-    text = export_leads(member=supervisor).decode("utf-8-sig")
-
-    cells = [cell for row in csv.reader(io.StringIO(text), delimiter=separator) for cell in row]
-    assert [cell for cell in cells if cell.lstrip().startswith(tuple("=+-@"))] == []
-
-
-def test_export_imports_unchanged(importer, agent):
-    LeadFactory(name="=Peña, María", phone="+5511955500188", value_cents=123_400, owner=agent)
-    leads = Lead.objects.values("name", "phone", "email", "value_cents", "stage", "owner_id")
-    expected = leads.get()
-    content = export_leads(member=importer.member)
-    Lead.objects.all().delete()
-
-    import_text(importer, content.decode())
-
-    assert leads.get() == expected
