@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { buildConversation } from './support/builders';
 import {
   advanceTime,
   createSignedInEnvironment,
@@ -8,6 +9,7 @@ import {
 } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
 
+const CONVERSATION_IDS = ['a', 'b'];
 const SEED = 1;
 const RUN_COUNT = 200;
 // Longer than the slowest request plus the longest backoff delay.
@@ -16,7 +18,10 @@ const MAX_ATTEMPT_DURATION_MS = 60_000;
 const stepArbitrary = fc.oneof(
   {
     weight: 3,
-    arbitrary: fc.record({ type: fc.constant('send'), conversationId: fc.constantFrom('a', 'b') }),
+    arbitrary: fc.record({
+      type: fc.constant('send'),
+      conversationId: fc.constantFrom(...CONVERSATION_IDS),
+    }),
   },
   { weight: 2, arbitrary: fc.record({ type: fc.constant('wait'), durationMs: fc.nat(8000) }) },
   fc.record({ type: fc.constant('network'), hasNetwork: fc.boolean() }),
@@ -56,6 +61,9 @@ function scriptAttempts(server, attempts) {
 async function checkScenario(steps, attempts) {
   jest.clearAllTimers();
   let environment = await createSignedInEnvironment();
+  for (const id of CONVERSATION_IDS) {
+    environment.server.saveRow('conversations', buildConversation({ id }));
+  }
   scriptAttempts(environment.server, attempts);
   const expectedMessages = [];
 

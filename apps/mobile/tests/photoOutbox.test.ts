@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { SAMPLE_IMAGE } from '../../../dev/fakes/camera';
-import { buildAttachment } from './support/builders';
+import { buildAttachment, buildConversation } from './support/builders';
 import {
   advanceTime,
   createDeferred,
@@ -15,9 +15,12 @@ import { HttpFailure } from './support/FakeServer';
 
 let environment: Environment;
 
-beforeEach(async () => {
+beforeEach(createThreadEnvironment);
+
+async function createThreadEnvironment() {
   environment = await createSignedInEnvironment();
-});
+  environment.server.saveRow('conversations', buildConversation({ id: 'thread' }));
+}
 
 async function enqueueMessage(body: string, photo = undefined) {
   await getSession(environment).outbox.enqueueMessage({ conversationId: 'thread', body, photo });
@@ -188,7 +191,7 @@ it('sends every photo and text once and in order, whatever fails between them', 
   });
   const property = fc.asyncProperty(fc.array(step, { minLength: 1 }), async steps => {
     jest.clearAllTimers();
-    environment = await createSignedInEnvironment();
+    await createThreadEnvironment();
     for (const [index, { faultIndex, kind }] of steps.entries()) {
       await faults[faultIndex]();
       await (kind === 'image' ? enqueuePhoto : enqueueMessage)(String(index));

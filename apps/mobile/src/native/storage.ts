@@ -7,6 +7,7 @@ export type KeyValueStorage = AsyncStorage;
 export interface DeviceStorage {
   settings: KeyValueStorage;
   cache: KeyValueStorage;
+  /** Queued messages, and the input in composers. */
   outbox: KeyValueStorage;
 }
 

@@ -6,13 +6,13 @@ import { ApiError } from '../api/errors';
 import { fetchMemberships, revokeSession } from '../api/sessions';
 import type { Transport } from '../api/transport';
 import type { Device } from '../native/device';
-import { countNonEmptyComposers } from '../state/composers';
+import { countUnsentMessages } from '../state/composers';
 import { createSerialQueue } from '../sync/serialQueue';
 import {
   deleteAccount,
   deleteCachedData,
   deleteUnsentMessages,
-  findMembershipWithOutbox,
+  findMembershipWithUnsentMessages,
   readAccount,
   writeAccount,
 } from './accountStorage';
@@ -99,13 +99,17 @@ export function createAccount({
   async function signIn(credentials: Session): Promise<void> {
     const { results: memberships } = await fetchMemberships(createClient(credentials.token));
     await runTransition(async () => {
-      const interrupted = await findMembershipWithOutbox(device, getServerUrl(), memberships);
-      if (!interrupted) {
+      const previousMembership = await findMembershipWithUnsentMessages(
+        device,
+        getServerUrl(),
+        memberships
+      );
+      if (!previousMembership) {
         await deleteUnsentMessages(device);
       }
       await device.secureStorage.setSessionToken(credentials.token);
       const onlyMembership = memberships.length === 1 ? memberships[0] : undefined;
-      await openSession(credentials, memberships, interrupted ?? onlyMembership);
+      await openSession(credentials, memberships, previousMembership ?? onlyMembership);
     });
   }
 
@@ -146,7 +150,7 @@ export function createAccount({
     store.setState({ credentials: null, memberships: [], session: null, lostAccess });
   }
 
-  /** Keeps the outbox, which the same user's next sign-in sends. */
+  /** Keeps the outbox and the composers, which the same user's next sign-in restores. */
   function handleTokenLoss(credentials: Session): Promise<void> {
     return runTransition(async () => {
       if (store.getState().credentials === credentials) {
@@ -196,8 +200,7 @@ export function createAccount({
   async function resolveUnsentMessages(confirmDiscard: ConfirmDiscard): Promise<boolean> {
     const { session } = store.getState();
     await session?.outbox.flush();
-    const state = session?.store.getState();
-    const unsentCount = state ? state.outbox.length + countNonEmptyComposers(state) : 0;
+    const unsentCount = session ? countUnsentMessages(session.store.getState()) : 0;
     return unsentCount === 0 || confirmDiscard(unsentCount);
   }
 

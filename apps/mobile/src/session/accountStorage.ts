@@ -52,14 +52,14 @@ export async function deleteUnsentMessages(device: Device): Promise<void> {
   await device.files.unsentPhotos.clear();
 }
 
-/** Returns the membership whose outbox outlived an expired session, if it is in `memberships`. */
-export async function findMembershipWithOutbox(
+/** Returns the membership in `memberships` whose outbox or composers outlived an expired session. */
+export async function findMembershipWithUnsentMessages(
   device: Device,
   serverUrl: string,
   memberships: Membership[]
 ): Promise<Membership | undefined> {
   const keys = await device.storage.outbox.getAllKeys();
   return memberships.find(item =>
-    keys.includes(buildStorageScope(serverUrl, item.user_id, item.org_id))
+    keys.some(key => key.startsWith(buildStorageScope(serverUrl, item)))
   );
 }

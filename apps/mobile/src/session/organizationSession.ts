@@ -7,6 +7,7 @@ import type { Device } from '../native/device';
 import type { LifecycleState } from '../native/lifecycle';
 import { createOrganizationStore, type OrganizationStore } from '../state/store';
 import { type AttachmentCache, createAttachmentCache } from '../sync/attachmentCache';
+import { openComposerStorage } from '../sync/composerStorage';
 import { openDiskCache } from '../sync/diskCache';
 import { trackErasedConversations } from '../sync/erasedConversations';
 import { createEventSync, type EventSync } from '../sync/eventSync';
@@ -43,8 +44,8 @@ interface SessionOptions {
   onAccessLost: (error: ApiError) => void;
 }
 
-export function buildStorageScope(serverUrl: string, userId: string, orgId: string): string {
-  return `${serverUrl} ${userId} ${orgId}`;
+export function buildStorageScope(serverUrl: string, membership: Membership): string {
+  return `${serverUrl} ${membership.user_id} ${membership.org_id}`;
 }
 
 /** Resolves once the cache is loaded, without waiting for the network. */
@@ -53,7 +54,7 @@ export async function openOrganizationSession(
 ): Promise<OrganizationSession> {
   const { device, transport, serverUrl, token, membership } = options;
   const orgId = membership.org_id;
-  const scope = buildStorageScope(serverUrl, membership.user_id, orgId);
+  const scope = buildStorageScope(serverUrl, membership);
   const abortController = new AbortController();
   const { signal } = abortController;
 
@@ -79,6 +80,12 @@ export async function openOrganizationSession(
     attachments,
     photoUploads,
     storageKey: scope,
+    signal,
+  });
+  const composerStorage = await openComposerStorage({
+    storage: device.storage.outbox,
+    storageKey: `${scope} composers`,
+    store,
     signal,
   });
   await trackUnsentPhotos(store, directory, photoUploads);
@@ -150,7 +157,12 @@ export async function openOrganizationSession(
     abortController.abort();
     subscriptions.forEach(unsubscribe => unsubscribe());
     socket.disconnect();
-    await Promise.all([cache.close(), outbox.waitForWrites(), attachments.waitForWrites()]);
+    await Promise.all([
+      cache.close(),
+      composerStorage.close(),
+      outbox.waitForWrites(),
+      attachments.waitForWrites(),
+    ]);
   }
 
   return {

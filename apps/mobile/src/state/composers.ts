@@ -48,10 +48,16 @@ export function clearComposer(
   store.setState({ composers });
 }
 
-export function countNonEmptyComposers(state: OrganizationState): number {
-  return Object.values(state.composers).filter(
-    ({ text, textBeforeEdit = '', photo }) => (textBeforeEdit + text).trim() !== '' || photo
-  ).length;
+export function selectNonEmptyComposers(state: OrganizationState): OrganizationState['composers'] {
+  return Object.fromEntries(
+    Object.entries(state.composers).filter(
+      ([, { text, textBeforeEdit = '', photo }]) => (textBeforeEdit + text).trim() !== '' || photo
+    )
+  );
+}
+
+export function countUnsentMessages(state: OrganizationState): number {
+  return state.outbox.length + Object.keys(selectNonEmptyComposers(state)).length;
 }
 
 /** A note's text has its own composer, so that switching to Reply can never send it. */

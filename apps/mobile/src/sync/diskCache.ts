@@ -9,7 +9,7 @@ const FORMAT_VERSION = 1;
 const HEADER_KEY = 'header';
 const SAVE_DELAY_MS = 1000;
 
-interface CacheHeader extends Pick<OrganizationState, 'sequence' | 'composers' | 'leadSummary'> {
+interface CacheHeader extends Pick<OrganizationState, 'sequence' | 'leadSummary'> {
   version: number;
   /** Identifies the server, user and organization. */
   scope: string;
@@ -33,14 +33,7 @@ export async function openDiskCache(
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const unsubscribe = store.subscribe((state, previous) => {
-    // Sent text that a crash restored to the composer would invite a second send.
-    if (Object.keys(previous.composers).some(id => !(id in state.composers))) {
-      void saveNow();
-    } else if (
-      state.tables !== previous.tables ||
-      state.composers !== previous.composers ||
-      state.leadSummary !== previous.leadSummary
-    ) {
+    if (state.tables !== previous.tables || state.leadSummary !== previous.leadSummary) {
       timer ??= setTimeout(() => void saveNow(), SAVE_DELAY_MS);
     }
   });
@@ -54,14 +47,8 @@ export async function openDiskCache(
 
   async function writeChanges(): Promise<void> {
     const state = store.getState();
-    const { sequence, composers, leadSummary } = state;
-    const header: CacheHeader = {
-      version: FORMAT_VERSION,
-      scope,
-      sequence,
-      composers,
-      leadSummary,
-    };
+    const { sequence, leadSummary } = state;
+    const header: CacheHeader = { version: FORMAT_VERSION, scope, sequence, leadSummary };
     const values = {
       ...(state.tables === savedTables ? savedValues : serializeRows(state)),
       [HEADER_KEY]: JSON.stringify(header),
@@ -98,15 +85,10 @@ async function loadCache(
   try {
     const values = (await storage.getMany(await storage.getAllKeys())) as Record<string, string>;
     const { [HEADER_KEY]: headerJson = '{}', ...rowValues } = values;
-    const { sequence, composers, leadSummary, ...header } = JSON.parse(headerJson) as CacheHeader;
+    const { sequence, leadSummary, ...header } = JSON.parse(headerJson) as CacheHeader;
     if (header.version === FORMAT_VERSION && header.scope === scope) {
       const changes = Object.values(rowValues).flatMap(json => JSON.parse(json) as RowChange[]);
-      store.setState(state => ({
-        ...mergeChanges(state, changes),
-        sequence,
-        composers,
-        leadSummary,
-      }));
+      store.setState(state => ({ ...mergeChanges(state, changes), sequence, leadSummary }));
       return values;
     }
   } catch {

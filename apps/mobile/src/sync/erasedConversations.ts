@@ -21,7 +21,9 @@ export function trackErasedConversations({ api, store, outbox, signal }: Tracker
   }, signal);
 
   store.subscribe((state, previous) => {
-    if (state.generation !== previous.generation) {
+    // Without a cache, as after a 401, the store starts at the latest event and skips all others.
+    const isFirstContact = previous.sequence === null && state.sequence !== null;
+    if (isFirstContact || state.generation !== previous.generation) {
       void findMissedDeletions();
     } else if (state.deletedIds !== previous.deletedIds) {
       discardInput(state);

@@ -25,7 +25,7 @@ export async function trackUnsentPhotos(
 
   const storedNames = (await directory.listFiles()).map(file => file.name);
   deleteUnreferencedFiles(storedNames);
-  // Composers are saved with a delay, so a saved one can name a photo that was since removed.
+  // A crash can come after a photo's deletion and before the write of its composer.
   for (const [conversationId, { photo }] of Object.entries(store.getState().composers)) {
     if (photo && !storedNames.includes(photo.fileName)) {
       updateComposer(store, conversationId, { photo: undefined });
