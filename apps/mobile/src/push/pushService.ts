@@ -10,6 +10,7 @@ import { createSerialQueue } from '../sync/serialQueue';
 import { startRegistration } from './deviceRegistration';
 import { buildLocalNotification } from './notificationContent';
 import { openNotificationSocket } from './notificationSocket';
+import { listObsoleteSubjectIds } from './obsoleteNotifications';
 
 export interface PushState {
   /** Null until the system has answered. */
@@ -35,6 +36,7 @@ export function createPushService(account: Account, device: Device): PushService
     pendingTap: null,
     visibleConversationId: null,
   }));
+  const kindBySubjectId = new Map<string, Notification['kind']>();
   // Undefined at first, so that a start without delivery also removes old notifications.
   let activeSessionToken: string | null | undefined;
   let stopFunctions: (() => void)[] = [];
@@ -49,6 +51,7 @@ export function createPushService(account: Account, device: Device): PushService
     }
     if (session && session !== previous.session) {
       trackDeletedSubjects(session);
+      trackObsoleteNotifications(session);
     }
     if (session && !preferences.store.getState().hasRequestedNotifications) {
       void Promise.allSettled([requestPermission()]);
@@ -112,6 +115,7 @@ export function createPushService(account: Account, device: Device): PushService
       orgName: memberships.find(item => item.org_id === notification.org_id)?.org_name,
     };
     const content = buildLocalNotification(notification, context, i18n.t);
+    kindBySubjectId.set(content.id, notification.kind);
     // In the queue, so that none can appear after a sign-out has removed the rest.
     void runSerially(() => device.push.showNotification(content));
   }
@@ -123,6 +127,18 @@ export function createPushService(account: Account, device: Device): PushService
         cancelOrganizationNotifications(session.membership.org_id);
       } else if (deletedIds !== previous.deletedIds) {
         void runSerially(() => device.push.cancelNotifications((_, id) => deletedIds.has(id)));
+      }
+    });
+  }
+
+  function trackObsoleteNotifications(session: OrganizationSession): void {
+    session.store.subscribe((state, previous) => {
+      if (state.tables.conversations === previous.tables.conversations) {
+        return;
+      }
+      for (const subjectId of listObsoleteSubjectIds(kindBySubjectId, state, previous)) {
+        kindBySubjectId.delete(subjectId);
+        void runSerially(() => device.push.cancelNotifications((_, id) => id === subjectId));
       }
     });
   }
