@@ -69,6 +69,15 @@ describe('in a thread in human mode', () => {
     expect(listSentBodies()).toEqual(['Hola']);
   });
 
+  it('marks the Inbox row of a queued message', async () => {
+    await setHasNetwork(false);
+    await sendMessage('Hola');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Queued')).toBeOnTheScreen();
+  });
+
   it('sends queued messages in order after a restart', async () => {
     await setHasNetwork(false);
     await sendMessage('Uno');

@@ -15,6 +15,9 @@ export function ConversationBadges({ conversation }: { conversation: Conversatio
   const hasFailedMessage = useOrganizationState(state =>
     state.outbox.some(entry => entry.conversationId === conversation.id && entry.failureCode)
   );
+  const hasQueuedMessage = useOrganizationState(state =>
+    state.outbox.some(entry => entry.conversationId === conversation.id && !entry.failureCode)
+  );
   const isClosed = conversation.status === 'closed';
 
   return (
@@ -29,6 +32,9 @@ export function ConversationBadges({ conversation }: { conversation: Conversatio
         )}
         {(hasFailedMessage || conversation.last_message_failed) && (
           <Badge tone="danger" icon="alert-circle" label={t('thread.message.statuses.failed')} />
+        )}
+        {hasQueuedMessage && (
+          <Badge icon="clock-outline" label={t('thread.message.statuses.queued')} />
         )}
         {conversation.reply_window_expires_at !== null && !isClosed && (
           <WindowBadge conversation={conversation} />
