@@ -71,6 +71,14 @@ it('updates the pipeline total when a colleague adds a lead', async () => {
   expect(screen.getByText('$1,500')).toBeOnTheScreen();
 });
 
+it('starts a follow-up task that names the lead', async () => {
+  await openLead('agent');
+
+  await pressButton('Add task');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Follow up with Café Nube');
+});
+
 it('offers an agent no New lead button', async () => {
   await openLeadsTab('agent');
 

@@ -32,7 +32,7 @@ export type StackParams = {
   CustomerEditor: { customerId: string };
   AddNote: { customerId: string; conversationId?: string };
   /** Without `taskId`, it creates a task. */
-  TaskEditor: { taskId?: string; customerId?: string };
+  TaskEditor: { taskId?: string; customerId?: string; initialTitle?: string };
   Lead: { leadId: string };
   /** Without `leadId`, it creates a lead, filled in from the customer if there is one. */
   LeadEditor: { leadId?: string; customerId?: string };

@@ -45,6 +45,13 @@ function LeadContent({ lead }: { lead: Lead }): ReactNode {
   const canManage = hasPermission(member, 'manage_leads');
   const canEdit = canEditLead(member, lead);
 
+  function addFollowUpTask(): void {
+    navigation.navigate('TaskEditor', {
+      customerId: lead.customer_id ?? undefined,
+      initialTitle: t('leads.followUp', { name: lead.name }),
+    });
+  }
+
   return (
     <>
       <StackHeader
@@ -84,6 +91,12 @@ function LeadContent({ lead }: { lead: Lead }): ReactNode {
         {lead.phone && (
           <TemplateButton label={t('messages.templates.start')} recipient={{ lead_id: lead.id }} />
         )}
+        <Button
+          variant="secondary"
+          icon="calendar-plus"
+          label={t('tasks.add')}
+          onPress={addFollowUpTask}
+        />
         {canEdit && <ConvertButton lead={lead} variant="secondary" />}
       </ScrollContent>
       {canManage && <LeadActions lead={lead} />}

@@ -30,9 +30,10 @@ interface TaskFormProps {
   task?: Task;
   /** The customer of a new task. */
   customerId?: string;
+  initialTitle?: string;
 }
 
-export function TaskForm({ task, customerId }: TaskFormProps): ReactNode {
+export function TaskForm({ task, customerId, initialTitle = '' }: TaskFormProps): ReactNode {
   const { t } = useTranslation();
   const { api, store } = useSession();
   const member = useCurrentMember();
@@ -40,7 +41,7 @@ export function TaskForm({ task, customerId }: TaskFormProps): ReactNode {
   const confirmDeletion = useRowDeletion('tasks', deleteTask);
   const form = useForm<TaskValues>({
     defaultValues: {
-      title: task?.title ?? '',
+      title: task?.title ?? initialTitle,
       due_at: task?.due_at ?? null,
       assignee_id: task?.assignee_id ?? member.id,
       customer_id: task?.customer_id ?? customerId ?? null,
