@@ -153,6 +153,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "reconnect_timeout": 3,
     "reconnect_failed": ConnectionPool.check,
 }
+# PostgreSQL spends longer planning most of these statements than executing them.
+DATABASES["default"]["OPTIONS"].update(server_side_binding=True, prepare_threshold=2)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Redis and Celery

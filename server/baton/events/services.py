@@ -1,6 +1,6 @@
 from datetime import timedelta
 from enum import StrEnum
-from typing import Any, cast
+from typing import cast
 from uuid import UUID
 
 from django.db import connection
@@ -13,23 +13,6 @@ from baton.organizations.context import get_current_context, get_current_org_id
 
 EVENT_RETENTION = timedelta(days=7)
 
-# One round trip, because all of an organization's writers wait on the counter's lock until commit.
-# Deferred foreign keys are checked first: checking them under that lock can deadlock.
-APPEND_EVENTS_SQL = """
-    SET CONSTRAINTS ALL IMMEDIATE;
-    SET CONSTRAINTS ALL DEFERRED;
-    WITH counter AS (
-        INSERT INTO events_eventcounter AS existing (org_id, latest_sequence)
-        VALUES (%(org_id)s, %(count)s)
-        ON CONFLICT (org_id) DO UPDATE SET latest_sequence = existing.latest_sequence + %(count)s
-        RETURNING latest_sequence - %(count)s AS previous_sequence
-    )
-    INSERT INTO events_event (org_id, sequence, type, row_id, created_at)
-    SELECT %(org_id)s, previous_sequence + ordinality, type, row_id, %(now)s
-    FROM counter,
-        unnest(%(types)s::text[], %(row_ids)s::uuid[]) WITH ORDINALITY AS event (type, row_id)
-"""
-
 
 class EventBuffer:
     """The events of one context. Calling it appends them to the log."""
@@ -40,15 +23,13 @@ class EventBuffer:
 
     def __call__(self) -> None:
         distinct_events = dict.fromkeys(self.events)
-        parameters: dict[str, Any] = {
-            "org_id": self.org_id,
-            "count": len(distinct_events),
-            "types": [event_type for event_type, _ in distinct_events],
-            "row_ids": [row_id for _, row_id in distinct_events],
-            "now": timezone.now(),
-        }
+        types = [event_type for event_type, _ in distinct_events]
+        row_ids = [row_id for _, row_id in distinct_events]
         with connection.cursor() as cursor:
-            cursor.execute(APPEND_EVENTS_SQL, parameters)
+            cursor.execute(
+                "SELECT append_events(%s, %s, %s, %s)",
+                [self.org_id, types, row_ids, timezone.now()],
+            )
         send_signal(event_recorded, org_id=self.org_id)
 
 

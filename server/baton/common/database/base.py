@@ -4,6 +4,8 @@ Policies bind neither a superuser nor a table's owner, and the configured login 
 those. Every connection therefore assumes a role that owns no table.
 """
 
+import select
+from collections.abc import Callable
 from typing import Any
 
 import psycopg
@@ -11,9 +13,17 @@ from django.db.backends.base.base import NO_DB_ALIAS
 from django.db.backends.postgresql import base
 
 APPLICATION_ROLE = "pg_database_owner"
+MAX_BOUND_PARAMETER_COUNT = 65_535
+C_TIMESTAMP_LOADER = psycopg.adapters.get_loader(
+    psycopg.adapters.types["timestamptz"].oid, psycopg.pq.Format.TEXT
+)
 
 
 class DatabaseWrapper(base.DatabaseWrapper):
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.execute_wrappers.append(_inline_excess_parameters)
+
     def get_connection_params(self) -> dict[str, Any]:
         params = super().get_connection_params()
         if self.alias != NO_DB_ALIAS:
@@ -27,12 +37,31 @@ class DatabaseWrapper(base.DatabaseWrapper):
         after a PostgreSQL restart would time out before they reach a new one.
         """
         connection = super().get_new_connection(conn_params)
-        if not self.pool:
-            return connection
-        try:
-            self.pool.check_connection(connection)
-        except psycopg.OperationalError:
+        if self.pool and _is_closed_by_server(connection):
+            connection.close()
             self.pool.drain()
             self.pool.putconn(connection)
             return super().get_new_connection(conn_params)
         return connection
+
+    def create_cursor(self, name: str | None = None) -> Any:
+        """Django's own timestamp loader is Python code, and changes nothing in a UTC session."""
+        cursor = super().create_cursor(name)
+        cursor.adapters.register_loader("timestamptz", C_TIMESTAMP_LOADER)
+        return cursor
+
+
+def _inline_excess_parameters(
+    execute: Callable[..., Any], sql: str, params: Any, many: bool, context: dict[str, Any]
+) -> Any:
+    """A bulk insert or a cascading delete can exceed what the protocol binds to one statement."""
+    if not many and len(params or ()) > MAX_BOUND_PARAMETER_COUNT:
+        sql, params = context["connection"].ops.compose_sql(sql, params), None
+    return execute(sql, params, many, context)
+
+
+def _is_closed_by_server(idle_connection: psycopg.Connection) -> bool:
+    """An idle connection is readable only after that, so the check needs no round trip."""
+    poller = select.poll()
+    poller.register(idle_connection, select.POLLIN)
+    return bool(poller.poll(0))
