@@ -1,4 +1,4 @@
-from datetime import UTC, tzinfo
+from datetime import UTC, datetime, tzinfo
 from functools import cache
 from typing import Any
 
@@ -9,9 +9,7 @@ class Serializer(serializers.Serializer[Any]):
     @classmethod
     def parse_input(cls, data: Any, *, partial: bool = False) -> dict[str, Any]:
         """Return the validated `data`. Raises ValidationError."""
-        serializer = cls(data=data, partial=partial)
-        serializer.is_valid(raise_exception=True)
-        return dict(serializer.validated_data)
+        return dict(_get_shared_serializer(cls, partial=partial).run_validation(data))
 
     @classmethod
     def serialize_row(cls, row: object) -> dict[str, Any]:
@@ -20,10 +18,13 @@ class Serializer(serializers.Serializer[Any]):
 
 
 class UtcDateTimeField(serializers.DateTimeField):
-    """Skips the look-up of the current time zone, which is slower than formatting the value."""
+    """Skips DRF's look-ups of the time zone and format, which cost more than the formatting."""
 
     def default_timezone(self) -> tzinfo:
         return UTC
+
+    def to_representation(self, value: datetime) -> str:
+        return value.astimezone(UTC).isoformat().replace("+00:00", "Z")
 
 
 class ErrorSerializer(Serializer):
@@ -46,9 +47,11 @@ class HealthSerializer(Serializer):
 
 
 @cache
-def _get_shared_serializer(serializer_class: type[Serializer]) -> Serializer:
+def _get_shared_serializer(
+    serializer_class: type[Serializer], *, partial: bool = False
+) -> Serializer:
     """Threads can share the instance, because it has no row, input or context."""
-    return serializer_class()
+    return serializer_class(partial=partial)
 
 
 def _build_field_map(help_text: str) -> serializers.DictField:

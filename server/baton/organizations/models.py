@@ -1,7 +1,11 @@
+from collections.abc import Collection
+from functools import lru_cache
 from typing import Any, ClassVar, Self, TypeVar
+from uuid import UUID
 
 from django.conf import settings
 from django.db import models
+from django.db.models.base import ModelState
 from django.utils import timezone
 
 from baton.accounts.models import MAX_LANGUAGE_LENGTH, User
@@ -32,12 +36,19 @@ class OrganizationManager(models.Manager[ModelT]):
 
     def get_queryset(self) -> models.QuerySet[ModelT]:
         org_id = get_current_context().org_id
-        queryset = super().get_queryset()
-        return queryset.filter(org_id=org_id) if org_id else queryset.none()
+        if org_id is None:
+            return super().get_queryset().none()
+        return _filter_by_organization(self.model, org_id).all()
 
     def lock_rows(self) -> models.QuerySet[ModelT]:
         """Lock the selected rows until commit, without blocking rows that reference them."""
         return self.select_for_update(of=["self"], no_key=True)
+
+
+@lru_cache(maxsize=1024)
+def _filter_by_organization(model: type[ModelT], org_id: UUID) -> models.QuerySet[ModelT]:
+    """Copying a queryset is faster than filtering one. Never evaluate the shared result itself."""
+    return models.QuerySet(model).filter(org_id=org_id)
 
 
 class OrganizationModel(models.Model):
@@ -64,6 +75,18 @@ class Record(OrganizationModel):
 
     class Meta:
         abstract = True
+
+    @classmethod
+    def from_db(
+        cls, db: str | None, field_names: Collection[str], values: Collection[Any], **options: Any
+    ) -> Self:
+        """Skip `__init__`, which sends two signals and assigns each column through a descriptor."""
+        row = cls.__new__(cls)
+        vars(row).update(zip(field_names, values, strict=True))
+        row._state = ModelState()
+        row._state.adding = False
+        row._state.db = db
+        return row
 
     def save_changes(self, **changes: Any) -> None:
         """Write `changes` and increment `revision`. The caller holds the lock for this row."""

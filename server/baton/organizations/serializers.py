@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from functools import cached_property
 from typing import Any
 
@@ -7,6 +8,17 @@ from rest_framework import serializers
 from baton.common.serializers import Serializer, UtcDateTimeField
 from baton.organizations.models import Membership, Record, Role
 from baton.organizations.permissions import ROLE_PERMISSIONS, Permission
+
+Converter = Callable[[Any], Any]
+
+# Each equals the field's `to_representation` for a column's value, without a Python call.
+BUILT_IN_CONVERTERS: dict[type, Converter] = {
+    serializers.BooleanField: bool,
+    serializers.CharField: str,
+    serializers.ChoiceField: str,
+    serializers.IntegerField: int,
+    serializers.UUIDField: str,
+}
 
 
 class RecordSerializer(Serializer):
@@ -19,15 +31,18 @@ class RecordSerializer(Serializer):
         """Read columns directly: DRF's attribute look-up is half the time to serialize a page."""
         columns = vars(instance)
         row = {}
-        for name, field in self._named_fields:
+        for name, field, convert_value in self._converters:
             source = field.source
             value = columns[source] if source in columns else field.get_attribute(instance)
-            row[name] = None if value is None else field.to_representation(value)
+            row[name] = None if value is None else convert_value(value)
         return row
 
     @cached_property
-    def _named_fields(self) -> list[tuple[str, Any]]:
-        return [(name, field) for name, field in self.fields.items() if not field.write_only]
+    def _converters(self) -> list[tuple[str, Any, Converter]]:
+        return [
+            (name, field, BUILT_IN_CONVERTERS.get(type(field), field.to_representation))
+            for name, field in self.fields.items()
+        ]
 
 
 class IdempotentRequestSerializer(Serializer):
