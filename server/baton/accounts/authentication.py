@@ -18,8 +18,10 @@ class SessionTokenAuthentication(TokenAuthentication):
     def authenticate(self, request: Request) -> tuple[User, SessionToken] | None:
         credentials = super().authenticate(request)
         if credentials and "Accept-Language" in request.headers:
-            user, _ = credentials
-            update_user_language(user=user, language=get_language_from_request(request))
+            _, session = credentials
+            language = get_language_from_request(request)
+            if language != session.user_language:
+                update_user_language(user_id=session.user_id, language=language)
         return credentials
 
     def authenticate_credentials(self, key: str) -> tuple[User, SessionToken]:

@@ -48,6 +48,9 @@ class SessionToken(models.Model):
         models.UUIDField(), default=list, help_text="The organizations that it has opened"
     )
 
+    user_language: str
+    """Set by `find_valid_session`, so that a request need not load the user."""
+
     def __str__(self) -> str:
         return f"SessionToken {self.id}"
 

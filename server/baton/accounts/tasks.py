@@ -3,7 +3,8 @@ from uuid import UUID
 from celery import shared_task
 from django.utils import timezone
 
-from baton.accounts.models import TOKEN_IDLE_TIMEOUT, SessionToken, SignInCode
+from baton.accounts.models import SessionToken, SignInCode
+from baton.accounts.selectors import get_idle_cutoff
 from baton.accounts.services import sign_in_codes
 
 
@@ -20,6 +21,5 @@ def enqueue_overdue_sign_in_codes() -> None:
 
 @shared_task
 def delete_expired_credentials() -> None:
-    now = timezone.now()
-    SignInCode.objects.filter(expires_at__lt=now).delete()
-    SessionToken.objects.filter(last_used_at__lt=now - TOKEN_IDLE_TIMEOUT).delete()
+    SignInCode.objects.filter(expires_at__lt=timezone.now()).delete()
+    SessionToken.objects.filter(last_used_at__lt=get_idle_cutoff()).delete()

@@ -8,18 +8,25 @@ from baton.organizations.context import get_current_org_id, open_user_context
 from baton.organizations.errors import MembershipRequiredError
 from baton.organizations.models import Membership, Organization
 
+# Every request runs this query, and compiling a queryset would take longer than executing it.
+ACTIVE_MEMBERSHIP_SQL = """
+    SELECT id, org_id, revision, created_at, user_id, role, display_name, active
+    FROM organizations_membership WHERE org_id = %s AND user_id = %s AND active
+"""
+
 
 def get_current_organization() -> Organization:
     return Organization.objects.get(id=get_current_org_id())
 
 
 def get_active_membership(*, user_id: UUID) -> Membership:
-    try:
-        return Membership.objects.get(user_id=user_id, active=True)
-    except Membership.DoesNotExist:
+    org_id = get_current_org_id()
+    memberships = list(Membership.objects.raw(ACTIVE_MEMBERSHIP_SQL, [org_id, user_id]))
+    if not memberships:
         raise MembershipRequiredError(
-            f"The user has no active membership in organization {get_current_org_id()}."
-        ) from None
+            f"The user has no active membership in organization {org_id}."
+        )
+    return memberships[0]
 
 
 def get_assignable_member(*, member_id: UUID, field_name: str) -> Membership:

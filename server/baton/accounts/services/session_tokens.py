@@ -6,7 +6,7 @@ from django.db.models import F, Func, Value
 from django.utils import timezone
 
 from baton.accounts.models import SessionToken, User
-from baton.accounts.selectors import list_valid_session_tokens
+from baton.accounts.selectors import find_valid_session
 from baton.common.broadcast import publish_broadcast
 from baton.common.identifiers import generate_token, hash_token
 
@@ -24,9 +24,8 @@ def create_session_token(*, user: User, device_name: str = "") -> str:
 
 def authenticate_session_token(*, token: str) -> SessionToken | None:
     """Return the valid session for `token`, and restart its idle timeout."""
-    try:
-        session = list_valid_session_tokens().get(token_hash=hash_token(token))
-    except SessionToken.DoesNotExist:
+    session = find_valid_session(token_hash=hash_token(token))
+    if session is None:
         return None
     now = timezone.now()
     if now - session.last_used_at > LAST_USED_RESOLUTION:

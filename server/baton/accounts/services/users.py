@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.contrib.auth.hashers import make_password
 
 from baton.accounts.models import User
@@ -15,6 +17,5 @@ def get_or_create_user(*, email: str) -> User:
     return user
 
 
-def update_user_language(*, user: User, language: str) -> None:
-    if user.language != language:
-        User.objects.filter(id=user.id).update(language=language)
+def update_user_language(*, user_id: UUID, language: str) -> None:
+    User.objects.filter(id=user_id).update(language=language)
