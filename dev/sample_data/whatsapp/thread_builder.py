@@ -44,9 +44,7 @@ class WhatsAppThreadBuilder(ThreadBuilder):
 
     def fail_last_reply(self, reason: FailureReason) -> None:
         reply = Message.objects.get(status=MessageStatus.QUEUED)
-        advance_message_status(
-            message_id=reply.id, status=MessageStatus.FAILED, failure_reason=reason
-        )
+        advance_message_status(reply, status=MessageStatus.FAILED, failure_reason=reason)
 
     def begin_step(self) -> Conversation:
         _complete_worker_jobs()
@@ -71,7 +69,7 @@ def _complete_worker_jobs() -> None:
     ReadReceipt.objects.all().delete()
     for reply in Message.objects.filter(status=MessageStatus.QUEUED):
         advance_message_status(
-            message_id=reply.id, status=MessageStatus.DELIVERED, external_id=generate_message_id()
+            reply, status=MessageStatus.DELIVERED, external_id=generate_message_id()
         )
     for download in MediaDownload.objects.all():
         sample = FILE_BY_MEDIA_ID[download.media_id]

@@ -13,7 +13,6 @@ from baton.conversations.signals import (
     message_revoked,
     mode_changed,
 )
-from baton.organizations.context import open_system_context
 
 
 @receiver(message_received)
@@ -34,8 +33,7 @@ def handle_mode_changed(mode_change: ModeChange, **kwargs: Any) -> None:
 
 @receiver(draft_reviewed)
 def handle_draft_reviewed(draft: AiDraft, **kwargs: Any) -> None:
-    with open_system_context(draft.org_id):
-        learn_from_review(draft=draft)
+    learn_from_review(draft=draft)
 
 
 def _enqueue_scheduled_reply(conversation: Conversation) -> None:

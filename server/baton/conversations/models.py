@@ -202,6 +202,7 @@ class Message(Record):
         ]
         indexes = [
             models.Index(fields=["conversation", "created_at", "id"], name="message_by_thread"),
+            models.Index(fields=["conversation", "id"], name="message_by_arrival"),
             models.Index(
                 fields=["conversation", "send_due_at"],
                 condition=Q(send_due_at__isnull=False),

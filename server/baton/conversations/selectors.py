@@ -22,6 +22,7 @@ from baton.conversations.models import (
     Message,
     ModeChange,
 )
+from baton.organizations.compiled_queries import compile_query
 from baton.organizations.models import Membership
 
 MESSAGE_RELATIONS = ("attachment", "quoted_message")
@@ -38,7 +39,9 @@ def find_channel_org_id(*, kind: ChannelKind, external_id: str) -> UUID | None:
 
 
 def lock_conversation(*, conversation_id: UUID) -> Conversation:
-    return Conversation.objects.lock_rows().select_related("channel").get(id=conversation_id)
+    for conversation in _lock_conversation_row(conversation_id=conversation_id):
+        return conversation
+    raise Conversation.DoesNotExist(f"No conversation has id {conversation_id}.")
 
 
 def list_conversations() -> QuerySet[Conversation]:
@@ -128,21 +131,30 @@ def list_mode_changes() -> QuerySet[ModeChange]:
 
 def list_unanswered_messages(*, conversation_id: UUID) -> list[Message]:
     """Return the customer messages that arrived after the last reply, in the order sent."""
-    by_arrival = (
-        Message.objects.filter(conversation_id=conversation_id)
-        .exclude(direction=Direction.INBOUND, kind__in=KINDS_WITHOUT_QUESTION)
-        .order_by("-id")
-    )
     since_last_reply = takewhile(
         lambda message: (
             message.direction == Direction.INBOUND or ECHO_CONTENT_KEY in message.content
         ),
-        by_arrival[:MAX_UNANSWERED_MESSAGE_COUNT],
+        _list_latest_arrivals(conversation_id=conversation_id),
     )
     # An echo can arrive late, so it answers only the messages that were sent before it.
     newest_first = sorted(since_last_reply, key=attrgetter("created_at", "id"), reverse=True)
     unanswered = takewhile(lambda message: message.direction == Direction.INBOUND, newest_first)
     return list(unanswered)[::-1]
+
+
+@compile_query
+def _lock_conversation_row(*, conversation_id: UUID) -> QuerySet[Conversation]:
+    return Conversation.objects.lock_rows().filter(id=conversation_id)
+
+
+@compile_query
+def _list_latest_arrivals(*, conversation_id: UUID) -> QuerySet[Message]:
+    return (
+        Message.objects.filter(conversation_id=conversation_id)
+        .exclude(direction=Direction.INBOUND, kind__in=KINDS_WITHOUT_QUESTION)
+        .order_by("-id")[:MAX_UNANSWERED_MESSAGE_COUNT]
+    )
 
 
 def _build_filter_conditions(member: Membership) -> dict[InboxFilter, Q]:

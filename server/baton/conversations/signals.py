@@ -9,7 +9,7 @@ message_revoked = Signal()
 """Arguments: `message`, and the `body` that it had. Sent inside the transaction."""
 
 draft_reviewed = Signal()
-"""Arguments: `draft`."""
+"""Arguments: `draft`. Sent inside the transaction, so that a crash cannot lose what is learned."""
 
 mode_changed = Signal()
 """Arguments: `mode_change`, whose `conversation` is loaded."""

@@ -9,8 +9,7 @@ import logging
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass, field
 
-from baton.events.errors import EventsExpiredError
-from baton.events.selectors import get_latest_sequence, list_events
+from baton.events.selectors import EVENT_PAGE_SIZE, get_latest_sequence, list_next_events
 from baton.realtime.database import run_in_organization
 from baton.realtime.payloads import EventPayload, build_event_payloads
 
@@ -72,22 +71,20 @@ class EventReader:
             await asyncio.sleep(READ_INTERVAL_SECONDS)
 
     async def _dispatch_next_page(self, org_id: str, subscription: Subscription) -> None:
-        payloads, latest_sequence = await run_in_organization(
+        payloads, sequence = await run_in_organization(
             org_id, lambda: _read_page(subscription.sequence)
         )
         # If a handler fails, the next poll repeats the page. A visitor cannot detect a gap.
         for handler in self.handlers:
             await handler(org_id, payloads)
-        subscription.sequence = payloads[-1]["sequence"] if payloads else latest_sequence
-        if subscription.sequence < latest_sequence:
+        subscription.sequence = sequence
+        if len(payloads) == EVENT_PAGE_SIZE:
             subscription.has_new_events.set()
 
 
 def _read_page(after: int) -> tuple[list[EventPayload], int]:
-    latest_sequence = get_latest_sequence()
-    try:
-        events = list_events(after=after, latest_sequence=latest_sequence)
-    except EventsExpiredError:
-        # Clients see the gap in the next event's sequence, and reload.
-        events = []
-    return build_event_payloads(events), latest_sequence
+    """Return the next payloads and cursor. If events are missing, clients see the gap."""
+    if events := list_next_events(after=after):
+        return build_event_payloads(events), events[-1].sequence
+    # The counter is behind the cursor if the database was restored to an earlier state.
+    return [], min(after, get_latest_sequence())

@@ -2,7 +2,7 @@ from collections import defaultdict
 from typing import Any, TypedDict
 from uuid import UUID
 
-from baton.events.models import Event
+from baton.events.selectors import LoggedEvent
 from baton.realtime.resources import RESOURCE_BY_EVENT_TYPE, EventResource
 
 
@@ -14,7 +14,7 @@ class EventPayload(TypedDict):
     row: dict[str, Any] | None
 
 
-def build_event_payloads(events: list[Event]) -> list[EventPayload]:
+def build_event_payloads(events: list[LoggedEvent]) -> list[EventPayload]:
     """Attach each event's row as it is now, or None if it was deleted. One query per resource."""
     row_ids: defaultdict[EventResource, set[UUID]] = defaultdict(set)
     for event in events:
@@ -23,7 +23,7 @@ def build_event_payloads(events: list[Event]) -> list[EventPayload]:
     rows = {
         str(row.id): resource.serializer_class.serialize_row(row)
         for resource, ids in row_ids.items()
-        for row in resource.list_rows().filter(id__in=ids).order_by()
+        for row in resource.load_rows(list(ids))
     }
     return [
         EventPayload(

@@ -2,7 +2,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from baton.events.selectors import get_latest_sequence, list_events
+from baton.events.selectors import get_latest_sequence, list_consecutive_events
 from baton.organizations.api import OrganizationViewSet
 from baton.realtime.payloads import build_event_payloads
 from baton.realtime.serializers import EventPageSerializer, EventQuerySerializer
@@ -20,7 +20,7 @@ class EventViewSet(OrganizationViewSet):
         """
         latest_sequence = get_latest_sequence()
         after = EventQuerySerializer.parse_input(request.query_params).get("after", latest_sequence)
-        events = list_events(after=after, latest_sequence=latest_sequence)
+        events = list_consecutive_events(after=after, latest_sequence=latest_sequence)
         last_sequence = after + len(events)
         has_more = last_sequence < latest_sequence
         return Response(

@@ -28,11 +28,14 @@ def build_question_request(question: str) -> DraftRequest:
 
 
 def build_conversation_request(conversation: Conversation, messages: list[Message]) -> DraftRequest:
-    """Return the request for a reply to `messages`."""
+    """Return the request for a reply to `messages`. Only a model reads their context."""
+    request = build_question_request(join_message_bodies(messages))
+    if get_model_name() is None:
+        return request
     return replace(
-        build_question_request(join_message_bodies(messages)),
+        request,
         channel_kind=conversation.channel.kind,
-        earlier_messages=_list_earlier_messages(conversation, messages) if get_model_name() else (),
+        earlier_messages=_list_earlier_messages(conversation, messages),
     )
 
 

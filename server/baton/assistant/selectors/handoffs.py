@@ -1,8 +1,9 @@
 """The rules that decide whether automation sends a reply or hands the conversation to the team."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from baton.assistant.calibration import is_confident
@@ -14,7 +15,8 @@ from baton.assistant.selectors.reviews import list_review_outcomes
 from baton.assistant.selectors.settings import get_assistant_settings
 from baton.assistant.text import normalize_text
 from baton.conversations.choices import AuthorKind, HandoffReason, MessageKind, Mode
-from baton.conversations.models import Conversation, Message
+from baton.conversations.models import Conversation, Message, ModeChange
+from baton.organizations.compiled_queries import compile_query, compile_values_query
 
 READABLE_KINDS = (MessageKind.TEXT, MessageKind.CHOICE)
 # Conversations can stay open for months, so older replies count as neither repeats nor the limit.
@@ -29,8 +31,8 @@ def is_automated(conversation: Conversation) -> bool:
 
 def get_last_handback_id(conversation: Conversation) -> UUID:
     """Return the id of the last change from human mode. Later messages have greater ids."""
-    changes = conversation.mode_changes.filter(from_mode=Mode.HUMAN).order_by("-id")
-    return changes.values_list("id", flat=True).first() or UUID(int=0)
+    rows = _read_last_handback_id(conversation_id=conversation.id)
+    return rows[0][0] if rows else UUID(int=0)
 
 
 def find_message_handoff(
@@ -68,9 +70,22 @@ def find_repeat_handoff(conversation: Conversation, draft: GeneratedDraft) -> Ha
 
 
 def _list_recent_ai_replies(conversation: Conversation) -> list[Message]:
-    replies = conversation.messages.filter(
-        author_kind=AuthorKind.AI,
-        created_at__gte=timezone.now() - RECENT_REPLY_PERIOD,
-        id__gt=get_last_handback_id(conversation),
+    return _list_ai_replies(
+        conversation_id=conversation.id,
+        since=timezone.now() - RECENT_REPLY_PERIOD,
+        after_id=get_last_handback_id(conversation),
     )
-    return list(replies)
+
+
+@compile_query
+def _list_ai_replies(
+    *, conversation_id: UUID, since: datetime, after_id: UUID
+) -> QuerySet[Message]:
+    replies = Message.objects.filter(conversation_id=conversation_id, author_kind=AuthorKind.AI)
+    return replies.filter(created_at__gte=since, id__gt=after_id)
+
+
+@compile_values_query
+def _read_last_handback_id(*, conversation_id: UUID) -> QuerySet[ModeChange, tuple[UUID]]:
+    changes = ModeChange.objects.filter(conversation_id=conversation_id, from_mode=Mode.HUMAN)
+    return changes.order_by("-id").values_list("id")[:1]

@@ -18,6 +18,7 @@ from baton.assistant.snapshots import (
     ExampleSnapshot,
     KnowledgeSnapshot,
 )
+from baton.organizations.compiled_queries import compile_values_query
 from baton.organizations.context import get_current_org_id
 from baton.organizations.models import Record
 
@@ -27,6 +28,8 @@ RecordT = TypeVar("RecordT", bound=Record)
 SnapshotT = TypeVar("SnapshotT")
 RowKey = tuple[str, int]
 """A row's id and revision."""
+# Ids are read as text, because constructing thousands of UUIDs takes longer than the query.
+KEY_COLUMNS = (Cast("id", TextField()), "revision")
 
 
 @dataclass
@@ -39,11 +42,12 @@ class KnowledgeCache:
 
 def get_knowledge_snapshot() -> KnowledgeSnapshot:
     """Return all entries and the newest examples: the same object for as long as none changes."""
-    newest_examples = LearnedExample.objects.order_by("-created_at", "-id")[:MAX_EXAMPLE_COUNT]
     cache = _get_cache(get_current_org_id())
     with cache.lock:
-        entries = _refresh_rows(cache.entries, KnowledgeEntry.objects.order_by("id"), _copy_entry)
-        examples = _refresh_rows(cache.examples, newest_examples, _copy_example)
+        entries = _refresh_rows(cache.entries, _list_entry_keys(), KnowledgeEntry, _copy_entry)
+        examples = _refresh_rows(
+            cache.examples, _list_example_keys(), LearnedExample, _copy_example
+        )
         if entries is not cache.entries or examples is not cache.examples:
             cache.entries, cache.examples = entries, examples
             cache.snapshot = KnowledgeSnapshot(tuple(entries.values()), tuple(examples.values()))
@@ -55,17 +59,27 @@ def _get_cache(org_id: UUID) -> KnowledgeCache:
     return KnowledgeCache()
 
 
+@compile_values_query
+def _list_entry_keys() -> QuerySet[KnowledgeEntry, RowKey]:
+    return KnowledgeEntry.objects.order_by("id").values_list(*KEY_COLUMNS)
+
+
+@compile_values_query
+def _list_example_keys() -> QuerySet[LearnedExample, RowKey]:
+    newest_first = LearnedExample.objects.order_by("-created_at", "-id")
+    return newest_first.values_list(*KEY_COLUMNS)[:MAX_EXAMPLE_COUNT]
+
+
 def _refresh_rows(
     cached: dict[RowKey, SnapshotT],
-    rows: QuerySet[RecordT],
+    keys: list[RowKey],
+    model: type[RecordT],
     copy_row: Callable[[RecordT], SnapshotT],
 ) -> dict[RowKey, SnapshotT]:
     """Return `cached` itself if no row was added, changed or deleted."""
-    # Ids are read as text, because constructing thousands of UUIDs takes longer than the query.
-    keys = list(rows.values_list(Cast("id", TextField()), "revision"))
     if keys == list(cached):
         return cached
-    changed_rows = rows.model.objects.in_bulk([key[0] for key in keys if key not in cached])
+    changed_rows = model.objects.in_bulk([key[0] for key in keys if key not in cached])
     refreshed = {}
     for key in keys:
         if key in cached:

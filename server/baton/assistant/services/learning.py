@@ -5,7 +5,7 @@ from django.db import transaction
 from baton.assistant.choices import ExampleKind
 from baton.assistant.errors import DraftNotCorrectedError
 from baton.assistant.models import KnowledgeEntry, LearnedExample
-from baton.assistant.selectors.knowledge import get_knowledge_entry, list_knowledge_entries
+from baton.assistant.selectors.knowledge import get_knowledge_entry
 from baton.assistant.services.unanswered_questions import resolve_unanswered_questions
 from baton.assistant.text import normalize_text, truncate_question
 from baton.conversations.choices import DraftState, RejectionReason
@@ -17,7 +17,6 @@ from baton.organizations.permissions import Permission, require_permission
 TEXT_REJECTION_REASONS = (RejectionReason.OUTDATED, RejectionReason.WRONG_TONE)
 
 
-@transaction.atomic
 def learn_from_review(*, draft: AiDraft) -> None:
     """Store the examples that a review implies. An edit implies none: it may be a rewording."""
     if not normalize_text(draft.question):
@@ -25,12 +24,12 @@ def learn_from_review(*, draft: AiDraft) -> None:
     if draft.state == DraftState.APPROVED and draft.is_fallback:
         _create_example(draft, None, ExampleKind.UNANSWERABLE)
     elif draft.state == DraftState.APPROVED:
-        for entry in _list_source_entries(draft):
+        for entry in _lock_source_entries(draft):
             _create_example(draft, entry, ExampleKind.POSITIVE)
     elif (
         draft.state == DraftState.REJECTED and draft.rejection_reason not in TEXT_REJECTION_REASONS
     ):
-        for entry in _list_source_entries(draft):
+        for entry in _lock_source_entries(draft):
             _create_example(draft, entry, ExampleKind.NEGATIVE)
 
 
@@ -68,8 +67,10 @@ def lock_corrected_draft(*, draft_id: UUID, member: Membership) -> AiDraft:
     return draft
 
 
-def _list_source_entries(draft: AiDraft) -> list[KnowledgeEntry]:
-    return list(list_knowledge_entries().filter(id__in=[source["id"] for source in draft.sources]))
+def _lock_source_entries(draft: AiDraft) -> list[KnowledgeEntry]:
+    """Without the lock, an entry that is deleted meanwhile would fail the review's commit."""
+    entry_ids = [source["id"] for source in draft.sources]
+    return list(KnowledgeEntry.objects.lock_rows().filter(id__in=entry_ids).order_by("id"))
 
 
 def _create_example(

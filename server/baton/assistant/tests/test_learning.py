@@ -15,10 +15,11 @@ from tests.clients import list_ids
 
 
 @pytest.fixture
-def review_draft(agent_client, django_capture_on_commit_callbacks):
+def review_draft(agent_client):
+    """Runs no after-commit callback, as if the process crashed right after the review."""
+
     def post_review(draft, action, **data):
-        with django_capture_on_commit_callbacks(execute=True):
-            assert agent_client.post(f"/drafts/{draft.id}/{action}", data).status_code == 200
+        assert agent_client.post(f"/drafts/{draft.id}/{action}", data).status_code == 200
         return draft
 
     return post_review

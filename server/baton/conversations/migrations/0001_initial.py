@@ -568,6 +568,10 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="message",
+            index=models.Index(fields=["conversation", "id"], name="message_by_arrival"),
+        ),
+        migrations.AddIndex(
+            model_name="message",
             index=models.Index(
                 condition=models.Q(("send_due_at__isnull", False)),
                 fields=["conversation", "send_due_at"],

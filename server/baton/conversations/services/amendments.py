@@ -80,7 +80,6 @@ def _replace_content(message: Message, **changes: Any) -> None:
 
     is_open = conversation.status == ConversationStatus.OPEN
     if was_unanswered and is_open and conversation.mode != Mode.HUMAN:
-        expire_pending_draft(conversation)
         has_question = bool(list_unanswered_messages(conversation_id=conversation.id))
         schedule = build_draft_schedule(conversation) if has_question else NO_DRAFT_SCHEDULE
-        update_conversation(conversation, **schedule)
+        update_conversation(conversation, **expire_pending_draft(conversation), **schedule)

@@ -8,7 +8,7 @@ from datetime import datetime, timedelta
 from typing import cast
 from uuid import UUID
 
-from django.db.models import F
+from django.db.models import F, QuerySet
 from django.utils import timezone
 
 from baton.common.after_commit import enqueue_task
@@ -23,8 +23,9 @@ from baton.conversations.backends import (
 from baton.conversations.choices import FailureReason, MessageStatus
 from baton.conversations.errors import ReplyWindowClosedError
 from baton.conversations.models import Conversation, Message
-from baton.conversations.selectors import list_messages, lock_conversation
+from baton.conversations.selectors import load_message_relations, lock_conversation
 from baton.conversations.services.statuses import advance_message_status, lock_message
+from baton.organizations.compiled_queries import compile_query
 from baton.organizations.context import open_system_context
 
 CONFIRMATION_TIMEOUT = timedelta(seconds=60)
@@ -49,7 +50,7 @@ def deliver_queued_messages(*, org_id: UUID, conversation_id: UUID) -> None:
         backend = cast(RemoteChannelBackend, get_channel_backend(message.channel.kind))
         outcome = _attempt_delivery(backend, message)
         with open_system_context(org_id):
-            _record_outcome(message.id, outcome)
+            _record_outcome(lock_message(message_id=message.id), outcome)
         if isinstance(outcome, SendAccepted):
             with open_system_context(org_id):
                 backend.handle_acceptance(message, outcome.external_id)
@@ -65,15 +66,10 @@ def _attempt_delivery(backend: RemoteChannelBackend, message: Message) -> SendOu
 
 
 def _claim_next_message(conversation_id: UUID) -> Message | None:
-    lock_conversation(conversation_id=conversation_id)
+    conversation = lock_conversation(conversation_id=conversation_id)
     now = timezone.now()
-    queue = (
-        list_messages()
-        .filter(conversation_id=conversation_id, send_due_at__isnull=False)
-        .select_related("channel", "conversation__channel", "conversation__customer")
-        .order_by(F("send_started_at").asc(nulls_last=True), "created_at", "id")
-    )
-    for message in queue[:2]:  # At most one message is in flight, and it sorts first.
+    for message in _list_queue_head(conversation_id=conversation_id):
+        message.conversation = conversation
         if message.send_due_at and message.send_due_at > now:
             return None
         if message.send_started_at is None:
@@ -82,31 +78,41 @@ def _claim_next_message(conversation_id: UUID) -> Message | None:
                 send_due_at=now + CONFIRMATION_TIMEOUT,
                 send_attempt_count=message.send_attempt_count + 1,
             )
+            _load_backend_relations(message)
             return message
-        _record_outcome(message.id, SendRefused(FailureReason.OUTCOME_UNKNOWN))
+        _record_outcome(message, SendRefused(FailureReason.OUTCOME_UNKNOWN))
     return None
 
 
-def _record_outcome(message_id: UUID, outcome: SendOutcome) -> None:
+@compile_query
+def _list_queue_head(*, conversation_id: UUID) -> QuerySet[Message]:
+    """Return the first two messages: at most one is in flight, and it sorts first."""
+    queue = Message.objects.filter(conversation_id=conversation_id, send_due_at__isnull=False)
+    return queue.order_by(F("send_started_at").asc(nulls_last=True), "created_at", "id")[:2]
+
+
+def _load_backend_relations(message: Message) -> None:
+    """A backend reads these after the organization context has closed."""
+    conversations = Conversation.objects.select_related("channel", "customer")
+    message.conversation = conversations.get(id=message.conversation_id)
+    message.channel = message.conversation.channel
+    load_message_relations([message])
+
+
+def _record_outcome(message: Message, outcome: SendOutcome) -> None:
     """SendUnconfirmed changes nothing: the message waits for a status or CONFIRMATION_TIMEOUT."""
     match outcome:
         case SendAccepted(external_id):
-            advance_message_status(
-                message_id=message_id, status=MessageStatus.SENT, external_id=external_id
-            )
+            advance_message_status(message, status=MessageStatus.SENT, external_id=external_id)
         case SendRefused(reason, detail):
             advance_message_status(
-                message_id=message_id,
-                status=MessageStatus.FAILED,
-                failure_reason=reason,
-                failure_detail=detail,
+                message, status=MessageStatus.FAILED, failure_reason=reason, failure_detail=detail
             )
         case SendDeferred(delay):
-            _defer_message(message_id, timezone.now() + delay)
+            _defer_message(message, timezone.now() + delay)
 
 
-def _defer_message(message_id: UUID, due_at: datetime) -> None:
-    message = lock_message(message_id=message_id)
+def _defer_message(message: Message, due_at: datetime) -> None:
     if message.status == MessageStatus.QUEUED:
         message.save_changes(send_started_at=None, send_due_at=due_at)
         enqueue_delivery(message.conversation, eta=due_at)

@@ -4,13 +4,12 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from baton.common.after_commit import send_signal
 from baton.conversations.choices import AuthorKind, DraftState, RejectionReason
 from baton.conversations.errors import DraftConflictError
 from baton.conversations.events import DraftEvent
 from baton.conversations.models import AiDraft, Conversation
 from baton.conversations.selectors import lock_conversation
-from baton.conversations.services.lifecycle import mark_conversation_read
+from baton.conversations.services.lifecycle import clear_unread_count
 from baton.conversations.services.outbound import create_outbound_message
 from baton.conversations.services.updates import (
     NO_DRAFT_SCHEDULE,
@@ -94,5 +93,5 @@ def _record_review(draft: AiDraft, state: DraftState, reviewer: Membership, **fi
     record_event(DraftEvent.REVIEWED, draft.id)
     update_conversation(draft.conversation, has_pending_draft=False)
     # The Review tab shows the customer's messages without opening the thread.
-    mark_conversation_read(conversation_id=draft.conversation_id)
-    send_signal(draft_reviewed, draft=draft)
+    clear_unread_count(draft.conversation)
+    draft_reviewed.send(sender=None, draft=draft)

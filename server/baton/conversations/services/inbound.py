@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Min
+from django.db.models import Min, QuerySet
 from django.utils import timezone
 
 from baton.common.after_commit import send_signal
@@ -19,7 +19,7 @@ from baton.conversations.choices import (
     Mode,
 )
 from baton.conversations.events import ConversationEvent, MessageEvent
-from baton.conversations.models import ECHO_CONTENT_KEY, Channel, Conversation, Message
+from baton.conversations.models import ECHO_CONTENT_KEY, IS_OPEN, Channel, Conversation, Message
 from baton.conversations.reply_window import find_window_start
 from baton.conversations.services.updates import (
     NO_DRAFT_SCHEDULE,
@@ -31,6 +31,7 @@ from baton.conversations.services.updates import (
 from baton.conversations.signals import message_received
 from baton.customers.selectors import lock_customer
 from baton.events.services import record_event
+from baton.organizations.compiled_queries import compile_query
 
 PROVIDER_CLOCK_RESOLUTION = timedelta(seconds=1)
 
@@ -81,7 +82,7 @@ def store_customer_message(
         sent_at, conversation.last_customer_message_at or sent_at
     )
     if not _is_answered_by_echo(message):
-        expire_pending_draft(conversation)
+        changes |= expire_pending_draft(conversation)
         changes["waiting_since"] = min(sent_at, conversation.waiting_since or sent_at)
         if conversation.mode != Mode.HUMAN:
             changes |= build_draft_schedule(conversation)
@@ -105,13 +106,27 @@ def store_echo(*, channel: Channel, customer_id: UUID, inbound: InboundMessage) 
             .aggregate(waiting_since=Min("created_at"))
         )
         if changes["waiting_since"] is None:
-            expire_pending_draft(conversation)
+            changes |= expire_pending_draft(conversation)
             changes |= {"handoff_reason": None, **NO_DRAFT_SCHEDULE}
     update_conversation(conversation, **changes)
     return message
 
 
 def lock_or_create_open_conversation(*, channel: Channel, customer_id: UUID) -> Conversation:
+    existing = _lock_open_conversation(channel_id=channel.id, customer_id=customer_id)
+    conversation = existing[0] if existing else _create_open_conversation(channel, customer_id)
+    conversation.channel = channel
+    return conversation
+
+
+@compile_query
+def _lock_open_conversation(*, channel_id: UUID, customer_id: UUID) -> QuerySet[Conversation]:
+    conversations = Conversation.objects.lock_rows()
+    return conversations.filter(IS_OPEN, channel_id=channel_id, customer_id=customer_id)
+
+
+def _create_open_conversation(channel: Channel, customer_id: UUID) -> Conversation:
+    """Lock the existing one instead, if another transaction has just created or reopened it."""
     defaults: dict[str, Any] = {
         "mode": channel.default_mode,
         "last_customer_message_at": partial(
@@ -125,7 +140,6 @@ def lock_or_create_open_conversation(*, channel: Channel, customer_id: UUID) -> 
         status=ConversationStatus.OPEN,
         defaults=defaults,
     )
-    conversation.channel = channel
     if is_new:
         record_event(ConversationEvent.NEW, conversation.id)
     return conversation

@@ -5,6 +5,7 @@ from django.db import IntegrityError, transaction
 from baton.conversations.backends import get_channel_backend
 from baton.conversations.choices import ConversationStatus
 from baton.conversations.errors import OpenConversationExistsError
+from baton.conversations.models import Conversation
 from baton.conversations.reply_window import find_window_start
 from baton.conversations.selectors import lock_conversation
 from baton.conversations.services.modes import schedule_missing_draft
@@ -17,7 +18,11 @@ from baton.conversations.services.updates import (
 
 @transaction.atomic
 def mark_conversation_read(*, conversation_id: UUID) -> None:
-    conversation = lock_conversation(conversation_id=conversation_id)
+    clear_unread_count(lock_conversation(conversation_id=conversation_id))
+
+
+def clear_unread_count(conversation: Conversation) -> None:
+    """Also tell the customer, if the channel can. The caller has locked `conversation`."""
     if conversation.unread_count:
         update_conversation(conversation, unread_count=0)
         get_channel_backend(conversation.channel.kind).mark_messages_read(conversation)
@@ -28,8 +33,8 @@ def close_conversation(*, conversation_id: UUID) -> None:
     conversation = lock_conversation(conversation_id=conversation_id)
     if conversation.status == ConversationStatus.CLOSED:
         return
-    expire_pending_draft(conversation)
-    update_conversation(conversation, status=ConversationStatus.CLOSED, **NO_DRAFT_SCHEDULE)
+    changes = expire_pending_draft(conversation) | NO_DRAFT_SCHEDULE
+    update_conversation(conversation, status=ConversationStatus.CLOSED, **changes)
 
 
 @transaction.atomic

@@ -86,12 +86,12 @@ def _apply_mode(
         reason=reason,
     )
     record_event(ModeEvent.CHANGED, mode_change.id)
-    if mode == Mode.HUMAN:
-        expire_pending_draft(conversation)
+    draft_changes = expire_pending_draft(conversation) if mode == Mode.HUMAN else {}
     update_conversation(
         conversation,
         mode=mode,
         handoff_reason=reason if isinstance(reason, HandoffReason) else None,
+        **draft_changes,
         **NO_DRAFT_SCHEDULE,
     )
     send_signal(mode_changed, mode_change=mode_change)

@@ -2,14 +2,17 @@
 
 from datetime import datetime, timedelta
 from typing import Any
+from uuid import UUID
 
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from baton.conversations.choices import ConversationStatus, DraftState, MessageStatus
 from baton.conversations.errors import ConversationClosedError
 from baton.conversations.events import ConversationEvent, DraftEvent, MessageEvent
-from baton.conversations.models import Conversation, Message
+from baton.conversations.models import AiDraft, Conversation, Message
 from baton.events.services import record_event
+from baton.organizations.compiled_queries import compile_query
 
 DRAFT_DEBOUNCE_DELAY = timedelta(seconds=2)
 DRAFT_MAX_DELAY = timedelta(seconds=10)
@@ -27,13 +30,14 @@ def require_open_status(conversation: Conversation) -> None:
         raise ConversationClosedError(f"Conversation {conversation.id} is closed.")
 
 
-def expire_pending_draft(conversation: Conversation) -> None:
+def expire_pending_draft(conversation: Conversation) -> dict[str, bool]:
+    """Return the changes that the caller must pass to `update_conversation`."""
     if not conversation.has_pending_draft:
-        return
-    draft = conversation.drafts.get(state=DraftState.PENDING)
+        return {}
+    [draft] = _find_pending_draft(conversation_id=conversation.id)
     draft.save_changes(state=DraftState.EXPIRED)
     record_event(DraftEvent.EXPIRED, draft.id)
-    update_conversation(conversation, has_pending_draft=False)
+    return {"has_pending_draft": False}
 
 
 def build_draft_schedule(conversation: Conversation) -> dict[str, datetime]:
@@ -70,3 +74,8 @@ def record_status_change(message: Message) -> None:
         and conversation.last_message_failed != has_failed
     ):
         update_conversation(conversation, last_message_failed=has_failed)
+
+
+@compile_query
+def _find_pending_draft(*, conversation_id: UUID) -> QuerySet[AiDraft]:
+    return AiDraft.objects.filter(conversation_id=conversation_id, state=DraftState.PENDING)

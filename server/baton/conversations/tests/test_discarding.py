@@ -5,7 +5,7 @@ import pytest
 from baton.attachments.models import Attachment
 from baton.attachments.services import store_file
 from baton.conversations.choices import FailureReason, MessageStatus, Mode
-from baton.conversations.services.statuses import advance_message_status
+from baton.conversations.services.statuses import advance_message_status, lock_message
 from baton.conversations.tests.helpers import post_message
 from tests.factories import ConversationFactory, MessageFactory
 
@@ -18,7 +18,7 @@ def conversation(organization):
 def create_failed_reply(client, conversation, reason=FailureReason.CHANNEL_UNAVAILABLE):
     message_id = post_message(client, conversation, "Hola").json()["id"]
     advance_message_status(
-        message_id=message_id, status=MessageStatus.FAILED, failure_reason=reason
+        lock_message(message_id=message_id), status=MessageStatus.FAILED, failure_reason=reason
     )
     return message_id
 

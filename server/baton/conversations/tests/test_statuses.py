@@ -18,7 +18,10 @@ from tests.factories import MessageFactory
 def test_status_moves_only_forward(organization, current, reported, expected):
     message = MessageFactory(outbound=True, status=current)
 
-    assert advance_message_status(message_id=message.id, status=reported).status == expected
+    advance_message_status(message, status=reported)
+
+    message.refresh_from_db()
+    assert message.status == expected
 
 
 def test_status_replaces_failure_of_unknown_outcome(organization):
@@ -26,6 +29,7 @@ def test_status_replaces_failure_of_unknown_outcome(organization):
         outbound=True, status=MessageStatus.FAILED, failure_reason=FailureReason.OUTCOME_UNKNOWN
     )
 
-    updated = advance_message_status(message_id=message.id, status=MessageStatus.SENT)
+    advance_message_status(message, status=MessageStatus.SENT)
 
-    assert (updated.status, updated.failure_reason) == (MessageStatus.SENT, None)
+    message.refresh_from_db()
+    assert (message.status, message.failure_reason) == (MessageStatus.SENT, None)

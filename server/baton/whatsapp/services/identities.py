@@ -3,12 +3,13 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
 from baton.customers.models import MAX_NAME_LENGTH, Customer
 from baton.customers.phones import convert_wa_id_to_phone
 from baton.customers.selectors import find_customer_by_phone, lock_customer
 from baton.customers.services import CustomerFields, create_customer, update_customer
+from baton.organizations.compiled_queries import compile_query
 from baton.whatsapp.models import CustomerAlias
 from baton.whatsapp.services.merging import merge_customers
 
@@ -93,13 +94,15 @@ def _is_wa_id_retired(identity: Identity, at: datetime) -> bool:
 
 def _lock_owners(identity: Identity) -> list[Customer]:
     """Return the customers whose row has one of the ids, the owner of `user_id` first."""
-    condition = Q()
-    if identity.wa_id:
-        condition |= Q(wa_id=identity.wa_id)
-    if identity.user_id:
-        condition |= Q(wa_user_id=identity.user_id)
-    owners = Customer.objects.lock_rows().filter(condition).order_by("id")
+    owners = _lock_customers(wa_id=identity.wa_id, user_id=identity.user_id)
     return sorted(owners, key=lambda customer: customer.wa_user_id != identity.user_id)
+
+
+@compile_query
+def _lock_customers(*, wa_id: str | None, user_id: str | None) -> QuerySet[Customer]:
+    return (
+        Customer.objects.lock_rows().filter(Q(wa_id=wa_id) | Q(wa_user_id=user_id)).order_by("id")
+    )
 
 
 def _find_by_alias(identity: Identity, at: datetime) -> Customer | None:

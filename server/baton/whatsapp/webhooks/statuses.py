@@ -28,9 +28,14 @@ def ingest_status(channel: Channel, payload: Any) -> None:
         update.failure_reason = error.reason if error else FailureReason.MESSAGE_REFUSED
         update.failure_detail = error.description if error else None
 
-    if attempt := parse_callback_data(item.biz_opaque_callback_data):
-        message_id, update.attempt_number = attempt
-        if Message.objects.filter(id=message_id, channel=channel).exists():
-            update.apply_to_message(lock_message(message_id=message_id))
-    else:
+    attempt = parse_callback_data(item.biz_opaque_callback_data)
+    if attempt is None:
         submit_update(channel, item.id, update)
+        return
+    message_id, update.attempt_number = attempt
+    try:
+        message = lock_message(message_id=message_id)
+    except Message.DoesNotExist:
+        return
+    if message.channel_id == channel.id:
+        update.apply_to_message(message)

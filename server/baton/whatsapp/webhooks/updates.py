@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from typing import Annotated, ClassVar, Literal
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.utils import timezone
 from pydantic import BaseModel, Field, TypeAdapter
 
@@ -15,6 +16,7 @@ from baton.conversations.services import amendments
 from baton.conversations.services.delivery import enqueue_delivery
 from baton.conversations.services.statuses import advance_message_status, lock_message
 from baton.customers.locks import lock_identifiers
+from baton.organizations.compiled_queries import compile_query
 from baton.whatsapp.models import PendingUpdate
 from baton.whatsapp.services.health import record_failure
 
@@ -42,12 +44,12 @@ class StatusUpdate(MessageUpdate):
     def apply_to_message(self, message: Message) -> None:
         if message.direction != Direction.OUTBOUND:
             return
-        updated = advance_message_status(message_id=message.id, **self.model_dump(exclude={"type"}))
-        if updated.revision == message.revision:
+        was_queued = message.status == MessageStatus.QUEUED
+        if not advance_message_status(message, **self.model_dump(exclude={"type"})):
             return
         if self.failure_reason:
             record_failure(channel_id=message.channel_id, reason=self.failure_reason)
-        if message.status == MessageStatus.QUEUED:
+        if was_queued:
             # Later messages waited for this confirmation.
             enqueue_delivery(message.conversation)
 
@@ -141,8 +143,8 @@ def build_pending_update(
 
 def list_held_updates(channel: Channel, external_id: str) -> list[MessageUpdate]:
     """The caller has locked `external_id`."""
-    rows = PendingUpdate.objects.filter(channel=channel, target_hash=hash_token(external_id))
-    return list(map(UPDATE_ADAPTER.validate_python, rows.values_list("payload", flat=True)))
+    rows = _list_pending_updates(channel_id=channel.id, target_hash=hash_token(external_id))
+    return [UPDATE_ADAPTER.validate_python(row.payload) for row in rows]
 
 
 def apply_held_updates(message: Message, external_id: str, updates: list[MessageUpdate]) -> None:
@@ -154,3 +156,8 @@ def apply_held_updates(message: Message, external_id: str, updates: list[Message
     PendingUpdate.objects.filter(
         channel_id=message.channel_id, target_hash=hash_token(external_id)
     ).delete()
+
+
+@compile_query
+def _list_pending_updates(*, channel_id: UUID, target_hash: str) -> QuerySet[PendingUpdate]:
+    return PendingUpdate.objects.filter(channel_id=channel_id, target_hash=target_hash)
