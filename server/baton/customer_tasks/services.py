@@ -5,10 +5,10 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from baton.common.identifiers import generate_id
 from baton.customer_tasks.events import TaskEvent
 from baton.customer_tasks.models import Task
 from baton.customers.selectors import require_customer
+from baton.events.creation import create_row_once
 from baton.events.services import record_event
 from baton.notifications.choices import NotificationKind
 from baton.notifications.services.notifications import notify_member
@@ -33,12 +33,7 @@ def create_task(
     _validate_references(fields)
     fields.setdefault("assignee_id", member.id)
     values = {"created_by": member, "notification_due_at": fields.get("due_at"), **fields}
-    task, is_created = Task.objects.get_or_create(
-        org_id=member.org_id, client_id=client_id or generate_id(), defaults=values
-    )
-    if is_created:
-        record_event(TaskEvent.NEW, task.id)
-    return task
+    return create_row_once(Task, TaskEvent.NEW, client_id=client_id, values=values)
 
 
 @transaction.atomic

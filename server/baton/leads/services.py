@@ -4,9 +4,9 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from baton.common.identifiers import generate_id
 from baton.customers.selectors import require_customer
 from baton.customers.services import find_or_create_customer
+from baton.events.creation import create_row_once
 from baton.events.services import record_event
 from baton.leads.errors import LeadClosedError
 from baton.leads.events import LeadEvent
@@ -38,12 +38,7 @@ def create_lead(
     """Create a lead once per `client_id`. `owner_id` defaults to `member`."""
     require_permission(member, Permission.MANAGE_LEADS)
     values = {"owner_id": member.id} | _build_column_values(fields)
-    lead, is_created = Lead.objects.get_or_create(
-        org_id=member.org_id, client_id=client_id or generate_id(), defaults=values
-    )
-    if is_created:
-        record_event(LeadEvent.NEW, lead.id)
-    return lead
+    return create_row_once(Lead, LeadEvent.NEW, client_id=client_id, values=values)
 
 
 @transaction.atomic

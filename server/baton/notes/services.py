@@ -3,9 +3,9 @@ from uuid import UUID
 from django.core.exceptions import ValidationError
 from django.db import transaction
 
-from baton.common.identifiers import generate_id
 from baton.conversations.selectors import get_conversation
 from baton.customers.selectors import get_customer
+from baton.events.creation import create_row_once
 from baton.events.services import record_event
 from baton.notes.events import NoteEvent
 from baton.notes.models import Note
@@ -29,12 +29,7 @@ def create_note(
         message = f"Conversation {conversation_id} does not belong to customer {customer_id}."
         raise ValidationError({"conversation_id": message})
     values = {"customer": customer, "conversation": conversation, "author": member, "body": body}
-    note, is_created = Note.objects.get_or_create(
-        org_id=member.org_id, client_id=client_id or generate_id(), defaults=values
-    )
-    if is_created:
-        record_event(NoteEvent.NEW, note.id)
-    return note
+    return create_row_once(Note, NoteEvent.NEW, client_id=client_id, values=values)
 
 
 @transaction.atomic

@@ -20,7 +20,7 @@ def post_lead(client, **fields):
     return client.post("/leads", {"name": "Café Nube"} | fields)
 
 
-def send_write(client, method, path, lead):
+def send_write_request(client, method, path, lead):
     return getattr(client, method)(path.format(id=lead.id), {"name": "Renamed"})
 
 
@@ -102,7 +102,9 @@ def test_edit_reaches_colleagues_with_omitted_fields_kept(supervisor_client, age
 @pytest.mark.parametrize("stage", CLOSED_STAGES)
 @pytest.mark.parametrize("method", ["patch", "delete"])
 def test_won_or_lost_lead_is_read_only(supervisor_client, stage, method):
-    response = send_write(supervisor_client, method, "/leads/{id}", LeadFactory(stage=stage))
+    response = send_write_request(
+        supervisor_client, method, "/leads/{id}", LeadFactory(stage=stage)
+    )
 
     assert (response.status_code, response.json()["code"]) == (409, "lead_closed")
 
@@ -127,7 +129,7 @@ def test_reopening_an_open_lead_changes_nothing(supervisor_client):
 
 @pytest.mark.parametrize(("method", "path"), WRITE_OPERATIONS)
 def test_agent_cannot_write_leads(agent_client, method, path):
-    assert send_write(agent_client, method, path, LeadFactory()).status_code == 403
+    assert send_write_request(agent_client, method, path, LeadFactory()).status_code == 403
 
 
 @pytest.mark.parametrize("role", ["supervisor", "admin"])
@@ -135,7 +137,7 @@ def test_agent_cannot_write_leads(agent_client, method, path):
 def test_supervisor_or_admin_writes_leads(request, organization, role, method, path):
     client = create_member_client(request.getfixturevalue(role))
 
-    assert send_write(client, method, path, LeadFactory()).status_code in {200, 201, 204}
+    assert send_write_request(client, method, path, LeadFactory()).status_code in {200, 201, 204}
 
 
 @pytest.mark.parametrize(

@@ -6,6 +6,7 @@ from baton.conversations.tests.helpers import post_message
 from baton.notes.tests.helpers import post_note
 from baton.organizations.context import open_system_context
 from baton.webchat.selectors import find_visitor
+from baton.webchat.tests.helpers import post_visitor
 from tests.clients import create_token_client
 from tests.factories import ConversationFactory
 
@@ -13,9 +14,8 @@ NOTE_BODY = "floor price 740"
 
 
 @pytest.fixture
-def visitor_token(anonymous_client, channel):
-    response = anonymous_client.post("/webchat/visitors", {"widget_key": channel.external_id})
-    return response.json()["token"]
+def visitor_token(channel):
+    return post_visitor(channel.external_id).json()["token"]
 
 
 @pytest.fixture
