@@ -80,11 +80,11 @@ def test_broadcasts_resume_after_redis_restarts(redis_server):
         async def receive_topic():
             return await anext(item["topic"] async for item in broadcasts if item["topic"] == topic)
 
-        receiving = asyncio.create_task(receive_topic())
-        while not receiving.done():
+        receive_task = asyncio.create_task(receive_topic())
+        while not receive_task.done():
             await asyncio.to_thread(publish_and_close, topic)
-            await asyncio.wait([receiving], timeout=0.1)
-        return receiving.result()
+            await asyncio.wait([receive_task], timeout=0.1)
+        return receive_task.result()
 
     def publish_and_close(topic):
         publish_broadcast(topic)
@@ -124,10 +124,10 @@ def test_first_query_succeeds_after_every_pooled_connection_is_terminated():
     connection.close()
     pool = connection.pool
     idle_connections = [pool.getconn() for _ in range(8)]
-    process_ids = [item.info.backend_pid for item in idle_connections]
+    process_ids = [idle_connection.info.backend_pid for idle_connection in idle_connections]
     with assume_login_role(), connection.cursor() as cursor:
-        for item in idle_connections:
-            pool.putconn(item)
+        for idle_connection in idle_connections:
+            pool.putconn(idle_connection)
         cursor.execute("SELECT pg_terminate_backend(unnest(%s::int[]), 10000)", [process_ids])
     connection.close()
 

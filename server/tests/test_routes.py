@@ -41,7 +41,9 @@ class Operation:
 
     @property
     def is_organization_call(self):
-        return any(item["in"] == "header" for item in self.definition.get("parameters", []))
+        return any(
+            parameter["in"] == "header" for parameter in self.definition.get("parameters", [])
+        )
 
     @property
     def is_list(self):
@@ -52,9 +54,10 @@ class Operation:
         """The schema of each required query parameter or body field, by name."""
         body = resolve_body(self.definition.get("requestBody"))
         return {name: body["properties"][name] for name in body.get("required", [])} | {
-            item["name"]: item["schema"]
-            for item in self.definition.get("parameters", [])
-            if item["in"] == "query" and (item.get("required") or item["name"] in FIELD_VALUES)
+            parameter["name"]: parameter["schema"]
+            for parameter in self.definition.get("parameters", [])
+            if parameter["in"] == "query"
+            and (parameter.get("required") or parameter["name"] in FIELD_VALUES)
         }
 
     @property

@@ -33,12 +33,12 @@ def deactivate_member(*, member: Membership, member_id: UUID, successor_id: UUID
         # The member's event comes first: it closes their sockets before any other is emitted.
         save_member(target, active=False)
         work = get_open_work(member_id=member_id)
-        _update_rows(work.conversations, ConversationEvent.UPDATED, assignee_id=successor_id)
-        _update_rows(work.tasks, TaskEvent.UPDATED, assignee_id=successor_id)
-        _update_rows(work.leads, LeadEvent.UPDATED, owner_id=successor_id)
+        _reassign_rows(work.conversations, ConversationEvent.UPDATED, assignee_id=successor_id)
+        _reassign_rows(work.tasks, TaskEvent.UPDATED, assignee_id=successor_id)
+        _reassign_rows(work.leads, LeadEvent.UPDATED, owner_id=successor_id)
 
 
-def _update_rows(rows: QuerySet[Record], event_type: StrEnum, **changes: UUID) -> None:
+def _reassign_rows(rows: QuerySet[Record], event_type: StrEnum, **changes: UUID) -> None:
     row_ids = list(rows.select_for_update(no_key=True).order_by("id").values_list("id", flat=True))
     rows.filter(id__in=row_ids).update(revision=F("revision") + 1, **changes)
     for row_id in row_ids:

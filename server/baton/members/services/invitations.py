@@ -66,8 +66,10 @@ def send_invitation(*, org_id: UUID, invitation_id: UUID) -> None:
             email = _build_email(invitation)
     email.send()
     with open_system_context(org_id):
-        claimed = Invitation.objects.filter(id=invitation_id, send_due_at=invitation.send_due_at)
-        claimed.update(send_due_at=None, sent_at=now)
+        # A resend during the SMTP call changes `send_due_at`, and stays due.
+        Invitation.objects.filter(id=invitation_id, send_due_at=invitation.send_due_at).update(
+            send_due_at=None, sent_at=now
+        )
 
 
 def _schedule_invitation(invitee: Membership, *, inviter_name: str) -> None:

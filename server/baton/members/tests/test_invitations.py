@@ -1,10 +1,7 @@
-from datetime import timedelta
 from smtplib import SMTPException
 from unittest.mock import patch
 
 import pytest
-from django.core.management import CommandError, call_command
-from django.utils import timezone
 
 from baton.common.errors import RateLimitError
 from baton.members.models import Invitation
@@ -12,31 +9,11 @@ from baton.members.services.invitations import MAX_ATTEMPT_COUNT, invite_member,
 from baton.members.tasks import send_invitation
 from baton.organizations.context import open_system_context
 from baton.organizations.errors import RoleForbiddenError
-from baton.organizations.models import Membership, Organization, Role
-from baton.organizations.overdue_work import list_overdue_work
-from baton.organizations.selectors import list_organization_ids
+from baton.organizations.models import Organization, Role
 from tests.clients import list_event_rows
 from tests.factories import UserFactory
 
 INVITEE = {"email": "nara@example.com", "display_name": "Nara", "role": Role.AGENT}
-COMMAND_OPTIONS = {
-    "name": "Sol & Luna",
-    "country": "BR",
-    "time_zone": "America/Sao_Paulo",
-    "currency": "BRL",
-    "admin_name": "Olga",
-    "admin_email": "Olga@example.com",
-}
-
-
-@pytest.fixture
-def send_overdue_invitations(time_machine):
-    def send_overdue_invitations():
-        time_machine.move_to(timezone.now() + timedelta(minutes=2))
-        for org_id, invitation_id in list_overdue_work(Invitation, due_column="send_due_at"):
-            send_invitation(org_id, invitation_id)
-
-    return send_overdue_invitations
 
 
 @pytest.fixture
@@ -112,24 +89,6 @@ def test_resend_is_throttled(admin, invitee, settings):
 def test_supervisor_cannot_invite(supervisor):
     with pytest.raises(RoleForbiddenError):
         invite_member(member=supervisor, **INVITEE)
-
-
-def test_command_creates_organization_and_invites_admin(db, send_overdue_invitations, mailoutbox):
-    call_command("create_organization", **COMMAND_OPTIONS)
-    send_overdue_invitations()
-
-    [org_id] = list_organization_ids()
-    with open_system_context(org_id):
-        assert Membership.objects.get().role == Role.ADMIN
-    assert mailoutbox[0].to == ["olga@example.com"]
-
-
-@pytest.mark.parametrize("option", ["country", "time_zone", "currency", "admin_email"])
-def test_command_names_invalid_option(db, option):
-    with pytest.raises(CommandError, match=f"--{option.replace('_', '-')}: "):
-        call_command("create_organization", **COMMAND_OPTIONS | {option: "unknown"})
-
-    assert list_organization_ids() == []
 
 
 def test_new_user_is_invited_in_organization_language(admin, send_overdue_invitations, mailoutbox):

@@ -15,7 +15,7 @@ from baton.offboarding.services import deactivate_member
 from baton.organizations.context import open_system_context, open_user_context
 from baton.organizations.errors import RoleForbiddenError
 from baton.organizations.models import Membership, Role
-from tests.clients import list_event_rows
+from tests.clients import create_member_client, list_event_rows
 from tests.concurrency import run_concurrently, wait_until
 from tests.factories import ConversationFactory, MembershipFactory
 from tests.sockets import SocketClient, serve_sockets
@@ -31,20 +31,23 @@ def run_demotion(actor, target, successor):
         update_member(member=actor, member_id=target.id, display_name="Demoted", role=Role.AGENT)
 
 
-def test_open_work_goes_to_successor(admin, agent, colleague, supervisor_client):
-    ConversationFactory(assignee=agent)
-    TaskFactory(assignee=agent)
-    LeadFactory(owner=agent)
+@pytest.mark.parametrize(
+    ("row_factory", "member_field", "event_type"),
+    [
+        (ConversationFactory, "assignee", "conversation:updated"),
+        (TaskFactory, "assignee", "task:updated"),
+        (LeadFactory, "owner", "lead:updated"),
+    ],
+)
+def test_open_work_goes_to_successor(
+    admin, agent, colleague, row_factory, member_field, event_type
+):
+    row_factory(**{member_field: agent})
 
     run_deactivation(admin, agent, colleague)
 
-    for resource, field in [
-        ("conversation", "assignee_id"),
-        ("task", "assignee_id"),
-        ("lead", "owner_id"),
-    ]:
-        [row] = list_event_rows(supervisor_client, f"{resource}:updated")
-        assert (row[field], row["revision"]) == (str(colleague.id), 2)
+    [row] = list_event_rows(create_member_client(admin), event_type)
+    assert (row[f"{member_field}_id"], row["revision"]) == (str(colleague.id), 2)
 
 
 def test_reopened_conversation_is_unassigned(admin, agent, supervisor_client):
