@@ -1,4 +1,4 @@
-"""Plays everything outside Baton, with its data in memory. Each outside party is one blueprint."""
+"""Simulates everything outside Baton, with its data in memory. Each service is one blueprint."""
 
 from flask import Flask, render_template
 

@@ -31,7 +31,7 @@ class ScriptedResponse:
 
 script: list[ScriptedResponse] = []
 received_requests: deque[dict[str, Any]] = deque(maxlen=1000)
-released = Event()
+release_event = Event()
 
 
 @blueprint.post("/script")
@@ -39,14 +39,14 @@ def append_response() -> Response:
     """Add a ScriptedResponse, which answers one request."""
     scripted = ScriptedResponse(**request.get_json())
     if scripted.is_held:
-        released.clear()
+        release_event.clear()
     script.append(scripted)
     return Response(status=HTTPStatus.NO_CONTENT)
 
 
 @blueprint.post("/release")
 def release_responses() -> Response:
-    released.set()
+    release_event.set()
     return Response(status=HTTPStatus.NO_CONTENT)
 
 
@@ -62,7 +62,7 @@ def complete_chat() -> tuple[Response, int]:
     received_requests.appendleft(body | {"authorization": request.headers.get("Authorization")})
     scripted = _dequeue_response(body["messages"])
     if scripted.is_held:
-        released.wait(HOLD_TIMEOUT_SECONDS)
+        release_event.wait(HOLD_TIMEOUT_SECONDS)
     if scripted.status != HTTPStatus.OK:
         error = {"message": "Scripted failure", "type": "api_error", "code": scripted.status}
         return jsonify(error=error), scripted.status

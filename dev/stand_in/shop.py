@@ -1,4 +1,4 @@
-"""Plays a business's website, which embeds the widget from another origin."""
+"""Simulates a business's website, which embeds the widget from another origin."""
 
 import os
 

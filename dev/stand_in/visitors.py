@@ -1,4 +1,4 @@
-"""Plays web visitors. A visitor is identified by a widget key and a name."""
+"""Simulates web visitors. A visitor is identified by a widget key and a name."""
 
 from uuid import uuid4
 

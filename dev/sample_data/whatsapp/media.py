@@ -36,12 +36,12 @@ def _draw_plant() -> Image.Image:
     return image
 
 
-def _encode_picture(image_format: str) -> bytes:
+def _encode_photo(image_format: str) -> bytes:
     plant = _draw_plant()
-    picture = Image.new("RGB", (2134, 1600), "#ece4d6")
-    ImageDraw.Draw(picture).rectangle((0, 1380, *picture.size), fill="#c9b291")
-    picture.paste(plant, (267, 0), plant)
-    return _encode_image(picture.resize((1200, 900)), image_format)
+    photo = Image.new("RGB", (2134, 1600), "#ece4d6")
+    ImageDraw.Draw(photo).rectangle((0, 1380, *photo.size), fill="#c9b291")
+    photo.paste(plant, (267, 0), plant)
+    return _encode_image(photo.resize((1200, 900)), image_format)
 
 
 def _encode_sticker() -> bytes:
@@ -54,14 +54,14 @@ def _encode_image(image: Image.Image, image_format: str) -> bytes:
     return output.getvalue()
 
 
-def _encode_tune(filename: str, codec: str) -> bytes:
+def _encode_audio(filename: str, codec: str) -> bytes:
     source = "aevalsrc='0.2*sin(2*PI*(220+55*mod(floor(2*t),5))*t)*(1-mod(2*t,1))':d=18:s=16000"
     return _run_ffmpeg(filename, "-f", "lavfi", "-i", source, "-c:a", codec)
 
 
 def _encode_video() -> bytes:
     zoom = "zoompan=z=zoom+0.003:x=iw/2-iw/zoom/2:y=ih/2-ih/zoom/2:d=100:s=480x360,format=yuv420p"
-    return _run_ffmpeg("video.mp4", "-i", "-", "-vf", zoom, stdin=_encode_picture("JPEG"))
+    return _run_ffmpeg("video.mp4", "-i", "-", "-vf", zoom, stdin=_encode_photo("JPEG"))
 
 
 def _run_ffmpeg(filename: str, *options: str, stdin: bytes = b"") -> bytes:
@@ -72,10 +72,12 @@ def _run_ffmpeg(filename: str, *options: str, stdin: bytes = b"") -> bytes:
 
 
 FILE_BY_MEDIA_ID = {
-    "sample-image": SampleFile("image/jpeg", partial(_encode_picture, "JPEG")),
-    "sample-document": SampleFile("application/pdf", partial(_encode_picture, "PDF")),
+    "sample-image": SampleFile("image/jpeg", partial(_encode_photo, "JPEG")),
+    "sample-document": SampleFile("application/pdf", partial(_encode_photo, "PDF")),
     "sample-sticker": SampleFile("image/webp", _encode_sticker),
-    "sample-voice": SampleFile("audio/ogg; codecs=opus", partial(_encode_tune, "a.ogg", "libopus")),
-    "sample-audio": SampleFile("audio/aac", partial(_encode_tune, "a.aac", "aac")),
+    "sample-voice": SampleFile(
+        "audio/ogg; codecs=opus", partial(_encode_audio, "a.ogg", "libopus")
+    ),
+    "sample-audio": SampleFile("audio/aac", partial(_encode_audio, "a.aac", "aac")),
     "sample-video": SampleFile("video/mp4", _encode_video),
 }

@@ -1,4 +1,4 @@
-"""Plays WhatsApp customers, and lets a developer or a test inspect and script the Graph API."""
+"""Simulates WhatsApp customers, and lets a developer or a test inspect and script the Graph API."""
 
 import time
 from collections import deque
@@ -11,6 +11,7 @@ from pydantic import BaseModel, Field, ValidationError
 from dev.sample_data.whatsapp.accounts import PHONE_NUMBER_IDS, Account
 from dev.sample_data.whatsapp.items import MESSAGE_BUILDERS, UPDATE_BUILDERS, build_item
 from dev.stand_in.baton_client import forward_response
+from dev.stand_in.whatsapp.refusals import format_validation_error
 from dev.stand_in.whatsapp.state import ChatLine, state_by_number
 from dev.stand_in.whatsapp.webhooks import post_status, post_webhook
 
@@ -50,8 +51,7 @@ def get_template_variables() -> dict[str, object]:
 
 @blueprint.errorhandler(ValidationError)
 def render_validation_error(error: ValidationError) -> Response:
-    detail = error.errors()[0]
-    return _refuse_input(f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}")
+    return _refuse_input(format_validation_error(error))
 
 
 @blueprint.post("/messages")

@@ -1,4 +1,4 @@
-"""Plays the part of the Graph API that Baton calls."""
+"""Simulates the part of the Graph API that Baton calls."""
 
 import secrets
 import time
@@ -17,9 +17,10 @@ from dev.sample_data.whatsapp.templates import TEMPLATES
 from dev.stand_in.whatsapp.refusals import (
     apply_scripted_failure,
     authenticate_request,
+    format_validation_error,
     refuse_request,
 )
-from dev.stand_in.whatsapp.send_requests import ReadRequest, SendRequest, render_message
+from dev.stand_in.whatsapp.request_bodies import MessageRequest, ReadRequest, render_message
 from dev.stand_in.whatsapp.state import ChatLine, NumberState, state_by_number
 from dev.stand_in.whatsapp.webhooks import post_status
 
@@ -95,7 +96,7 @@ def post_message(phone_number_id: str) -> Response:
     if "status" in request.get_json():
         return _mark_read(state, _parse_body(ReadRequest))
 
-    message = _parse_body(SendRequest)
+    message = _parse_body(MessageRequest)
     if message.customer == account.wa_id:
         refuse_request(131021)
     text = render_message(message, state.uploaded_media_ids)
@@ -119,8 +120,7 @@ def _parse_body(model: type[ModelT]) -> ModelT:
     try:
         return model.model_validate_json(request.data)
     except ValidationError as error:
-        detail = error.errors()[0]
-        refuse_request(100, f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}")
+        refuse_request(100, format_validation_error(error))
 
 
 def _mark_read(state: NumberState, receipt: ReadRequest) -> Response:
@@ -139,7 +139,7 @@ def _mark_read(state: NumberState, receipt: ReadRequest) -> Response:
 
 
 def _choose_statuses(
-    state: NumberState, message: SendRequest, failure: str | None
+    state: NumberState, message: MessageRequest, failure: str | None
 ) -> list[tuple[str, int | None]]:
     """The window of a customer whose webhooks another program sent is unknown, so it is open."""
     if failure == "undeliverable":

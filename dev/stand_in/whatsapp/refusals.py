@@ -3,6 +3,7 @@ from http import HTTPStatus
 from typing import Any, NoReturn
 
 from flask import abort, make_response, request
+from pydantic import ValidationError
 
 from dev.sample_data.whatsapp.accounts import ACCESS_TOKEN_PREFIX, Account
 from dev.stand_in.whatsapp.state import state_by_number
@@ -31,6 +32,11 @@ def build_error(code: int, details: str = "") -> dict[str, Any]:
         "type": "OAuthException",
         "error_data": {"details": details or title},
     }
+
+
+def format_validation_error(error: ValidationError) -> str:
+    detail = error.errors()[0]
+    return f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}"
 
 
 def refuse_request(code: int, details: str = "") -> NoReturn:

@@ -18,7 +18,7 @@ class ChatLine:
 class NumberState:
     accepted_bodies: list[dict[str, Any]] = field(default_factory=list)
     uploaded_media_ids: set[str] = field(default_factory=set)
-    # By wa_id or user id, for the customers that the stand-in has played since it started.
+    # By wa_id or user id, for the customers that the stand-in has simulated since it started.
     lines_by_customer: dict[str, list[ChatLine]] = field(default_factory=lambda: defaultdict(list))
     last_timestamp_by_customer: dict[str, float] = field(default_factory=dict)
     # What the next calls answer, by the kind of call: "messages" or "media".
