@@ -13,18 +13,16 @@ from baton.spreadsheets.tests.helpers import import_text, read_bytes
 from tests.fuzzing import BOUNDARY_TEXTS, configure_fuzzing, roll_back_example
 
 FIELD_NAMES = ["name", "phone", "value"]
-WORDS = [
-    *("João", "Conceição", "Peña", "Müller", "¿Qué?", "O'Brien", '"Bo"', "12,50", "a;b"),
-    *("Łukasz", "Наталья", "王芳", "محمد", "🌻", "Nguyễn"),
-]
+WESTERN_WORDS = ["João", "Conceição", "Peña", "Müller", "¿Qué?", "O'Brien", '"Bo"', "12,50", "a;b"]
+OTHER_WORDS = ["Łukasz", "Наталья", "王芳", "محمد", "🌻", "Nguyễn"]
 VALID_CELLS = ["Ana", "55 5550 0123", "ana@example.com", "1.250,50", "won", "web", "Ana Morales"]
 
 
 @strategies.composite
 def generate_saved_table(draw):
     """Return rows, and a file that a spreadsheet could have saved them as."""
-    encoding = draw(strategies.sampled_from(["utf-8", "utf-8-sig", "utf-16"]))
-    words = strategies.sampled_from(WORDS)
+    encoding = draw(strategies.sampled_from(["utf-8", "utf-8-sig", "utf-16", "cp1252"]))
+    words = strategies.sampled_from(WESTERN_WORDS + ([] if encoding == "cp1252" else OTHER_WORDS))
     cells = strategies.builds(
         str.join, strategies.sampled_from(" \n"), strategies.lists(words, min_size=1, max_size=3)
     )

@@ -76,10 +76,20 @@ def test_oversized_file_is_refused(size_bytes):
     assert get_refusal(bytes(size_bytes)).code == "too_large"
 
 
-@pytest.mark.parametrize("encoding", ["mac_roman", "cp1252", "cp1250"])
-@pytest.mark.parametrize("name", ["José", "María", "Ángel"])
-def test_accented_file_in_code_page_is_refused(name, encoding):
-    assert get_refusal(f"name\n{name}".encode(encoding)).code == "not_unicode"
+@pytest.mark.parametrize("name", ["José", "Peña", "López", "João", "Fernández", "María"])
+def test_mac_roman_file_that_reads_as_windows_1252_is_refused(name):
+    assert get_refusal(f"name\r{name}".encode("mac_roman")).code == "unknown_encoding"
+
+
+def test_cyrillic_code_page_is_refused():
+    assert get_refusal("name\nНаталья Соловьева".encode("cp1251")).code == "unknown_encoding"
+
+
+@pytest.mark.parametrize(
+    "name", ["María Peña", "O’Brien", "We’ll see, don’t", "“Café” – Mon–Fri, 5 €"]
+)
+def test_windows_1252_file_is_read(name):
+    assert read_bytes(f"name;phone\r\n{name};".encode("cp1252")).rows[0].cells == {"name": name}
 
 
 @pytest.mark.parametrize("name", ["بيسان طسم", "🌻✨🌻✨ Nara", "A\x02\x03\x04\x05a" * 20])
