@@ -102,6 +102,16 @@ it('labels only automatic replies as AI', async () => {
   expect((await screen.findByText('AI')).closest('article')?.textContent).toContain('Unreviewed');
 });
 
+it('adds a reply to the existing live region, so that it is announced', async () => {
+  renderChat();
+  await screen.findByText('Hi! How can we help?');
+  const liveRegion = screen.getByRole('log');
+
+  emitSocketMessage(server.addMessage('Hello'));
+
+  expect(liveRegion.textContent).toContain('Shop: Hello');
+});
+
 it('shows markup as text', async () => {
   server.addMessage('<b>Hello</b>');
 

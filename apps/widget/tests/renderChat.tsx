@@ -58,6 +58,10 @@ export function emitSocketMessage(row: VisitorMessage) {
   act(() => socket.onAny.mock.lastCall?.[0]('message:new', { row }));
 }
 
+export function clickButton(name: string) {
+  fireEvent.click(screen.getByRole('button', { name }));
+}
+
 export function fillField(label: string, value: string) {
   fireEvent.input(screen.getByLabelText(label), { target: { value } });
 }

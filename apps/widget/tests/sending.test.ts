@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/preact';
 import { expect, it, vi } from 'vitest';
 
 import {
+  clickButton,
   emitSocketMessage,
   fillField,
   listShownBodies,
@@ -20,6 +21,13 @@ function listStoredBodies() {
 function failMessage(body: string, response: ResponseInit) {
   server.interceptRequest = (_route, data) =>
     data.body === body ? new Response('', response) : undefined;
+}
+
+async function renderRefusedMessage(body: string) {
+  failMessage(body, { status: 400 });
+  renderChat();
+  sendMessage(body);
+  await screen.findByText('Not sent');
 }
 
 it('makes no request before a new visitor writes', async () => {
@@ -81,17 +89,44 @@ it('waits for Retry-After when it is throttled', async () => {
   expect(listStoredBodies()).toEqual(['Hola']);
 });
 
-it('sends later messages after a refusal, and the refused one on Retry', async () => {
-  failMessage('One', { status: 400 });
-  renderChat();
-  sendMessage('One');
+it('sends later messages after a refusal', async () => {
+  await renderRefusedMessage('One');
+
   sendMessage('Two');
+
   await expect.poll(listStoredBodies).toEqual(['Two']);
+});
 
+it('announces a refusal', async () => {
+  await renderRefusedMessage('One');
+
+  expect(screen.getByRole('alert').textContent).toBe('Not sent');
+});
+
+it('sends a refused message on Retry', async () => {
+  await renderRefusedMessage('One');
   setNetworkAvailable(true);
-  fireEvent.click(await screen.findByRole('button', { name: 'Retry' }));
 
-  await expect.poll(listStoredBodies).toEqual(['Two', 'One']);
+  clickButton('Retry');
+
+  await expect.poll(listStoredBodies).toEqual(['One']);
+});
+
+it('removes a refused message from the chat and from storage on Delete', async () => {
+  await renderRefusedMessage('One');
+
+  clickButton('Delete');
+
+  expect(listShownBodies()).toEqual([]);
+  expect(page.storage).toEqual({ token: server.token });
+});
+
+it.each(['Retry', 'Delete'])('moves focus to the transcript after %s', async buttonName => {
+  await renderRefusedMessage('One');
+
+  clickButton(buttonName);
+
+  expect(document.activeElement).toBe(screen.getByRole('region', { name: 'Messages' }));
 });
 
 it('shows one bubble when the socket delivers a message whose response was lost', async () => {
@@ -111,7 +146,7 @@ it('keeps a message of 4,097 characters in the composer and says why', () => {
 
   sendMessage('x'.repeat(4097));
 
-  expect(screen.getByRole('alert').textContent).toContain('4097 of 4096');
+  expect(screen.getByRole('alert').textContent).toContain('4,097 of 4,096');
 });
 
 it('sends 4,096 emoji', async () => {
@@ -151,17 +186,4 @@ it('sends a message as a new visitor when the token expires', async () => {
   await vi.advanceTimersByTimeAsync(1000);
 
   await expect.poll(listStoredBodies).toEqual(['Hola']);
-});
-
-it('saves only the profile fields that changed', async () => {
-  page.storage.profile = { name: 'Nara', email: '', phone: '' };
-  renderChat();
-
-  fireEvent.click(screen.getByRole('button', { name: 'Your details' }));
-  fillField('E-mail', 'nara@example.com');
-  fireEvent.submit(screen.getByLabelText<HTMLInputElement>('E-mail').form!);
-
-  await expect
-    .poll(() => server.listRequestData('PATCH profile'))
-    .toEqual([{ email: 'nara@example.com' }]);
 });

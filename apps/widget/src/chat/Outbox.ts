@@ -22,7 +22,7 @@ export class Outbox {
     const restored = Object.keys(storage)
       .filter(key => key.startsWith(KEY_PREFIX))
       .map(key => storage[key] as OutboxEntry)
-      .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+      .sort((first, second) => first.createdAt.localeCompare(second.createdAt));
     this.store.updateState({ outbox: [...restored, ...this.store.state.outbox] });
     this.flushEntries();
   }
@@ -39,6 +39,12 @@ export class Outbox {
   retryEntry(clientId: string): void {
     this.setRefused(clientId, false);
     this.flushEntries();
+  }
+
+  removeEntry(clientId: string): void {
+    storeEntry(KEY_PREFIX + clientId, null);
+    const outbox = this.store.state.outbox.filter(entry => entry.clientId !== clientId);
+    this.store.updateState({ outbox });
   }
 
   flushEntries(): void {
@@ -67,9 +73,7 @@ export class Outbox {
   private async sendEntry({ clientId, body }: OutboxEntry): Promise<void> {
     const data = { client_id: clientId, body };
     this.store.mergeMessages([await this.session.callApi(token => postMessage(token, data))]);
-    storeEntry(KEY_PREFIX + clientId, null);
-    const outbox = this.store.state.outbox.filter(entry => entry.clientId !== clientId);
-    this.store.updateState({ outbox });
+    this.removeEntry(clientId);
   }
 
   private setRefused(clientId: string, isRefused: boolean): void {

@@ -62,14 +62,17 @@ export class ChatStore {
 
   /** Of two copies of a message, the one with the higher revision is kept. */
   mergeMessages(rows: VisitorMessage[]): void {
-    const byId = new Map(this.state.messages.map(message => [message.id, message]));
+    const messageById = new Map(this.state.messages.map(message => [message.id, message]));
     for (const row of rows) {
-      if (row.revision > (byId.get(row.id)?.revision ?? 0)) {
-        byId.set(row.id, row);
+      if (row.revision > (messageById.get(row.id)?.revision ?? 0)) {
+        messageById.set(row.id, row);
       }
     }
     // Ids sort by the time of arrival at the server.
-    this.updateState({ messages: [...byId.values()].sort((a, b) => (a.id < b.id ? -1 : 1)) });
+    const messages = [...messageById.values()].sort((first, second) =>
+      first.id < second.id ? -1 : 1
+    );
+    this.updateState({ messages });
   }
 
   /** Returns a function that removes `listener`. */

@@ -16,8 +16,9 @@ export const chat = {
   loadEarlier: 'Show earlier messages',
   loadFailed: 'Your messages could not be loaded.',
   offline: 'No connection. Your messages will be sent when it is back.',
-  throttled: 'That was a lot at once. The rest will be sent after a pause.',
+  throttled: 'Too many messages at once. The rest will be sent after a pause.',
   retry: 'Retry',
+  delete: 'Delete',
   you: 'You',
   ai: 'AI',
   automaticReply: 'Automatic reply',
@@ -30,7 +31,7 @@ export const chat = {
   message: 'Message',
   placeholder: 'Write a message…',
   send: 'Send',
-  formatTooLong: (length: number, limit: number): string =>
+  formatTooLong: (length: string, limit: string): string =>
     `This message is too long: ${length} of ${limit} characters.`,
   profileTitle: 'Your details',
   profilePrompt: 'Add your name and contact',

@@ -74,6 +74,11 @@ export function mountWidget(widget: Widget, chatUrl: URL): void {
     reloadTimer = window.setTimeout(loadFrame, RELOAD_DELAY_MS);
   };
   view.dialog.oncancel = closeChat;
+  view.launcher.onkeydown = event => {
+    if (event.key === 'Escape') {
+      closeChat();
+    }
+  };
   view.launcher.onclick = () => {
     updateState({ isOpen: !state.isOpen });
     loadFrame();

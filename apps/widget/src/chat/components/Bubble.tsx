@@ -2,7 +2,7 @@ import type { JSX } from 'preact';
 
 import { ALERT_ICON, CLOCK_ICON, DELIVERED_ICON, READ_ICON, SPARKLE_ICON } from '../../iconPaths';
 import type { ChatController } from '../ChatController';
-import { formatTime } from '../dates';
+import { formatTime } from '../formats';
 import { text } from '../text';
 import type { SendStatus, TranscriptItem } from '../transcriptItems';
 import { Icon } from './Icon';
@@ -20,9 +20,11 @@ interface BubbleProps {
   item: TranscriptItem;
   teamName: string;
   controller: ChatController;
+  /** Called after Delete or Retry, each of which removes the focused button. */
+  onAction: () => void;
 }
 
-export function Bubble({ item, teamName, controller }: BubbleProps): JSX.Element {
+export function Bubble({ item, teamName, controller, onAction }: BubbleProps): JSX.Element {
   const { sendStatus, isAutomatic, attachment } = item;
   return (
     <article class={`bubble ${getVariantClass(item)}`}>
@@ -40,14 +42,19 @@ export function Bubble({ item, teamName, controller }: BubbleProps): JSX.Element
         {sendStatus && (
           <>
             <Icon path={STATUS_ICONS[sendStatus]} />
-            <span>{text[sendStatus]}</span>
+            <span role={sendStatus === 'failed' ? 'alert' : undefined}>{text[sendStatus]}</span>
           </>
         )}
       </p>
       {sendStatus === 'failed' && (
-        <button class="chip" onClick={() => controller.outbox.retryEntry(item.key)}>
-          {text.retry}
-        </button>
+        <div class="bubble-actions" onClick={onAction}>
+          <button class="chip" onClick={() => controller.outbox.removeEntry(item.key)}>
+            {text.delete}
+          </button>
+          <button class="chip" onClick={() => controller.outbox.retryEntry(item.key)}>
+            {text.retry}
+          </button>
+        </div>
       )}
     </article>
   );

@@ -2,6 +2,7 @@ import type { JSX } from 'preact';
 import { useEffect, useRef } from 'preact/hooks';
 
 import { SEND_ICON } from '../../iconPaths';
+import { formatNumber } from '../formats';
 import { text } from '../text';
 import { Icon } from './Icon';
 
@@ -47,7 +48,7 @@ export function Composer({ value, shouldFocus, onChange, onSend }: ComposerProps
     <form class="composer" onSubmit={submitMessage}>
       {isTooLong && (
         <p class="error" role="alert">
-          {text.formatTooLong(bodyLength, MAX_BODY_LENGTH)}
+          {text.formatTooLong(formatNumber(bodyLength), formatNumber(MAX_BODY_LENGTH))}
         </p>
       )}
       <div class="composer-field" data-value={value}>

@@ -17,7 +17,7 @@ export function Header({ title, onEditProfile, onClose }: HeaderProps): JSX.Elem
         <Icon path={CHAT_ICON} />
       </span>
       <div class="heading">
-        <h1 title={title}>{title}</h1>
+        <h1>{title}</h1>
         <p>{text.subtitle}</p>
       </div>
       <button class="icon-button" aria-label={text.profileTitle} onClick={onEditProfile}>

@@ -24,6 +24,9 @@ export function ProfileSheet({ profile, onSave, onClose }: ProfileSheetProps): J
   const [invalidFields, setInvalidFields] = useState<string[]>([]);
 
   useLayoutEffect(() => dialogRef.current?.showModal(), []);
+  useLayoutEffect(() => {
+    dialogRef.current?.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
+  }, [invalidFields]);
 
   function submitProfile(event: Event): void {
     event.preventDefault();

@@ -3,7 +3,7 @@ import { useLayoutEffect, useMemo, useRef } from 'preact/hooks';
 
 import { PERSON_ICON } from '../../iconPaths';
 import type { ChatController } from '../ChatController';
-import { formatDay, getDayStart } from '../dates';
+import { formatDay, getDayStart } from '../formats';
 import type { ChatState } from '../store';
 import { text } from '../text';
 import { listTranscriptItems, type TranscriptItem } from '../transcriptItems';
@@ -37,7 +37,12 @@ export function Transcript({ controller, state, onEditProfile }: TranscriptProps
       listTranscriptItems(messages, outbox).map((item, index, items) => (
         <Fragment key={item.key}>
           {startsNewDay(item, items[index - 1]) && <h2 class="day">{formatDay(item.createdAt)}</h2>}
-          <Bubble item={item} teamName={widget.organization_name} controller={controller} />
+          <Bubble
+            item={item}
+            teamName={widget.organization_name}
+            controller={controller}
+            onAction={() => scrollerRef.current?.focus()}
+          />
         </Fragment>
       )),
     [controller, messages, outbox, widget.organization_name]

@@ -11,7 +11,7 @@ button {
   gap: var(--spacing-sm);
   justify-content: center;
   min-height: var(--touch-size);
-  padding: 0 var(--spacing-lg);
+  padding: var(--spacing-sm) var(--spacing-lg);
   transition: scale var(--duration-fast);
 }
 button:hover {
@@ -39,7 +39,7 @@ button:disabled {
   width: var(--touch-size);
 }
 .chip {
-  --icon-size: 16px;
+  --icon-size: 1rem;
   align-self: start;
   border-radius: var(--radius-pill);
   font-size: var(--font-size-detail);
@@ -56,7 +56,7 @@ textarea,
   color: inherit;
   /* iOS zooms the page when a field with text under 16 px gets focus. */
   font:
-    var(--font-size-row-title) / 22px system-ui,
+    var(--font-size-row-title) / 1.375 system-ui,
     sans-serif;
   padding: 11px var(--spacing-lg);
   width: 100%;
@@ -70,6 +70,8 @@ textarea,
 }
 ::placeholder {
   color: var(--color-text-subtle);
+  overflow: hidden;
+  text-overflow: ellipsis;
   white-space: nowrap;
 }
 .error {
@@ -100,7 +102,7 @@ textarea,
 .composer-field::after {
   border-radius: 22px;
   grid-area: 1 / 1;
-  max-height: 132px;
+  max-height: min(8.25rem, 30vh);
   overflow-wrap: anywhere;
   resize: none;
   white-space: pre-wrap;
@@ -137,9 +139,12 @@ label {
   font-weight: 700;
 }
 .actions {
-  display: grid;
+  display: flex;
+  flex-wrap: wrap;
   gap: var(--spacing-sm);
-  grid-template-columns: 1fr 1fr;
+}
+.actions button {
+  flex: 1;
 }
 @keyframes slide-in {
   from {

@@ -74,13 +74,14 @@ header {
   margin-left: var(--spacing-md);
   min-width: 0;
 }
-.heading > * {
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
 h1 {
+  -webkit-box-orient: vertical;
+  display: -webkit-box;
   font-size: var(--font-size-row-title);
+  -webkit-line-clamp: 3;
+  line-height: 1.25;
+  overflow: hidden;
+  overflow-wrap: anywhere;
 }
 .heading p,
 .hint {
@@ -92,8 +93,14 @@ h1 {
   color: var(--color-warning);
   font-size: var(--font-size-detail);
   padding: var(--spacing-sm) var(--spacing-lg);
+  text-wrap: balance;
 }
-@media (max-width: 340px) {
+@media (max-width: 16em) {
+  .heading p {
+    display: none;
+  }
+}
+@media (max-width: 21em) {
   .avatar {
     display: none;
   }

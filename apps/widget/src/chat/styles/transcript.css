@@ -29,7 +29,7 @@
   text-transform: uppercase;
 }
 .bubble {
-  --icon-size: 14px;
+  --icon-size: 0.875rem;
   align-self: start;
   background: var(--color-surface-raised);
   border-radius: var(--radius-bubble);
@@ -66,6 +66,7 @@
 .details {
   align-items: center;
   display: flex;
+  flex-wrap: wrap;
   font-size: var(--font-size-badge);
   gap: var(--spacing-xs);
 }
@@ -80,6 +81,13 @@
 }
 .failed .details {
   color: var(--color-danger);
+  margin-bottom: var(--spacing-xs);
+}
+.bubble-actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--spacing-sm);
+  justify-content: end;
   margin-bottom: var(--spacing-xs);
 }
 .photo {
@@ -101,13 +109,22 @@
   width: 100%;
 }
 .load-error {
+  --icon-size: 1.75rem;
   color: var(--color-text-muted);
   display: grid;
   gap: var(--spacing-md);
   justify-items: center;
   margin: auto;
-  padding: var(--spacing-sm);
+  padding: var(--spacing-md);
   text-align: center;
+  text-wrap: balance;
+}
+.bubble .load-error {
+  background: var(--color-background);
+  border-radius: var(--radius-control);
+  font-size: var(--font-size-detail);
+  gap: var(--spacing-sm);
+  margin: calc(-1 * var(--spacing-xs)) calc(-1 * var(--spacing-sm)) var(--spacing-xs);
 }
 .skeleton span {
   animation: pulse 1s infinite alternate;

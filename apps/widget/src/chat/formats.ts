@@ -8,12 +8,16 @@ const timeFormat = new Intl.DateTimeFormat(locale, { timeStyle: 'short' });
 const dateFormat = new Intl.DateTimeFormat(locale, { dateStyle: 'long' });
 const relativeFormat = new Intl.RelativeTimeFormat(locale, { numeric: 'auto' });
 
+export function formatNumber(value: number): string {
+  return value.toLocaleString(locale);
+}
+
 export function formatTime(timestamp: string): string {
   return timeFormat.format(new Date(timestamp));
 }
 
-export function formatDay(timestamp: string, now = Date.now()): string {
-  const dayOffset = Math.round((getDayStart(timestamp) - getDayStart(now)) / DAY_MS);
+export function formatDay(timestamp: string): string {
+  const dayOffset = Math.round((getDayStart(timestamp) - getDayStart(Date.now())) / DAY_MS);
   return dayOffset === 0 || dayOffset === -1
     ? relativeFormat.format(dayOffset, 'day')
     : dateFormat.format(new Date(timestamp));
