@@ -117,7 +117,7 @@ assistant_patterns = [
 ]
 
 data_patterns = [
-    path("import-export", spreadsheets.OverviewView.as_view(), name="import-export"),
+    path("import-export", spreadsheets.ImportExportView.as_view(), name="import-export"),
     path("export/leads", spreadsheets.LeadExportView.as_view(), name="lead-export"),
     path("import/<slug:importer_name>", spreadsheets.UploadView.as_view(), name="import"),
     path(

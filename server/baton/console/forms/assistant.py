@@ -15,7 +15,7 @@ class AssistantSettingsForm(ConsoleForm):
     )
     fallback_reply = MultilineField(
         max_length=MAX_BODY_LENGTH,
-        rows=2,
+        rows=3,
         help_text=(
             "For when there is no confident answer. Automation sends it, then hands off. "
             "Until you reword it, it is sent in your organization’s language."

@@ -4,7 +4,7 @@ from django import forms
 
 from baton.console.forms.base import ConsoleForm, DescribedChoiceField, LinesField, MultilineField
 from baton.conversations.choices import Mode
-from baton.webchat.models import WidgetSettings
+from baton.webchat.models import MAX_GREETING_LENGTH
 
 MODE_DESCRIPTIONS = {
     Mode.TRAINING: "The assistant drafts each reply, and a person reviews it.",
@@ -31,13 +31,14 @@ class WebchatForm(ChannelForm):
         required=False,
         rows=2,
         placeholder="shop.example.com",
-        help_text="The chat opens only on these, one per line. *.example.com allows subdomains.",
+        help_text="One per line. The chat opens only on these. *.example.com allows subdomains.",
     )
     greeting = MultilineField(
         required=False,
         rows=3,
-        max_length=WidgetSettings._meta.get_field("greeting").max_length,
-        help_text="The first thing that visitors read.",
+        max_length=MAX_GREETING_LENGTH,
+        placeholder="Hi! How can we help?",
+        help_text="Leave it empty to greet visitors in their own language.",
     )
     color = forms.CharField(
         label="Colour",

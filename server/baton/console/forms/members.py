@@ -5,7 +5,6 @@ from uuid import UUID
 from django import forms
 
 from baton.console.forms.base import ConsoleForm, DescribedChoiceField
-from baton.organizations.forms import OrganizationFieldsForm
 from baton.organizations.models import Membership, Role
 
 ROLE_DESCRIPTIONS = {
@@ -40,28 +39,3 @@ class DeactivationForm(ConsoleForm):
                 (member.id, f"{member.display_name} ({member.user.email})") for member in successors
             ],
         )
-
-
-class OrganizationForm(ConsoleForm, OrganizationFieldsForm):
-    pass
-
-
-class NewPasswordForm(ConsoleForm):
-    password = forms.CharField(
-        label="New password",
-        max_length=1024,
-        strip=False,
-        help_text="At least 10 characters.",
-        widget=forms.PasswordInput({"autocomplete": "new-password"}),
-    )
-    confirmation = forms.CharField(
-        label="Repeat the password",
-        strip=False,
-        widget=forms.PasswordInput({"autocomplete": "new-password"}),
-    )
-
-    def clean_confirmation(self) -> str:
-        confirmation: str = self.cleaned_data["confirmation"]
-        if confirmation != self.data.get("password"):
-            raise forms.ValidationError("The two passwords are different.")
-        return confirmation

@@ -18,5 +18,5 @@ class SavedReplyForm(ConsoleForm):
         label="Reply",
         max_length=MAX_BODY_LENGTH,
         rows=6,
-        help_text="{name} and {first_name} are replaced with the customer’s.",
+        help_text="{name} and {first_name} become the customer’s name.",
     )

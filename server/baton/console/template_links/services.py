@@ -46,7 +46,7 @@ def create_template_link(
         link.customer = get_customer(customer_id=customer_id)
     elif lead_id:
         link.lead = Lead.objects.get(id=lead_id)
-    get_link_recipient(link)
+    get_link_recipient(link)  # Raises RecipientUnreachableError before a useless link is stored.
     link.save(force_insert=True)
     return settings.PUBLIC_URL + reverse("console:template-link", args=[member.org_id, token])
 

@@ -1,10 +1,12 @@
 import math
+from datetime import datetime
 
 import phonenumbers
 from babel import Locale, UnknownLocaleError
 from django import template
 from django.templatetags.static import static
 from django.urls import reverse
+from django.utils import dateformat
 from django.utils.html import format_html
 
 from baton.accounts.models import SessionToken
@@ -54,12 +56,31 @@ def get_language_name(locale_code: str) -> str:
 
 @register.filter(name="phone")
 def format_phone(phone: str) -> str:
-    """Format an E.164 `phone` for reading."""
-    number = phonenumbers.parse(phone)
-    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+    """Format an E.164 `phone` for reading. A WhatsApp id can have an unknown country code."""
+    try:
+        number = phonenumbers.parse(phone)
+    except phonenumbers.NumberParseException:
+        return phone
+    return _prevent_wrapping(
+        phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+    )
+
+
+@register.filter(name="day", expects_localtime=True)
+def format_day(value: datetime) -> str:
+    return _prevent_wrapping(dateformat.format(value, "j M Y"))
+
+
+@register.filter(name="day_and_time", expects_localtime=True)
+def format_day_and_time(value: datetime) -> str:
+    return _prevent_wrapping(dateformat.format(value, "j M Y, H:i"))
 
 
 @register.filter(name="percent")
 def format_percentage(ratio: float) -> str:
     """Round down, so that a ratio just under a target never reads as the target."""
     return f"{math.floor(round(ratio * 100, 6))}%"
+
+
+def _prevent_wrapping(text: str) -> str:
+    return text.replace(" ", "\N{NO-BREAK SPACE}")

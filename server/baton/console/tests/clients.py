@@ -26,6 +26,10 @@ class ConsoleClient(BrowserClient):
         return self.post(self.build_url(url_name, *args), fields)
 
 
+def list_rows(response):
+    return list(response.context_data["page"])
+
+
 def get_form_errors(response):
     assert response.status_code == 400
     return response.context_data["form"].errors

@@ -24,11 +24,17 @@ def test_supervisor_saves_settings(supervisor_console):
     assert {name: getattr(get_assistant_settings(), name) for name in fields} == fields
 
 
-def test_switch_pauses_and_resumes_automation(supervisor_console):
+def test_switch_pauses_automation(supervisor_console):
     supervisor_console.submit_form("automation-pause")
+
     assert get_assistant_settings().is_automation_paused
 
+
+def test_switch_resumes_automation(supervisor_console):
+    supervisor_console.submit_form("automation-pause")
+
     supervisor_console.submit_form("automation-resume")
+
     assert not get_assistant_settings().is_automation_paused
 
 

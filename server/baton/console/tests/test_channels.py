@@ -43,7 +43,7 @@ def test_refused_credentials_create_no_channel(admin_console, graph):
     assert not Channel.objects.exists()
 
 
-def test_replacing_credentials_repairs_same_number(admin_console, graph):
+def test_reconnecting_repairs_same_number(admin_console, graph):
     number = BusinessNumberFactory(problem=FailureReason.CREDENTIALS_INVALID)
     graph.add_json(display_phone_number="+52 55 5550 0100")
 
@@ -53,10 +53,9 @@ def test_replacing_credentials_repairs_same_number(admin_console, graph):
 
 
 def test_credentials_form_omits_stored_token(admin_console):
-    assert (
-        ACCESS_TOKEN
-        not in admin_console.get_page("whatsapp-reconnect", BusinessNumberFactory().channel_id).text
-    )
+    page = admin_console.get_page("whatsapp-reconnect", BusinessNumberFactory().channel_id)
+
+    assert ACCESS_TOKEN not in page.text
 
 
 def test_number_page_gives_advice_for_problem(admin_console):

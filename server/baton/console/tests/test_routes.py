@@ -100,7 +100,7 @@ def test_row_of_other_organization_gets_404(admin_console, other_organization, r
 @parametrize_routes(
     lambda route: is_page(route) and len(list_id_factories(route)) == len(route.pattern.converters)
 )
-def test_page_renders_under_strict_policy(admin_console, route):
+def test_page_renders_with_security_headers(admin_console, route):
     response = send_request(
         admin_console, route, [create_id() for create_id in list_id_factories(route)]
     )

@@ -8,6 +8,8 @@ from baton.console.tests.clients import ConsoleClient, get_form_errors
 from baton.console.tests.helpers import sign_in_by_code
 from tests.factories import MembershipFactory, UserFactory
 
+WRONG_CREDENTIALS = {"email": "nobody@example.com", "password": "wrong"}
+
 
 def test_code_sign_in_opens_only_organization(browser, agent):
     sign_in_by_code(browser, agent.user.email.upper())
@@ -45,19 +47,30 @@ def test_password_sign_in_starts_session(browser):
     assert "You haven’t been invited yet" in browser.get("/console/").text
 
 
+def test_wrong_password_shows_form_error(browser):
+    assert "password is wrong" in browser.post("/console/sign-in/password", WRONG_CREDENTIALS).text
+
+
 def test_wrong_passwords_are_throttled(browser, settings):
     settings.RATE_LIMITS = settings.RATE_LIMITS | {"password_per_email": "1/900"}
-    fields = {"email": "nobody@example.com", "password": "wrong"}
+    browser.post("/console/sign-in/password", WRONG_CREDENTIALS)
 
-    assert "password is wrong" in browser.post("/console/sign-in/password", fields).text
-    assert "Try again in 15 min" in browser.post("/console/sign-in/password", fields).text
+    response = browser.post("/console/sign-in/password", WRONG_CREDENTIALS)
+
+    assert "Try again in 15 min" in response.text
 
 
 def test_sign_out_revokes_session(agent_console):
     agent_console.post("/console/sign-out")
 
     assert not SessionToken.objects.exists()
-    assert agent_console.get_page("home").url.startswith("/console/sign-in?next=")
+
+
+def test_sign_in_redirect_keeps_requested_page(agent_console):
+    agent_console.cookies.clear()
+
+    query = urlencode({"next": agent_console.build_url("account")})
+    assert agent_console.get_page("account").url == f"/console/sign-in?{query}"
 
 
 def test_member_of_two_organizations_chooses_one(agent_console, agent, other_organization):

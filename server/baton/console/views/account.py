@@ -5,7 +5,7 @@ from django.http import HttpRequest, HttpResponse
 
 from baton.accounts.selectors import list_user_sessions
 from baton.accounts.services.passwords import set_password
-from baton.console.forms.members import NewPasswordForm
+from baton.console.forms.account import NewPasswordForm
 from baton.console.sessions import is_recently_code_verified
 from baton.console.views.base import ConsoleActionView, ConsoleFormView
 from baton.members.services.memberships import revoke_member_session

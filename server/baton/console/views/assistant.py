@@ -2,6 +2,8 @@ from typing import Any
 
 from django.forms import model_to_dict
 from django.http import HttpRequest, HttpResponse
+from django.shortcuts import redirect
+from django.urls import reverse
 
 from baton.assistant.calibration import TARGET_PRECISION
 from baton.assistant.selectors import readiness
@@ -44,6 +46,7 @@ class AssistantSectionView(ConsoleFormView):
 class AssistantSettingsView(AssistantSectionView):
     template_name = "console/assistant/settings.html"
     form_class = AssistantSettingsForm
+    extra_context = {"has_pause_switch": True}
 
     def get_initial(self) -> dict[str, Any]:
         return model_to_dict(get_assistant_settings())
@@ -72,7 +75,10 @@ class AutomationSwitchView(ConsoleActionView):
 
     def post(self, request: HttpRequest) -> HttpResponse:
         set_automation_paused(member=self.member, is_paused=self.is_paused)
-        return self.redirect_to("assistant")
+        # The fragment returns the focus to the switch.
+        return redirect(
+            reverse("console:assistant", args=[self.organization.id], fragment="pause-switch")
+        )
 
 
 class ReadinessView(ConsoleView):

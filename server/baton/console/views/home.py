@@ -41,12 +41,14 @@ class HomeView(ConsoleView):
 def _list_checklist_steps() -> list[ChecklistStep]:
     receiving_numbers = list_numbers().exclude(webhook_verified_at=None, last_webhook_at=None)
     visible_widgets = WidgetSettings.objects.exclude(allowed_sites=[])
+    has_team = list_members().filter(active=True).count() > 1
+    has_knowledge = list_knowledge_entries().exists()
     return [
         ChecklistStep(
             "Invite your team",
-            "Each person gets an e-mail that tells them how to sign in.",
-            "members",
-            is_done=list_members().filter(active=True).count() > 1,
+            "Each invitation explains how to sign in.",
+            "members" if has_team else "member-invite",
+            is_done=has_team,
         ),
         ChecklistStep(
             "Connect a channel",
@@ -57,7 +59,7 @@ def _list_checklist_steps() -> list[ChecklistStep]:
         ChecklistStep(
             "Add knowledge",
             "Give the assistant answers to draft its replies from.",
-            "knowledge",
-            is_done=list_knowledge_entries().exists(),
+            "knowledge" if has_knowledge else "entry-new",
+            is_done=has_knowledge,
         ),
     ]

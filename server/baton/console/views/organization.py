@@ -3,7 +3,7 @@ from typing import Any
 from django.forms import model_to_dict
 from django.http import HttpResponse
 
-from baton.console.forms.members import OrganizationForm
+from baton.console.forms.organization import OrganizationForm
 from baton.console.views.base import ConsoleFormView
 from baton.organizations.permissions import Permission
 from baton.organizations.services import update_organization

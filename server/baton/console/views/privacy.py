@@ -12,12 +12,12 @@ from baton.privacy.export import export_customer
 from baton.privacy.selectors import count_customer_records
 
 
-class PrivacyView(ConsoleView):
+class PrivacySectionView(ConsoleView):
     permission = Permission.MANAGE_ORGANIZATION
     section = "privacy"
 
 
-class CustomerSearchView(PrivacyView):
+class CustomerSearchView(PrivacySectionView):
     title = "Customer privacy"
     template_name = "console/privacy/search.html"
 
@@ -27,7 +27,7 @@ class CustomerSearchView(PrivacyView):
         return super().get_context_data(query=query, page=self.get_page(customers), **kwargs)
 
 
-class CustomerDataView(PrivacyView, ConsoleFormView):
+class CustomerDataView(PrivacySectionView, ConsoleFormView):
     title = "Customer data"
     template_name = "console/privacy/customer.html"
     form_class = ErasureForm
@@ -42,7 +42,7 @@ class CustomerDataView(PrivacyView, ConsoleFormView):
         return self.redirect_to("privacy", message="The customer and their data were erased.")
 
 
-class CustomerExportView(PrivacyView):
+class CustomerExportView(PrivacySectionView):
     def get(self, request: HttpRequest) -> FileResponse:
         customer_id = self.kwargs["customer_id"]
         archive = TemporaryFile()  # noqa: SIM115 (FileResponse closes it)

@@ -37,7 +37,7 @@ class ImportView(ConsoleView):
         self.importer = IMPORTER_BY_NAME[self.kwargs["importer_name"]](self.member)
 
 
-class OverviewView(ConsoleView):
+class ImportExportView(ConsoleView):
     permission = Permission.MANAGE_LEADS
     section = "import-export"
     title = "Import and export"

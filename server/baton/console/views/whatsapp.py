@@ -55,7 +55,7 @@ class ConnectNumberView(ChannelsSectionView, ConsoleFormView):
 
 
 class ReconnectNumberView(NumberView, ConnectNumberView):
-    title = "Replace credentials"
+    title = "Reconnect WhatsApp"
 
     def get_initial(self) -> dict[str, Any]:
         channel = self.number.channel

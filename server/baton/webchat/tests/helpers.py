@@ -17,7 +17,7 @@ def post_message(client, body="Hello", client_id=None):
     return client.post("/webchat/messages", {"client_id": client_id or uuid4(), "body": body})
 
 
-def list_field(client, field_name):
+def list_message_values(client, field_name):
     return [message[field_name] for message in client.get("/webchat/messages").json()["results"]]
 
 

@@ -2,7 +2,7 @@ import pytest
 
 from baton.customers.models import Customer
 from baton.customers.selectors import find_customer_by_phone
-from baton.webchat.tests.helpers import list_field
+from baton.webchat.tests.helpers import list_message_values
 from tests.factories import ConversationFactory, CustomerFactory, MessageFactory
 
 PHONE = "+525555550142"
@@ -43,7 +43,7 @@ def test_typed_contact_gives_no_access_to_matching_customer(visitor_client, chan
 
     patch_profile(visitor_client, phone=owner.phone, email=owner.email)
 
-    assert list_field(visitor_client, "body") == []
+    assert list_message_values(visitor_client, "body") == []
 
 
 def test_typed_phone_does_not_identify_customer(visitor_client):

@@ -3,7 +3,7 @@ import pytest
 from baton.conversations.events import MessageEvent
 from baton.conversations.tests.helpers import post_action
 from baton.events.models import Event
-from baton.webchat.tests.helpers import list_field
+from baton.webchat.tests.helpers import list_message_values
 from tests.factories import MessageFactory
 
 
@@ -46,7 +46,7 @@ def test_repeated_receipt_records_one_event(visitor_client, replies):
 def test_visitor_cannot_mark_own_message_read(visitor_client, replies):
     post_receipt(visitor_client, replies[2], "read")
 
-    assert list_field(visitor_client, "status")[-1] == "delivered"
+    assert list_message_values(visitor_client, "status")[-1] == "delivered"
 
 
 def test_visitor_cannot_fail_reply(visitor_client, replies):
@@ -64,4 +64,4 @@ def test_opening_thread_marks_visitor_messages_read_and_no_reply(
 ):
     post_action(agent_client, visitor_conversation, "read")
 
-    assert list_field(visitor_client, "status") == ["sent", "sent", "sent", "read"]
+    assert list_message_values(visitor_client, "status") == ["sent", "sent", "sent", "read"]

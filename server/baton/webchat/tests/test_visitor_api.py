@@ -3,7 +3,7 @@ from baton.conversations.services.drafts import approve_draft
 from baton.conversations.services.lifecycle import close_conversation
 from baton.webchat.tests.helpers import (
     create_visitor_client,
-    list_field,
+    list_message_values,
     post_message,
     post_visitor,
 )
@@ -20,21 +20,21 @@ def test_visitor_reads_reply(visitor_client):
     post_message(visitor_client, "Question")
     MessageFactory(conversation=Conversation.objects.get(), outbound=True, body="Answer")
 
-    assert list_field(visitor_client, "body") == ["Answer", "Question"]
+    assert list_message_values(visitor_client, "body") == ["Answer", "Question"]
 
 
 def test_visitor_cannot_read_pending_draft(visitor_client):
     post_message(visitor_client, "Question")
     AiDraftFactory(conversation=Conversation.objects.get())
 
-    assert list_field(visitor_client, "body") == ["Question"]
+    assert list_message_values(visitor_client, "body") == ["Question"]
 
 
 def test_visitor_cannot_read_other_visitor(visitor_client, channel):
     post_message(create_visitor_client(channel), "Theirs", client_id="same")
     post_message(visitor_client, "Mine", client_id="same")
 
-    assert list_field(visitor_client, "body") == ["Mine"]
+    assert list_message_values(visitor_client, "body") == ["Mine"]
 
 
 def test_history_spans_closed_conversations(visitor_client):
@@ -42,7 +42,7 @@ def test_history_spans_closed_conversations(visitor_client):
     close_conversation(conversation_id=Conversation.objects.get().id)
     post_message(visitor_client, "Second")
 
-    assert list_field(visitor_client, "body") == ["Second", "First"]
+    assert list_message_values(visitor_client, "body") == ["Second", "First"]
 
 
 def test_repeated_client_id_stores_one_message(visitor_client):
@@ -87,10 +87,10 @@ def test_other_visitor_requests_are_throttled(visitor_client, settings):
 def test_unreviewed_ai_reply_is_automatic(visitor_client, visitor_conversation):
     MessageFactory(conversation=visitor_conversation, outbound=True)
 
-    assert list_field(visitor_client, "is_automatic") == [True, False]
+    assert list_message_values(visitor_client, "is_automatic") == [True, False]
 
 
 def test_approved_draft_is_not_automatic(visitor_client, visitor_conversation, agent):
     approve_draft(draft_id=AiDraftFactory(conversation=visitor_conversation).id, reviewer=agent)
 
-    assert list_field(visitor_client, "is_automatic") == [False, False]
+    assert list_message_values(visitor_client, "is_automatic") == [False, False]

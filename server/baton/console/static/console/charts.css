@@ -12,9 +12,6 @@
 
 .legend {
   gap: var(--spacing-lg);
-  &.stats {
-    grid-template-columns: repeat(3, 1fr);
-  }
   :is(small, dt)::before {
     background: var(--series-color);
     border-radius: 2px;
@@ -77,14 +74,14 @@
 .chart-row {
   flex-wrap: wrap;
   .grow {
-    flex: 3 1 280px;
+    flex: 3 1 17.5rem;
   }
   .chart-bar {
     flex: 1 1 120px;
     min-width: 0;
   }
   .badge {
-    min-width: 108px;
+    min-width: 6.75rem;
     text-align: center;
   }
 }

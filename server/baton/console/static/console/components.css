@@ -32,8 +32,8 @@
 .icon {
   fill: currentColor;
   flex: none;
-  height: 20px;
-  width: 20px;
+  height: 1.25rem;
+  width: 1.25rem;
 }
 
 .avatar {
@@ -44,9 +44,9 @@
   flex: none;
   font-size: var(--font-size-detail);
   font-weight: 700;
-  height: 36px;
+  height: 2.25rem;
   place-items: center;
-  width: 36px;
+  width: 2.25rem;
 }
 
 .badge {
@@ -71,8 +71,11 @@
   > .icon {
     margin-top: 1px;
   }
-  a {
-    color: inherit;
+  &:any-link {
+    text-decoration: none;
+  }
+  &:any-link:hover {
+    box-shadow: inset 0 0 0 1px;
   }
 }
 
@@ -122,8 +125,8 @@
   &:any-link {
     color: inherit;
   }
-  strong + .badge {
-    margin-left: var(--spacing-xs);
+  strong:has(+ .badge) {
+    margin-right: var(--spacing-xs);
   }
   &:any-link:hover {
     background: var(--color-surface-raised);
@@ -135,7 +138,10 @@
     flex-wrap: wrap;
   }
   &:has(.button) > .grow {
-    flex-basis: 160px;
+    flex: 100 1 12rem;
+  }
+  &:has(> .button.quiet) > .grow {
+    flex-basis: 8rem;
   }
 }
 
@@ -146,7 +152,7 @@
 
 table {
   border-collapse: collapse;
-  overflow-wrap: break-word;
+  white-space: nowrap;
   width: 100%;
 }
 
@@ -181,20 +187,30 @@ td {
   gap: var(--spacing-xs);
   justify-items: center;
   margin: 0 auto;
-  max-width: 460px;
+  max-width: 29rem;
   padding: 48px var(--spacing-lg);
   text-align: center;
+  p {
+    text-wrap: balance;
+  }
   .avatar {
-    height: 48px;
+    height: 3rem;
     margin-bottom: var(--spacing-sm);
-    width: 48px;
+    width: 3rem;
   }
 }
 
 .stats {
   display: grid;
   gap: var(--spacing-lg);
-  grid-template-columns: repeat(auto-fit, minmax(110px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(5.75rem, 1fr));
+  &.compact {
+    display: flex;
+    flex-wrap: wrap;
+  }
+  &.compact > div {
+    flex: auto;
+  }
   dt {
     color: var(--color-text-subtle);
     font-size: var(--font-size-detail);
@@ -207,14 +223,14 @@ td {
 
 .tabs {
   border-bottom: var(--line);
+  column-gap: clamp(var(--spacing-lg), 5vw, var(--spacing-xl));
   display: flex;
-  gap: clamp(var(--spacing-lg), 5vw, var(--spacing-xl));
-  overflow-x: auto;
+  flex-wrap: wrap;
   a {
     border-bottom: 2px solid transparent;
     color: var(--color-text-muted);
     font-weight: 600;
-    line-height: 42px;
+    line-height: 2.625rem;
     outline-offset: -2px;
     text-decoration: none;
     white-space: nowrap;
@@ -233,11 +249,16 @@ td {
   background: var(--color-surface-raised);
   border-radius: var(--radius-control);
   display: flex;
-  gap: var(--spacing-md);
-  padding: var(--spacing-sm) var(--spacing-sm) var(--spacing-sm) var(--spacing-md);
+  flex-wrap: wrap;
+  gap: var(--spacing-sm);
+  padding: var(--spacing-sm);
   code {
-    flex: 1;
+    flex: 100 1 15rem;
+    padding: var(--spacing-xs);
     user-select: all;
+  }
+  .button {
+    flex-grow: 1;
   }
 }
 
@@ -299,10 +320,18 @@ progress {
 
 .dialog {
   color: inherit;
+  overflow-y: auto;
   padding: 0;
-  width: min(420px, 100% - 2 * var(--spacing-lg));
+  width: min(26rem, 100% - 2 * var(--spacing-lg));
   &::backdrop {
     background: var(--color-scrim);
+  }
+  @media (max-width: 30em) {
+    border-radius: var(--radius-sheet) var(--radius-sheet) 0 0;
+    margin-bottom: 0;
+    max-width: none;
+    padding-top: var(--spacing-sm);
+    width: 100%;
   }
 }
 

@@ -15,6 +15,7 @@
   min-height: var(--control-height);
   min-width: var(--control-height);
   padding: 0 var(--spacing-lg);
+  text-align: center;
   text-decoration: none;
   transition:
     background var(--duration-fast),
@@ -54,6 +55,20 @@
   }
 }
 
+/* A form that holds only a button. */
+.action {
+  display: flex;
+  max-width: 100%;
+}
+
+/* On a phone, the buttons of one line share its width. */
+@media (max-width: 30em) {
+  :is(.page-header, .card-footer:not(:has(small)), .row)
+    :is(.action, .cluster, .button:not(.quiet)) {
+    flex-grow: 1;
+  }
+}
+
 @keyframes spin {
   to {
     rotate: 1turn;
@@ -78,6 +93,7 @@ textarea {
   font-size: var(--font-size-row-title);
   min-height: var(--control-height);
   padding: 6px var(--spacing-md);
+  text-overflow: ellipsis;
   width: 100%;
   &:focus-visible {
     outline-offset: -1px;
@@ -85,6 +101,11 @@ textarea {
   &[aria-invalid='true'] {
     border-color: var(--color-danger);
     outline-color: var(--color-danger);
+  }
+  &:disabled {
+    background: var(--color-surface-raised);
+    border-color: transparent;
+    color: var(--color-text-muted);
   }
   &::placeholder {
     color: var(--color-text-subtle);
@@ -95,15 +116,23 @@ textarea {
   }
 }
 
+select {
+  appearance: none;
+  /* Two triangles form the arrow, which an image could not draw in the theme's colour. */
+  background-image:
+    linear-gradient(45deg, transparent 50%, var(--color-text-subtle) 50%),
+    linear-gradient(-45deg, transparent 50%, var(--color-text-subtle) 50%);
+  background-position:
+    right 19px center,
+    right 14px center;
+  background-repeat: no-repeat;
+  background-size: 5px 5px;
+  padding-right: var(--spacing-xxl);
+}
+
 textarea {
   padding-block: var(--spacing-sm);
   resize: vertical;
-}
-
-input[type='color'] {
-  cursor: pointer;
-  padding: var(--spacing-xs) 6px;
-  width: 64px;
 }
 
 ::file-selector-button {
@@ -158,9 +187,9 @@ input[type='color'] {
   padding: 10px var(--spacing-md);
   input {
     flex: none;
-    height: 16px;
-    margin: 3px 0 0;
-    width: 16px;
+    height: 1rem;
+    margin: 0.2rem 0 0;
+    width: 1rem;
   }
   small {
     color: var(--color-text-muted);
@@ -180,32 +209,45 @@ input[type='color'] {
     color: var(--color-text-subtle);
     left: var(--spacing-md);
     position: absolute;
-    top: calc(50% - 10px);
+    top: calc(50% - 0.625rem);
   }
   input {
-    padding-left: 40px;
+    padding-left: calc(1.25rem + 20px);
   }
 }
 
 .color-field {
-  align-items: start;
-  display: grid;
-  gap: var(--spacing-sm);
-  grid-template-columns: 1fr auto;
-  > input {
+  position: relative;
+  input[type='text'] {
+    width: calc(100% - 64px - var(--spacing-sm));
+  }
+  input[type='color'] {
+    cursor: pointer;
     height: var(--control-height);
-    margin-top: 25.5px;
+    padding: 2px var(--spacing-xs);
+    position: absolute;
+    right: 0;
+    /* The height of the field's label and gap. */
+    top: calc(1.5 * var(--font-size-detail) + 6px);
+    width: 64px;
+  }
+  ::-webkit-color-swatch {
+    border: 0;
+    border-radius: 7px;
   }
 }
 
 .switch {
   background: none;
   border: 0;
+  border-radius: var(--radius-control);
   cursor: pointer;
   flex: none;
   height: 44px;
   padding: 0;
   position: relative;
+  /* A link to the switch leaves the page at its top. */
+  scroll-margin-top: 100vh;
   width: 48px;
   &::before,
   &::after {
@@ -214,17 +256,20 @@ input[type='color'] {
     position: absolute;
   }
   &::before {
-    background: var(--color-text-subtle);
+    background: var(--color-surface-raised);
+    border: 2px solid var(--color-text-subtle);
     inset: 8px 0;
   }
   &::after {
-    background: var(--color-surface);
-    inset: 11px 23px 11px 3px;
+    background: var(--color-text-subtle);
+    inset: 13px 25px 13px 5px;
   }
   &[aria-checked='true']::before {
     background: var(--color-accent);
+    border-color: transparent;
   }
   &[aria-checked='true']::after {
+    background: var(--color-on-accent);
     translate: 20px;
   }
 }

@@ -1,5 +1,3 @@
-const COPY_FEEDBACK_MS = 2000;
-
 // A form that the server refused still holds unsaved input.
 const editedForms = new Set(
   document.querySelectorAll('[data-warn-unsaved]:has([aria-invalid="true"], [role="alert"])')
@@ -21,6 +19,9 @@ window.addEventListener('beforeunload', event => {
 
 document.addEventListener('submit', event => {
   const form = event.target;
+  if (form.method === 'dialog') {
+    return;
+  }
   if (form.querySelector('[aria-busy]')) {
     event.preventDefault();
     return;
@@ -31,16 +32,11 @@ document.addEventListener('submit', event => {
 
 window.addEventListener('pageshow', clearBusyButtons);
 
-for (const button of document.querySelectorAll('[data-copy]')) {
-  const label = button.textContent;
-  button.addEventListener('click', async () => {
-    await navigator.clipboard.writeText(button.dataset.copy);
-    button.textContent = 'Copied';
-    setTimeout(() => (button.textContent = label), COPY_FEEDBACK_MS);
-  });
-}
-
-document.querySelector('[aria-invalid="true"]')?.focus();
+// A screen reader does not announce a live region that loads with its page. On the sign-in pages,
+// a confirmation leaves the focus in the field.
+document
+  .querySelector('[aria-invalid="true"], .notice[role="alert"], .page [role="status"]')
+  ?.focus();
 
 function clearBusyButtons() {
   for (const button of document.querySelectorAll('[aria-busy]')) {

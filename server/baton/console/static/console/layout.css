@@ -1,6 +1,6 @@
 :root {
-  --control-height: 38px;
-  --sidebar-width: 256px;
+  --control-height: 2.375rem;
+  --sidebar-width: 16rem;
   --line: 1px solid var(--color-border);
 }
 
@@ -8,6 +8,11 @@
 ::before,
 ::after {
   box-sizing: border-box;
+}
+
+html {
+  /* Keeps a focused field and its label clear of the top bar. */
+  scroll-padding-block: 6rem;
 }
 
 [hidden] {
@@ -22,6 +27,11 @@ body {
     sans-serif;
   margin: 0;
   overflow-wrap: anywhere;
+}
+
+p,
+small {
+  text-wrap: pretty;
 }
 
 h1,
@@ -40,6 +50,7 @@ h1 {
   letter-spacing: -0.02em;
   line-height: 1.2;
   margin-bottom: var(--spacing-xs);
+  text-wrap: balance;
 }
 
 h2,
@@ -74,6 +85,11 @@ code {
   outline-offset: 2px;
 }
 
+/* A notice or a result takes focus only to be read aloud. */
+[tabindex='-1']:focus-visible {
+  outline: 0;
+}
+
 .muted {
   color: var(--color-text-muted);
 }
@@ -87,6 +103,13 @@ code {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
+}
+
+.excerpt {
+  -webkit-box-orient: vertical;
+  display: -webkit-box;
+  -webkit-line-clamp: 2;
+  overflow: hidden;
 }
 
 .grow {
@@ -106,6 +129,9 @@ code {
   display: flex;
   flex-wrap: wrap;
   gap: var(--spacing-sm);
+  > .grow {
+    flex-basis: 8rem;
+  }
   &.spread {
     justify-content: space-between;
   }
@@ -118,7 +144,7 @@ code {
   align-items: start;
   display: grid;
   gap: var(--spacing-xl);
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 320px), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 20rem), 1fr));
 }
 
 .skip-link {
@@ -132,9 +158,9 @@ code {
 }
 
 .centered {
-  --control-height: 46px;
+  --control-height: 2.875rem;
   margin: 0 auto;
-  max-width: 432px;
+  max-width: 27rem;
   padding: min(14vh, 12vw) var(--spacing-lg) var(--spacing-xxl);
 }
 
@@ -156,7 +182,7 @@ code {
   border-bottom: var(--line);
   display: none;
   gap: var(--spacing-xs);
-  padding: var(--spacing-xs) var(--spacing-sm);
+  padding: var(--spacing-xs) var(--spacing-lg) var(--spacing-xs) var(--spacing-xs);
   position: sticky;
   top: 0;
   z-index: 1;
@@ -235,7 +261,7 @@ code {
   flex-direction: column;
   gap: var(--spacing-xl);
   margin: 0 auto;
-  max-width: 880px;
+  max-width: 55rem;
 }
 
 .page-header {
@@ -244,7 +270,7 @@ code {
   flex-wrap: wrap;
   gap: var(--spacing-lg);
   > :first-child {
-    flex: 1 1 320px;
+    flex: 1 1 20rem;
     min-width: 0;
   }
 }
@@ -253,15 +279,15 @@ code {
   align-items: center;
   display: inline-flex;
   font-weight: 600;
-  margin-left: -6px;
+  margin: calc(-1 * var(--spacing-md)) 0 0 -6px;
   min-height: var(--control-height);
   text-decoration: none;
 }
 
-@media (max-width: 860px) {
+@media (max-width: 54em) {
   :root {
-    --control-height: 44px;
-    --sidebar-width: 280px;
+    --control-height: 2.75rem;
+    --sidebar-width: min(18rem, 100% - 3rem);
   }
   .top-bar {
     display: flex;
@@ -275,9 +301,31 @@ code {
   }
 }
 
-@media (max-width: 480px) {
+@media (max-width: 30em) {
   .wide-only {
     display: none !important;
+  }
+  .page-header > .cluster {
+    width: 100%;
+  }
+}
+
+/* Only a phone with enlarged text is this narrow. */
+@media (max-width: 17em) {
+  h1 {
+    font-size: var(--font-size-heading);
+  }
+  .page .row {
+    flex-wrap: wrap;
+    > .grow {
+      flex-basis: 100%;
+    }
+    > :is(.avatar[aria-hidden], .icon) {
+      display: none;
+    }
+  }
+  .notice > .icon {
+    display: none;
   }
 }
 

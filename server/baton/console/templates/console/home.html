@@ -3,11 +3,11 @@
 {% block description %}Welcome, {{ member.display_name }}. Conversations are in the app, and everything behind them is here.{% endblock %}
 {% block content %}
 {% for number in failing_numbers %}
-<p class="notice danger">{% icon "alert-circle-outline" %}<span><a href="{% console_url 'whatsapp' number.channel_id %}">{{ number.channel.label }}</a> needs attention. Its messages may not be sent.</span></p>
+<a class="notice danger" href="{% console_url 'whatsapp' number.channel_id %}">{% icon "alert-circle-outline" %}<span class="grow"><strong>{{ number.channel.label }}</strong> needs attention. Its messages may not be sent.</span>{% icon "chevron-right" %}</a>
 {% endfor %}
 {% include "console/assistant/notices.html" %}
 {% if proposal_count %}
-<p class="notice ai">{% icon "lightbulb-outline" %}<a href="{% console_url 'proposals' %}">{{ proposal_count }} proposed answer{{ proposal_count|pluralize }} to review</a></p>
+<a class="notice ai" href="{% console_url 'proposals' %}">{% icon "lightbulb-outline" %}<strong class="grow">{{ proposal_count }} proposed answer{{ proposal_count|pluralize }} to review</strong>{% icon "chevron-right" %}</a>
 {% endif %}
 {% if steps %}
 <section class="card">

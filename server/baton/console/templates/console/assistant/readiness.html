@@ -14,7 +14,7 @@
       {% else %}You can count on at least <strong>{{ recent.approval_lower_bound|percent }}</strong> of drafts being right as written. Ready means {{ target_precision|percent }} or more.{% endif %}
     </p>
     {% include "console/assistant/bar.html" with segments=recent_segments %}
-    <dl class="stats legend">
+    <dl class="stats compact legend">
       <div><dt class="approved">Approved</dt><dd>{{ recent.approved }}</dd></div>
       <div><dt class="edited">Edited</dt><dd>{{ recent.edited }}</dd></div>
       <div><dt class="rejected">Rejected</dt><dd>{{ recent.rejected }}</dd></div>
@@ -48,7 +48,7 @@
 {% endif %}
 <div class="columns">
   <section class="card">
-    <header class="card-header"><h2>Unanswered questions</h2><small>The commonest, by number of conversations. <a href="{% console_url 'entry-new' %}">Add an entry</a></small></header>
+    <header class="card-header"><h2>Unanswered questions</h2><small>By number of conversations. <a href="{% console_url 'entry-new' %}">Add an entry</a></small></header>
     {% for group in report.unanswered_questions %}
     <p class="row"><span class="grow">{{ group.question|truncatechars:160 }}</span><span class="badge">{{ group.conversation_count }}</span></p>
     {% empty %}<p class="row muted">None in this period.</p>{% endfor %}

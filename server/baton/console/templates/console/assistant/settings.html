@@ -4,8 +4,8 @@
 <div class="card">
   <form class="row" method="post" action="{% console_url assistant.is_automation_paused|yesno:'automation-resume,automation-pause' %}">
     {% csrf_token %}
-    <span class="grow"><strong id="pause-label">Pause all automation</strong><small>Every reply waits for review, in all conversations, until you switch this off.</small></span>
-    <button class="switch" role="switch" aria-checked="{{ assistant.is_automation_paused|yesno:'true,false' }}" aria-labelledby="pause-label"></button>
+    <span class="grow"><strong id="pause-label">Pause all automation</strong>{% if assistant.is_automation_paused %} <span class="badge warning">Paused</span>{% endif %}<small>Every reply waits for review, in all conversations, until you switch this off.</small></span>
+    <button id="pause-switch" class="switch" role="switch" aria-checked="{{ assistant.is_automation_paused|yesno:'true,false' }}" aria-labelledby="pause-label"></button>
   </form>
   <div class="row">
     {% if model_name %}

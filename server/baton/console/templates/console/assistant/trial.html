@@ -7,7 +7,7 @@
   <footer class="card-footer"><small class="grow">Nothing is sent or learned.</small><button class="button primary">Draft a reply</button></footer>
 </form>
 {% if trial %}
-<section class="card">
+<section class="card" role="status" tabindex="-1">
   <header class="card-header cluster">
     <h2 class="grow">Draft</h2>
     {% if trial.draft.is_fallback %}<span class="badge warning">No answer found</span>{% endif %}

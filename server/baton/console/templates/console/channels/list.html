@@ -13,7 +13,7 @@
     <span class="grow">
       <strong>{{ number.channel.label }}</strong>
       {% include "console/channels/number_status.html" %}
-      <small>{{ number.display_phone_number }} · Starts in {{ number.channel.get_default_mode_display }}</small>
+      <small>{{ number.display_phone_number }} · Starts&nbsp;in&nbsp;{{ number.channel.get_default_mode_display }}</small>
     </span>
     {% icon "chevron-right" %}
   </a>
@@ -24,7 +24,7 @@
     <span class="grow">
       <strong>{{ channel.label }}</strong>
       {% if widget.allowed_sites %}<span class="badge success">Ready</span>{% else %}<span class="badge warning">Finish set-up</span>{% endif %}
-      <small>{{ widget.allowed_sites|length }} allowed site{{ widget.allowed_sites|pluralize }} · Starts in {{ channel.get_default_mode_display }}</small>
+      <small>{{ widget.allowed_sites|length }} allowed site{{ widget.allowed_sites|pluralize }} · Starts&nbsp;in&nbsp;{{ channel.get_default_mode_display }}</small>
     </span>
     {% icon "chevron-right" %}
   </a>

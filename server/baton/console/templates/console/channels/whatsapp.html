@@ -3,7 +3,7 @@
 {% block back %}{% include "console/parts/back.html" with url_name="channels" label="Channels" %}{% endblock %}
 {% block description %}{{ number.display_phone_number }}{% if number.verified_name %} · {{ number.verified_name }}{% endif %} {% include "console/channels/number_status.html" %}{% endblock %}
 {% block actions %}
-<a class="button" href="{% console_url 'whatsapp-reconnect' number.channel_id %}">Replace credentials</a>
+<a class="button" href="{% console_url 'whatsapp-reconnect' number.channel_id %}">Reconnect</a>
 {% include "console/parts/action.html" with url_name="whatsapp-check" row_id=number.channel_id label="Check again" %}
 {% endblock %}
 {% block before_form %}
@@ -14,7 +14,7 @@
 <section class="card">
   <header class="card-header"><h2>Health</h2></header>
   <div class="row">
-    <span class="grow"><strong>Incoming messages</strong><small>{% if number.last_webhook_at %}Last heard from Meta on {{ number.last_webhook_at|date:"j M Y, H:i" }}.{% else %}Nothing has arrived yet. Send a message to the number to test it.{% endif %}</small></span>
+    <span class="grow"><strong>Incoming messages</strong><small>{% if number.last_webhook_at %}Last heard from Meta on {{ number.last_webhook_at|day_and_time }}.{% else %}Nothing has arrived yet. Send a message to the number to test it.{% endif %}</small></span>
     {% if number.last_webhook_at %}<span class="badge success">Receiving</span>{% elif number.webhook_verified_at %}<span class="badge success">Verified</span>{% else %}<span class="badge warning">Waiting</span>{% endif %}
   </div>
   <div class="row">
@@ -25,7 +25,7 @@
     {% else %}<span class="badge">Not rated</span>{% endif %}
   </div>
   <div class="row">
-    <span class="grow"><strong>Templates</strong><small>{% if number.templates_synced_at %}{{ template_count }} approved, as of {{ number.templates_synced_at|date:"j M Y, H:i" }}.{% else %}Not loaded from Meta yet.{% endif %}</small></span>
+    <span class="grow"><strong>Templates</strong><small>{% if number.templates_synced_at %}{{ template_count }} approved, as of {{ number.templates_synced_at|day_and_time }}.{% else %}Not loaded from Meta yet.{% endif %}</small></span>
     {% include "console/parts/action.html" with url_name="whatsapp-sync" row_id=number.channel_id label="Refresh templates" %}
   </div>
 </section>

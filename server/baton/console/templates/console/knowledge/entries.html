@@ -5,7 +5,7 @@
 <div class="card">
   {% for entry in page %}
   <a class="row" href="{% console_url 'entry' entry.id %}">
-    <span class="grow"><strong>{{ entry.title }}</strong><small class="truncate">{{ entry.answer|truncatechars:200 }}</small></span>
+    <span class="grow"><strong>{{ entry.title }}</strong><small class="excerpt">{{ entry.answer|truncatechars:200 }}</small></span>
     <span class="badge wide-only">{{ entry.questions|length }} question{{ entry.questions|pluralize }}</span>
     {% icon "chevron-right" %}
   </a>

@@ -9,10 +9,11 @@
       “{{ example.text }}”
       <small>
         {% if example.entry_id %}{% if example.kind == "positive" %}Answered by{% else %}Not answered by{% endif %} <a href="{% console_url 'entry' example.entry_id %}">{{ example.entry_title }}</a>{% else %}No entry answered it{% endif %}
-        · {{ example.created_at|date:"j M Y" }}
+        · {{ example.created_at|day }}
       </small>
     </span>
-    {% include "console/parts/confirm.html" with url_name="example-delete" row_id=example.id label="Remove" button_class="quiet" question="Remove this example?" consequence="The assistant forgets what it learned from this wording." %}
+    {% include "console/parts/confirm_button.html" with row_id=example.id label="Remove" button_class="quiet" %}
+    {% include "console/parts/confirmation.html" with url_name="example-delete" row_id=example.id label="Remove" question="Remove this example?" consequence="The assistant forgets what it learned from this wording." %}
   </div>
   {% empty %}
   {% if query %}{% include "console/parts/no_results.html" %}

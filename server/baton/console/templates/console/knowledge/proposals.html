@@ -6,8 +6,8 @@
   <a class="row" href="{% console_url 'proposal' proposal.id %}">
     <span class="grow">
       <strong>{{ proposal.title }}</strong>
-      <span class="muted truncate">{{ proposal.answer|truncatechars:200 }}</span>
-      <small>{{ proposal.proposed_by.display_name }} · {{ proposal.created_at|date:"j M Y" }}</small>
+      <span class="muted excerpt">{{ proposal.answer|truncatechars:200 }}</span>
+      <small>{{ proposal.proposed_by.display_name }} · {{ proposal.created_at|day }}</small>
     </span>
     {% icon "chevron-right" %}
   </a>

@@ -11,6 +11,7 @@
     <link rel="stylesheet" href="{% static 'console/components.css' %}" />
     <link rel="stylesheet" href="{% static 'console/forms.css' %}" />
     <script type="module" src="{% static 'console/forms.js' %}"></script>
+    <script type="module" src="{% static 'console/controls.js' %}"></script>
     {% block head %}{% endblock %}
   </head>
   <body>{% block body %}{% endblock %}</body>

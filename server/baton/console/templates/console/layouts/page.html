@@ -9,7 +9,7 @@
 <nav id="sidebar" class="sidebar" aria-label="Console" popover>
   <a class="sidebar-identity" href="{% url 'console:organizations' %}" title="Switch organization">
     {% include "console/parts/logo.html" %}
-    <span class="grow"><strong class="truncate">{{ organization.name }}</strong><small>Baton console</small></span>
+    <span class="grow"><strong>{{ organization.name }}</strong><small>Baton console</small></span>
     {% icon "unfold-more-horizontal" %}
   </a>
   <div class="grow">
@@ -24,7 +24,7 @@
   <form class="sidebar-identity" method="post" action="{% url 'console:sign-out' %}">
     {% csrf_token %}
     <span class="avatar" aria-hidden="true">{{ member.display_name|initials }}</span>
-    <span class="grow"><strong class="truncate">{{ member.display_name }}</strong><small>{{ member.get_role_display }}</small></span>
+    <span class="grow"><strong class="excerpt">{{ member.display_name }}</strong><small>{{ member.get_role_display }}</small></span>
     <button class="button quiet" aria-label="Sign out" title="Sign out">{% icon "logout" %}</button>
   </form>
 </nav>

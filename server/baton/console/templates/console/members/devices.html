@@ -5,7 +5,7 @@
   <form class="row" method="post" action="{% console_url 'session-revoke' target.id session.id %}">
     {% csrf_token %}
     <span class="avatar neutral">{% icon session|device_icon %}</span>
-    <span class="grow"><strong>{{ session.device_name|default:"Unnamed device" }}</strong>{% if session == view.session %} <span class="badge accent">This browser</span>{% endif %}<small>Signed in {{ session.created_at|date:"j M Y, H:i" }} · Last used {{ session.last_used_at|date:"j M" }}</small></span>
+    <span class="grow"><strong>{{ session.device_name|default:"Unnamed device" }}</strong>{% if session == view.session %} <span class="badge accent">This browser</span>{% endif %}<small>Signed in {{ session.created_at|day_and_time }}</small><small>Last used {{ session.last_used_at|day }}</small></span>
     {% if session != view.session %}<button class="button">Sign out device</button>{% endif %}
   </form>
   {% empty %}

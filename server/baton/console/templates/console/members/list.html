@@ -12,9 +12,8 @@
       {% if not target.active %}<span class="badge">Deactivated</span>
       {% elif target == member %}<span class="badge accent">You</span>
       {% elif target.invitation and not target.user.last_login %}<span class="badge warning">Invited</span>{% endif %}
-      <small class="truncate">{{ target.user.email }}</small>
+      <small>{{ target.get_role_display }} · {{ target.user.email }}</small>
     </span>
-    <small>{{ target.get_role_display }}</small>
     {% icon "chevron-right" %}
   </a>
   {% endfor %}

@@ -1,1 +1,1 @@
-{% load console %}<form method="post" action="{% console_url url_name row_id %}">{% csrf_token %}<button class="button {{ tone }}">{{ label }}</button></form>
+{% load console %}<form class="action" method="post" action="{% console_url url_name row_id %}">{% csrf_token %}<button class="button {{ tone }}">{{ label }}</button></form>

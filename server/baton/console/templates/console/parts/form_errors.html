@@ -1,4 +1,4 @@
 {% load console %}
 {% for error in form.non_field_errors %}
-<p class="notice danger" role="alert">{% icon "alert-circle-outline" %}{{ error }}</p>
+<p class="notice danger" role="alert" tabindex="-1">{% icon "alert-circle-outline" %}{{ error }}</p>
 {% endfor %}

@@ -14,7 +14,7 @@
       <div><dt>Leads</dt><dd>{{ counts.leads|floatformat:"g" }}</dd></div>
     </dl>
     <p class="muted">The export is a ZIP file with all of this, internal notes included. Read it before you pass it on.</p>
-    {% if customer.web_visitor_id %}<p class="notice warning">A web visitor types their own details, so they prove nothing about who is asking. The same person may also be listed once for each browser.</p>{% endif %}
+    {% if customer.web_visitor_id %}<p class="notice warning">{% icon "alert-circle-outline" %}A web visitor types their own details, so they prove nothing about who is asking. The same person may also be listed once for each browser.</p>{% endif %}
   </div>
   <div class="card-footer">
     <a class="button" href="{% console_url 'customer-export' customer.id %}">{% icon "tray-arrow-down" %}Export data</a>

@@ -2,8 +2,8 @@
 {% load console %}
 {% block description %}Find a customer who asks for a copy of their data, or asks you to erase it.{% endblock %}
 {% block content %}
+{% if page or query %}{% include "console/parts/search.html" with label="Name, phone or e-mail" %}{% endif %}
 <section class="card">
-  <div class="card-header">{% include "console/parts/search.html" with label="Name, phone or e-mail" %}</div>
   {% for customer in page %}
   <a class="row" href="{% console_url 'customer-data' customer.id %}">{% include "console/privacy/identity.html" %}{% icon "chevron-right" %}</a>
   {% empty %}

@@ -7,7 +7,7 @@
 <div class="card">
   {% for reply in page %}
   <a class="row" href="{% console_url 'saved-reply' reply.id %}">
-    <span class="grow"><strong>/{{ reply.shortcut }}</strong><small class="truncate">{{ reply.body|truncatechars:200 }}</small></span>
+    <span class="grow"><strong>/{{ reply.shortcut }}</strong><small class="excerpt">{{ reply.body|truncatechars:200 }}</small></span>
     {% icon "chevron-right" %}
   </a>
   {% empty %}

@@ -12,6 +12,8 @@
   </a>
   {% endfor %}
 </div>
+{% else %}
+<a class="button primary" href="{% url 'console:index' %}">Check again</a>
 {% endif %}
 <form class="stack" method="post" action="{% url 'console:sign-out' %}">
   {% csrf_token %}

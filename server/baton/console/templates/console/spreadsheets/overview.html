@@ -5,7 +5,7 @@
 <section class="card">
   <div class="row">
     <span class="avatar">{% icon "account-multiple-outline" %}</span>
-    <span class="grow"><strong class="truncate">Leads</strong><small>Names, phones, e-mails, stages, values and owners.</small></span>
+    <span class="grow"><strong>Leads</strong><small>Names, phones, e-mails, stages, values and owners.</small></span>
     <span class="cluster">
       <a class="button" href="{% console_url 'lead-export' %}" aria-label="Export leads">{% icon "tray-arrow-down" %}Export</a>
       <a class="button" href="{% console_url 'import' 'leads' %}" aria-label="Import leads">{% icon "tray-arrow-up" %}Import</a>
@@ -13,7 +13,7 @@
   </div>
   <div class="row">
     <span class="avatar ai">{% icon "book-open-outline" %}</span>
-    <span class="grow"><strong class="truncate">Knowledge</strong><small>The questions and answers that the assistant drafts from.</small></span>
+    <span class="grow"><strong>Knowledge</strong><small>The questions and answers that the assistant drafts from.</small></span>
     <a class="button" href="{% console_url 'import' 'knowledge' %}" aria-label="Import knowledge">{% icon "tray-arrow-up" %}Import</a>
   </div>
 </section>

@@ -1,0 +1,20 @@
+const COPY_FEEDBACK_MS = 2000;
+
+for (const button of document.querySelectorAll('[data-copy]')) {
+  const label = button.textContent;
+  button.addEventListener('click', async () => {
+    await navigator.clipboard.writeText(button.dataset.copy);
+    button.textContent = 'Copied';
+    setTimeout(() => (button.textContent = label), COPY_FEEDBACK_MS);
+  });
+}
+
+for (const button of document.querySelectorAll('[data-dialog]')) {
+  const dialog = document.getElementById(button.dataset.dialog);
+  button.addEventListener('click', () => dialog.showModal());
+}
+
+// A popover is not modal, so focus and taps would reach the page under the open menu.
+document.getElementById('sidebar')?.addEventListener('toggle', ({ newState }) => {
+  document.getElementById('main').inert = newState === 'open';
+});
