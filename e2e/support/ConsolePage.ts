@@ -1,5 +1,7 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { readSignInCode } from './mailbox';
 import { getUrl, TEST_PASSWORD } from './stack';
 
 /** The web console, at a width where its navigation is visible. */
@@ -11,11 +13,26 @@ export class ConsolePage {
     await this.submitForm('Sign in', { 'Work e-mail': email, Password: TEST_PASSWORD });
   }
 
-  async openSection(name: string) {
+  async openSampleOrganization() {
+    await this.signIn('olga@example.com');
+    await this.followLink('Casa Verde Plants');
+  }
+
+  async signInByCode(email: string) {
+    await this.page.goto(getUrl('server', '/console/'));
+    await this.submitForm('E-mail me a code', { 'Work e-mail': email });
+    await this.submitForm('Sign in', { '6-digit code': await readSignInCode(email) });
+  }
+
+  /** Follows the navigation item `name`, then each link of `linkNames`. */
+  async openSection(name: string, ...linkNames: (string | RegExp)[]) {
     await this.page
       .getByRole('navigation', { name: 'Console' })
       .getByRole('link', { name, exact: true })
       .click();
+    for (const linkName of linkNames) {
+      await this.followLink(linkName);
+    }
   }
 
   async followLink(name: string | RegExp) {
@@ -31,6 +48,19 @@ export class ConsolePage {
   async submitForm(buttonName: string, valueByLabel: Record<string, string> = {}) {
     await this.fillFields(valueByLabel);
     await this.page.getByRole('button', { name: buttonName, exact: true }).click();
+  }
+
+  async previewImport(csvText: string) {
+    const file = { name: 'import.csv', mimeType: 'text/csv', buffer: Buffer.from(csvText) };
+    await this.page.getByLabel('CSV file').setInputFiles(file);
+    await this.submitForm('Preview');
+  }
+
+  async listAccessibilityViolations() {
+    // Legacy mode runs in the page, instead of opening a second page for each analysis.
+    const axe = new AxeBuilder({ page: this.page }).setLegacyMode().exclude('iframe');
+    const { violations } = await axe.analyze();
+    return violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
   }
 
   getCopyableValue(name: string) {

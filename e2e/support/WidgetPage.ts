@@ -40,8 +40,8 @@ export class WidgetPage {
     await this.page.goto(Object.assign(url, { hostname }).href);
   }
 
-  async openChat() {
-    await this.visitShop();
+  async openChat(hostname?: string) {
+    await this.visitShop(hostname);
     await this.launcher.click();
     await this.panel.waitFor();
   }

@@ -60,6 +60,14 @@ seededTest('the keyboard opens and closes the chat', async ({ page, widget }) =>
   await expect(widget.launcher).toBeFocused();
 });
 
+seededTest('Escape on the launcher closes the chat', async ({ widget }) => {
+  await widget.openChat();
+
+  await widget.launcher.press('Escape');
+
+  await expect(widget.panel).toBeHidden();
+});
+
 seededTest("the chat fills a phone's screen", async ({ page, widget }) => {
   await page.setViewportSize({ width: 320, height: 640 });
 
