@@ -74,7 +74,6 @@ async function signInAsFirstAdmin(webConsole: ConsolePage) {
 
 async function inviteAgent(webConsole: ConsolePage) {
   await webConsole.followLink('Invite your team');
-  await webConsole.followLink('Invite a member');
   await webConsole.submitForm('Send invitation', { Name: 'Teo Ramos', 'Work e-mail': AGENT_EMAIL });
 }
 

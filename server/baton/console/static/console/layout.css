@@ -36,11 +36,9 @@ small {
 
 h1,
 h2,
-h3,
 p,
 dl,
-dd,
-figure {
+dd {
   margin: 0;
 }
 
@@ -53,8 +51,7 @@ h1 {
   text-wrap: balance;
 }
 
-h2,
-h3 {
+h2 {
   font-size: var(--font-size-row-title);
   font-weight: 700;
 }
