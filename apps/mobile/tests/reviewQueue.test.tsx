@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildColleague, buildDraft } from './support/builders';
 import { HttpFailure } from './support/FakeServer';
-import { applyChange, fillField, pressButton, renderApp } from './support/renderApp';
+import { applyChange, fillField, pressButton, pressElement, renderApp } from './support/renderApp';
 import {
   buildReviewItem,
   createReviewEnvironment,
@@ -53,6 +54,12 @@ describe('with two drafts', () => {
     await pressButton('Approve');
 
     expect(screen.getByText('All caught up')).toBeOnTheScreen();
+  });
+
+  it('names the next customer to a screen reader', async () => {
+    await pressButton('Approve');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Draft for Tom');
   });
 
   it('does not approve the next draft on a double tap', async () => {
@@ -166,6 +173,18 @@ it('shows the count on the tab', async () => {
   await renderApp(environment);
 
   expect(screen.getByLabelText('Review, 3 drafts')).toBeOnTheScreen();
+});
+
+it('starts with the longest wait after the thread of another draft was open', async () => {
+  saveReviewItem(server, 'Tom', 3);
+  saveReviewItem(server, 'Marta', 125);
+  await renderApp(environment);
+  await pressElement(screen.getByText('Tom'));
+  await pressButton('Back');
+
+  await pressElement(screen.getByText('Review'));
+
+  expect(screen.getByText('Answer for Marta')).toBeOnTheScreen();
 });
 
 it("omits a colleague's draft from an agent's queue", async () => {

@@ -26,7 +26,9 @@ export interface ReviewCursor extends QueueItem {
  * cursor, so that an event cannot substitute another draft just before a tap.
  */
 export function useReviewCursor(queue: PagedList<QueueItem>): ReviewCursor | undefined {
-  const { rows, hasMore, loadMore } = queue;
+  const { hasMore, loadMore } = queue;
+  // Cached rows may lack the longest wait, and the cursor would stay on whichever it took first.
+  const rows = queue.isLoaded || queue.error ? queue.rows : [];
   const memberId = useSession().membership.id;
   const isVisible = useIsScreenVisible();
   const [draftId, setDraftId] = useState<string>();

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { fetchReadinessSummary } from '../api/assistant';
 import { AutomationPauseBanner } from '../review/AutomationPause';
@@ -7,6 +8,7 @@ import { LearningPrompt } from '../review/LearningPrompt';
 import { ProposalsChip } from '../review/ProposalsChip';
 import { ReadinessCard } from '../review/ReadinessCard';
 import { ReviewItemView } from '../review/ReviewItemView';
+import { useCursorAnnouncement } from '../review/useCursorAnnouncement';
 import { useReviewCursor } from '../review/useReviewCursor';
 import { useReviewQueue } from '../review/useReviewQueue';
 import { hasPermission } from '../rules/permissions';
@@ -20,6 +22,9 @@ import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 
+// In a shorter window, the readiness card would push Approve out of view, so it follows the draft.
+const MIN_TALL_WINDOW_HEIGHT = 740;
+
 export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
   const canManageKnowledge = hasPermission(useCurrentMember(), 'manage_knowledge');
@@ -27,6 +32,10 @@ export function ReviewScreen(): ReactNode {
   const summary = useLiveSummary('drafts', fetchReadinessSummary);
   const queue = useReviewQueue();
   const cursor = useReviewCursor(queue);
+  useCursorAnnouncement(cursor, queue.isLoaded);
+  const { height, fontScale } = useWindowDimensions();
+  const isDraftFirst = cursor !== undefined && height / fontScale < MIN_TALL_WINDOW_HEIGHT;
+  const readinessCard = !lastEdit && <ReadinessCard summary={summary} />;
   const position = cursor ? cursor.index + 1 : 0;
   const positionKey = queue.hasMore ? 'review.positionWithMore' : 'review.position';
 
@@ -47,7 +56,8 @@ export function ReviewScreen(): ReactNode {
       <AutomationPauseBanner />
       {/* The key resets the scroll position, so that each draft is read from its start. */}
       <ScrollContent key={cursor?.conversation.id}>
-        {lastEdit ? <LearningPrompt edit={lastEdit} /> : <ReadinessCard summary={summary} />}
+        {lastEdit && <LearningPrompt edit={lastEdit} />}
+        {!isDraftFirst && readinessCard}
         {cursor ? (
           <ReviewItemView cursor={cursor} />
         ) : (
@@ -63,7 +73,12 @@ export function ReviewScreen(): ReactNode {
             }
           />
         )}
+        {isDraftFirst && <View style={styles.footer}>{readinessCard}</View>}
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { marginTop: 'auto' },
+});
