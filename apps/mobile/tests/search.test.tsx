@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildConversation, buildMessage } from './support/builders';
 import { createDeferred, createSignedInEnvironment } from './support/environment';
@@ -73,6 +74,14 @@ it('highlights the match in names and in messages', async () => {
 
   expect(screen.getByText('Ólív')).toHaveStyle({ fontWeight: '700' });
   expect(screen.getByText('oliv')).toHaveStyle({ fontWeight: '700' });
+});
+
+it('tells a screen reader the number of results', async () => {
+  setResults(buildResult('Marta'), buildResult('Martín'));
+
+  await typeQuery('mart');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Results: 2');
 });
 
 it('ignores a slow response to an earlier query', async () => {

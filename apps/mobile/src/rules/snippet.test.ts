@@ -11,3 +11,9 @@ it('cuts whole words before a later match', () => {
 it('never cuts inside an emoji', () => {
   expect(formatSnippet(`${'🌿'.repeat(20)}!olive`, 'OLIV')).toBe(`…${'🌿'.repeat(13)}!olive`);
 });
+
+it('keeps a short opening before the match', () => {
+  expect(formatSnippet('How tall are the olive trees?', 'OLIV')).toBe(
+    'How tall are the olive trees?'
+  );
+});

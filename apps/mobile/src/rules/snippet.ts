@@ -1,6 +1,7 @@
 import { findMatchRange } from './textMatching';
 
-const MAX_LEADING_CHARACTER_COUNT = 14;
+const MAX_LEADING_CHARACTER_COUNT = 20;
+const CONTEXT_CHARACTER_COUNT = 14;
 
 /** Returns `text` on one line, cut so that the match is visible on a narrow screen. */
 export function formatSnippet(text: string, pattern: string): string {
@@ -10,6 +11,6 @@ export function formatSnippet(text: string, pattern: string): string {
   if (leadingCharacters.length <= MAX_LEADING_CHARACTER_COUNT) {
     return line;
   }
-  const context = leadingCharacters.slice(-MAX_LEADING_CHARACTER_COUNT).join('');
+  const context = leadingCharacters.slice(-CONTEXT_CHARACTER_COUNT).join('');
   return `…${context.replace(/^\S* /, '')}${line.slice(start)}`;
 }

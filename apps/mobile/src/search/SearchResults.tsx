@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { buildSearchPattern } from '../rules/textMatching';
+import { useChangeAnnouncement } from '../session/useChangeAnnouncement';
 import { EmptyState } from '../ui/EmptyState';
 import { LoadError } from '../ui/LoadError';
 import { SectionLabel } from '../ui/SectionLabel';
@@ -22,6 +23,10 @@ export function SearchResults({ search }: { search: Search }): ReactNode {
   const { t } = useTranslation();
   const { resultSet } = search;
   const items = useMemo(() => buildSearchItems(resultSet?.results ?? []), [resultSet]);
+  const total = items.filter(item => item.type === 'match').length;
+  useChangeAnnouncement(
+    resultSet ? { key: resultSet.query, text: t('search.announcement', { total }) } : undefined
+  );
 
   if (!resultSet || search.hasFailed || items.length === 0) {
     // At the top, where the keyboard does not cover it.

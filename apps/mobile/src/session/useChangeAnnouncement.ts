@@ -14,7 +14,7 @@ interface Announcement {
  */
 export function useChangeAnnouncement(
   announcement: Announcement | undefined,
-  isLoaded: boolean
+  isLoaded = true
 ): void {
   const isVisible = useIsScreenVisible();
   const { key, text } = announcement ?? {};
