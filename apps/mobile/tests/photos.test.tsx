@@ -223,12 +223,13 @@ describe('a received photo', () => {
     return message;
   }
 
-  it('opens in the viewer', async () => {
+  it("opens in the viewer, under its sender's name", async () => {
     await receivePhoto();
 
     await pressButton('View photo');
 
     expect(screen.getByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: conversation.customer_name })).toBeOnTheScreen();
   });
 
   it('loads on a tap after a failed download', async () => {

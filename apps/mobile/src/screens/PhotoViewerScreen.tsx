@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MediaCaption } from '../messages/MediaCaption';
+import { MediaHeader } from '../messages/MediaHeader';
+import { MediaNotFound } from '../messages/MediaNotFound';
 import { DarkScreen } from '../photos/DarkScreen';
 import { computeContainSize, getAspectRatio } from '../photos/geometry';
 import { usePanZoom } from '../photos/usePanZoom';
@@ -11,7 +13,6 @@ import { ZoomStage } from '../photos/ZoomStage';
 import type { ScreenProps } from '../routes/routes';
 import { useStoredRow } from '../session/sessionContext';
 import { BottomBar } from '../ui/BottomBar';
-import { EmptyState } from '../ui/EmptyState';
 import { StackHeader } from '../ui/StackHeader';
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactNode {
@@ -24,24 +25,16 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactN
   const panZoom = usePanZoom({ content, viewport: stage }, stage);
 
   if (messageId && !(conversation && message?.attachment)) {
-    return (
-      <DarkScreen>
-        <StackHeader title={t('photos.photo')} />
-        <EmptyState
-          icon="image-off-outline"
-          tone="neutral"
-          title={t('common.notFound.title')}
-          message={t('common.notFound.message')}
-        />
-      </DarkScreen>
-    );
+    return <MediaNotFound />;
   }
+  const zoomButtons = <ZoomButtons onZoom={panZoom.multiplyScale} />;
   return (
     <DarkScreen>
-      <StackHeader
-        title={t('photos.photo')}
-        trailing={<ZoomButtons onZoom={panZoom.multiplyScale} />}
-      />
+      {conversation && message ? (
+        <MediaHeader conversation={conversation} message={message} trailing={zoomButtons} />
+      ) : (
+        <StackHeader title={t('photos.photo')} trailing={zoomButtons} />
+      )}
       <ZoomStage uri={image.uri} panZoom={panZoom} onLayout={handleStageLayout} />
       {message?.body ? (
         <BottomBar>

@@ -1,9 +1,10 @@
 import type { Message } from '@baton/contracts';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MediaCaption } from '../messages/MediaCaption';
+import { MediaHeader } from '../messages/MediaHeader';
+import { MediaNotFound } from '../messages/MediaNotFound';
 import { createPlayback, type Playback } from '../messages/playback';
 import { PlaybackControls } from '../messages/PlaybackControls';
 import { PlaybackOutput } from '../messages/PlaybackOutput';
@@ -12,26 +13,17 @@ import type { ScreenProps } from '../routes/routes';
 import { useStackNavigation } from '../routes/useStackNavigation';
 import { useStoredRow } from '../session/sessionContext';
 import { BottomBar } from '../ui/BottomBar';
-import { EmptyState } from '../ui/EmptyState';
-import { StackHeader } from '../ui/StackHeader';
 
 export function VideoPlayerScreen({ route }: ScreenProps<'VideoPlayer'>): ReactNode {
-  const { t } = useTranslation();
   const message = useStoredRow('messages', route.params.messageId);
   const conversation = useStoredRow('conversations', message?.conversation_id ?? null);
+  if (!conversation || !message?.attachment) {
+    return <MediaNotFound />;
+  }
   return (
     <DarkScreen>
-      <StackHeader title={t('messages.kinds.video')} />
-      {conversation && message?.attachment ? (
-        <VideoPlayer message={message} />
-      ) : (
-        <EmptyState
-          icon="video-off-outline"
-          tone="neutral"
-          title={t('common.notFound.title')}
-          message={t('common.notFound.message')}
-        />
-      )}
+      <MediaHeader conversation={conversation} message={message} />
+      <VideoPlayer message={message} />
     </DarkScreen>
   );
 }
