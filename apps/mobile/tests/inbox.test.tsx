@@ -19,7 +19,7 @@ function saveConversation(name, fields = {}) {
   );
 }
 
-function listShownNames() {
+function listRenderedNames() {
   return screen.queryAllByText(/^Customer /).map(element => element.props.children);
 }
 
@@ -35,7 +35,7 @@ it.each([
 
   await selectOption(filterName);
 
-  expect(listShownNames()).toEqual(['Customer matching']);
+  expect(listRenderedNames()).toEqual(['Customer matching']);
 });
 
 it('says that all is done when the last open conversation closes', async () => {
@@ -53,7 +53,7 @@ it('offers the closed conversations when none is open', async () => {
 
   await pressButton('Show closed');
 
-  expect(listShownNames()).toEqual(['Customer closed']);
+  expect(listRenderedNames()).toEqual(['Customer closed']);
 });
 
 it.each([
@@ -68,7 +68,7 @@ it.each([
   await selectOption(optionName);
   await pressButton('Done');
 
-  expect(listShownNames()).toEqual(['Customer matching']);
+  expect(listRenderedNames()).toEqual(['Customer matching']);
 });
 
 it('removes a row that a colleague closes', async () => {
@@ -77,7 +77,7 @@ it('removes a row that a colleague closes', async () => {
 
   await applyChange(() => server.saveRow('conversations', { ...conversation, status: 'closed' }));
 
-  expect(listShownNames()).toEqual([]);
+  expect(listRenderedNames()).toEqual([]);
 });
 
 it.each([

@@ -30,6 +30,15 @@ it('inserts the chosen reply with the name filled in, and does not send it', asy
   expect(server.listRequests('POST /messages')).toEqual([]);
 });
 
+it("lists the replies on a tap of the empty composer's button", async () => {
+  server.saveRow('saved_replies', buildReply('thanks'));
+  await renderThread(environment, { mode: 'human' });
+
+  await pressButton('Saved replies');
+
+  expect(screen.getByText('/thanks')).toBeVisible();
+});
+
 it('offers nothing for a slash inside a word', async () => {
   await typeInComposer('We open 24/');
 

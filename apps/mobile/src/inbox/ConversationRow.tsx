@@ -12,9 +12,10 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
 import { ConversationRowLayout } from './ConversationRowLayout';
+import { RowPreview } from './RowPreview';
 import { usePreviewText } from './usePreviewText';
 
-const MAX_SHOWN_COUNT = 99;
+const MAX_UNREAD_COUNT = 99;
 
 interface ConversationRowProps extends AccessibilityActionProps {
   conversation: Conversation;
@@ -25,8 +26,8 @@ export function ConversationRow({ conversation, ...actionProps }: ConversationRo
   const styles = useStyles();
   const name = useCustomerName(conversation);
   const previewText = usePreviewText(conversation);
-  const count = conversation.unread_count;
-  const isUnread = count > 0;
+  const unreadCount = conversation.unread_count;
+  const isUnread = unreadCount > 0;
   const color = isUnread ? 'text' : 'textSubtle';
   const icon = KIND_ICONS[conversation.last_message_kind];
 
@@ -39,13 +40,15 @@ export function ConversationRow({ conversation, ...actionProps }: ConversationRo
       isUnread={isUnread}
     >
       {icon && <Icon name={icon} size={17} color={color} />}
-      <Text color={color} numberOfLines={1} style={styles.text}>
-        {previewText}
-      </Text>
+      <RowPreview color={color}>{previewText}</RowPreview>
       {isUnread && (
-        <View role="img" aria-label={t('inbox.row.unread', { count })} style={styles.unread}>
+        <View
+          role="img"
+          aria-label={t('inbox.row.unread', { count: unreadCount })}
+          style={styles.unread}
+        >
           <Text variant="badge" color="onAccent">
-            {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+            {unreadCount > MAX_UNREAD_COUNT ? `${MAX_UNREAD_COUNT}+` : unreadCount}
           </Text>
         </View>
       )}
@@ -54,7 +57,6 @@ export function ConversationRow({ conversation, ...actionProps }: ConversationRo
 }
 
 const useStyles = createStyles(colors => ({
-  text: { flex: 1 },
   unread: {
     alignItems: 'center',
     backgroundColor: colors.accent,

@@ -1,5 +1,4 @@
 import type { Conversation } from '@baton/contracts';
-import { spacing } from '@baton/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -62,7 +61,7 @@ export function ConversationRowLayout({
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row' },
+  line: { alignItems: 'center', columnGap: 6, flexDirection: 'row' },
   titleLine: { alignItems: 'baseline', flexWrap: 'wrap' },
   // With large text, a time that would leave the title less than this wraps below it.
   title: { flex: 1, minWidth: '60%' },

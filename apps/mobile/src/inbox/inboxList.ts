@@ -29,7 +29,7 @@ export function defineInboxList(
   memberId: string
 ): ListDefinition<'conversations'> {
   const { filter, status, mode } = query;
-  const isByWait = filter === 'needs_reply';
+  const isSortedByWaitingTime = filter === 'needs_reply';
   return {
     key: `inbox/${filter}/${status}/${mode ?? ''}`,
     resource: 'conversations',
@@ -39,8 +39,11 @@ export function defineInboxList(
       (!mode || row.mode === mode) &&
       FILTER_PREDICATES[filter](row, memberId),
     getSortKey: row =>
-      buildSortKey((isByWait ? row.waiting_since : null) ?? row.last_message_at, row.id),
-    order: isByWait ? 'ascending' : 'descending',
+      buildSortKey(
+        (isSortedByWaitingTime ? row.waiting_since : null) ?? row.last_message_at,
+        row.id
+      ),
+    order: isSortedByWaitingTime ? 'ascending' : 'descending',
   };
 }
 

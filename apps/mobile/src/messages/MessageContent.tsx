@@ -2,6 +2,7 @@ import type { Message } from '@baton/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { preventLineBreaks } from '../rules/lineBreaks';
 import { formatPhone } from '../rules/phoneFormat';
 import { Text } from '../ui/Text';
 import { ContactCards } from './ContactCards';
@@ -54,7 +55,9 @@ export function MessageContent({ message }: { message: Message }): ReactNode {
       );
     case 'number_change': {
       const text = numberChange?.phone
-        ? t('messages.numberChange', { phone: formatPhone(numberChange.phone) })
+        ? t('messages.numberChange', {
+            phone: preventLineBreaks(formatPhone(numberChange.phone)),
+          })
         : t('messages.kinds.number_change');
       return <MessageLabel icon={KIND_ICONS.number_change} text={text} />;
     }

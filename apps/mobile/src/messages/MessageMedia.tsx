@@ -24,6 +24,11 @@ interface MessageMediaProps {
   message: Message;
 }
 
+interface VideoTileProps {
+  messageId: string;
+  attachment: Attachment;
+}
+
 export function MessageMedia({ kind, message }: MessageMediaProps): ReactNode {
   const { id, attachment } = message;
   if (kind === 'image') {
@@ -72,16 +77,16 @@ function AudioMessage({ message }: { message: Message }): ReactNode {
   );
 }
 
-function VideoTile(props: { messageId: string; attachment: Attachment }): ReactNode {
+function VideoTile({ messageId, attachment }: VideoTileProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { duration_ms: durationMs, size_bytes: sizeBytes } = props.attachment;
+  const { duration_ms: durationMs, size_bytes: sizeBytes } = attachment;
   return (
     <PhotoFrame
       uri={null}
       aspectRatio={VIDEO_TILE_ASPECT_RATIO}
       label={t('messages.player.playVideo')}
-      onPress={() => navigation.navigate('VideoPlayer', { messageId: props.messageId })}
+      onPress={() => navigation.navigate('VideoPlayer', { messageId })}
     >
       <IconCircle icon="play" tone="accent" size={56} />
       <Text variant="detail" color="textMuted">

@@ -58,5 +58,5 @@ export function WindowClosedNotice({ conversation }: ConversationProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  countdown: { flexShrink: 1, paddingRight: spacing.xs },
+  countdown: { flexShrink: 1, paddingHorizontal: spacing.sm },
 });

@@ -32,8 +32,8 @@ export function CustomerQuestion({ conversation }: { conversation: Conversation 
     <>
       <View style={styles.header}>
         <Avatar name={name} size={40} channel={conversation.channel_kind} />
-        <View accessible aria-live="polite" style={styles.titles}>
-          <Text variant="rowTitle" numberOfLines={1}>
+        <View accessible role="heading" style={styles.titles}>
+          <Text variant="rowTitle" numberOfLines={2}>
             {formatCustomerName(name, conversation.customer_phone, t)}
           </Text>
           <Text variant="detail" color="textSubtle">

@@ -36,6 +36,7 @@ export function LearningPrompt({ edit }: { edit: SentEdit }): ReactNode {
           {t('review.teach.title', { name })}
         </Text>
         <IconButton
+          variant="subtle"
           icon="close"
           label={t('review.teach.dismiss')}
           onPress={() => store.setState({ lastEdit: null })}
@@ -52,7 +53,7 @@ export function LearningPrompt({ edit }: { edit: SentEdit }): ReactNode {
           variant="secondary"
           label={t('review.teach.remember')}
           onPress={() => navigation.navigate('RememberAnswer', { draftId, answer, customerName })}
-          style={styles.button}
+          style={[styles.button, styles.wrappingButton]}
         />
       </View>
     </View>
@@ -71,4 +72,5 @@ const useStyles = createStyles(colors => ({
     paddingTop: 0,
   },
   button: { backgroundColor: colors.surface, flexGrow: 1 },
+  wrappingButton: { flexBasis: '50%' },
 }));

@@ -28,6 +28,6 @@ export function OutcomeLegend({ samples }: { samples: OutcomeCounts[] }): ReactN
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: spacing.lg, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  legend: { columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   item: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
 });

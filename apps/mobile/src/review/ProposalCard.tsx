@@ -78,7 +78,6 @@ export function ProposalCard({ proposal, isGuarded, onSettled }: ProposalCardPro
               />
               <Button
                 {...buttonProps}
-                icon="check"
                 label={t('review.proposals.accept')}
                 isBusy={accept.isBusy}
                 onPress={accept.run}

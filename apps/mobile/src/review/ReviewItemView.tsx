@@ -7,8 +7,9 @@ import { WindowClosedNotice } from '../messages/ReplyWindowStatus';
 import { useIsWindowClosed } from '../messages/useReplyWindow';
 import { canReviewDraft } from '../rules/permissions';
 import { useCurrentMember, useIsOffline } from '../session/sessionContext';
-import { DraftCard, DraftFrame } from '../thread/DraftCard';
+import { DraftCard } from '../thread/DraftCard';
 import { DraftEditor } from '../thread/DraftEditor';
+import { DraftFrame } from '../thread/DraftFrame';
 import { Button } from '../ui/Button';
 import { CustomerQuestion } from './CustomerQuestion';
 import { RejectionSheet } from './RejectionSheet';
@@ -85,7 +86,7 @@ const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'space-around',
     padding: spacing.xs,
   },
 });

@@ -1,15 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ConversationRowLayout } from '../inbox/ConversationRowLayout';
+import { RowPreview } from '../inbox/RowPreview';
 import { usePreviewText } from '../inbox/usePreviewText';
 import { usePlainText } from '../messages/usePlainText';
 import { formatCustomerName } from '../rules/customerName';
 import { formatPhone } from '../rules/phoneFormat';
 import { formatSnippet } from '../rules/snippet';
 import { useCustomerName, useStoredRow } from '../session/sessionContext';
-import { Text } from '../ui/Text';
 import { HighlightedText } from './HighlightedText';
 import { getMatchTime, type SearchMatch } from './searchItems';
 
@@ -38,13 +37,9 @@ export const SearchResultRow = memo(function SearchResultRow({
       title={message ? name : <HighlightedText text={name} pattern={pattern} />}
       timestamp={getMatchTime(match)}
     >
-      <Text color="textSubtle" numberOfLines={1} style={styles.detail}>
+      <RowPreview color="textSubtle">
         {detail ? <HighlightedText text={detail} pattern={pattern} /> : previewText}
-      </Text>
+      </RowPreview>
     </ConversationRowLayout>
   );
-});
-
-const styles = StyleSheet.create({
-  detail: { flex: 1 },
 });

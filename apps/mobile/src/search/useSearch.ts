@@ -33,8 +33,8 @@ export function useSearch(text: string): Search {
   const hasQuery = typedQuery !== '' && query !== '';
   const { serverResultSet, error, retry } = useServerSearch(hasQuery ? query : '');
 
-  const isUnanswered = hasQuery && serverResultSet?.query !== query;
-  const usesCache = isUnanswered && (isOffline || error === 'offline');
+  const isAwaitingServer = hasQuery && serverResultSet?.query !== query;
+  const usesCache = isAwaitingServer && (isOffline || error === 'offline');
   const cachedResultSet = useMemo(
     () =>
       usesCache
@@ -47,8 +47,8 @@ export function useSearch(text: string): Search {
   return {
     hasQuery,
     resultSet,
-    isLoading: isUnanswered && !usesCache && error === null,
-    hasFailed: isUnanswered && !usesCache && error !== null,
+    isLoading: isAwaitingServer && !usesCache && error === null,
+    hasFailed: isAwaitingServer && !usesCache && error !== null,
     retry,
   };
 }

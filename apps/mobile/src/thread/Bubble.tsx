@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.bubble,
     gap: 2,
     marginVertical: 3,
-    maxWidth: '82%',
+    maxWidth: '86%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },

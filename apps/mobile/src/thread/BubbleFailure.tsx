@@ -39,8 +39,14 @@ export function BubbleActions({ retry, discard }: BubbleActionsProps): ReactNode
   const { t } = useTranslation();
   return (
     <View style={styles.actions}>
-      {discard && <Button variant="subtle" label={t('common.discard')} onPress={discard.run} />}
-      <Button variant="link" label={t('common.retry')} isBusy={retry.isBusy} onPress={retry.run} />
+      {discard && <Button variant="link" label={t('common.discard')} onPress={discard.run} />}
+      <Button
+        variant="link"
+        icon="refresh"
+        label={t('common.retry')}
+        isBusy={retry.isBusy}
+        onPress={retry.run}
+      />
     </View>
   );
 }

@@ -13,13 +13,12 @@ const STATUS_ICONS = {
   sent: 'check',
   delivered: 'check-all',
   read: 'check-all',
-  failed: 'alert-circle',
 } as const;
 
 interface BubbleStatusProps {
   timestamp: string;
   /** Omitted for a customer's message. */
-  status?: Message['status'];
+  status?: Exclude<Message['status'], 'failed'>;
   isEdited?: boolean;
 }
 

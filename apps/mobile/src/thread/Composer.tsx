@@ -1,6 +1,7 @@
 import type { Conversation } from '@baton/contracts';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { WindowClosedNotice } from '../messages/ReplyWindowStatus';
 import { useIsWindowClosed } from '../messages/useReplyWindow';
@@ -11,11 +12,13 @@ import { SavedReplyPicker } from '../savedReplies/SavedReplyPicker';
 import { useOrganizationState, useSession } from '../session/sessionContext';
 import { useAction } from '../session/useAction';
 import { clearComposer, selectComposer, updateComposer } from '../state/composers';
+import { IconButton } from '../ui/IconButton';
 import { ComposerInput } from './ComposerInput';
 
 export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const { store, outbox } = useSession();
+  const inputRef = useRef<TextInput>(null);
   const conversationId = conversation.id;
   const { text, photo } = useOrganizationState(state => selectComposer(state, conversationId));
   const isWindowClosed = useIsWindowClosed(conversation);
@@ -23,6 +26,11 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
 
   function removePhoto(): void {
     updateComposer(store, conversationId, { photo: undefined });
+  }
+
+  function openSavedReplies(): void {
+    updateComposer(store, conversationId, { text: '/' });
+    inputRef.current?.focus();
   }
 
   const send = useAction(async () => {
@@ -37,6 +45,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
       <SavedReplyPicker conversation={conversation} text={text} />
       {photo && <ComposerPhoto photo={photo} onRemove={removePhoto} />}
       <ComposerInput
+        ref={inputRef}
         label={t('thread.composer.label')}
         text={text}
         onChangeText={newText => updateComposer(store, conversationId, { text: newText })}
@@ -44,6 +53,17 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
         onSend={send.run}
         maxLength={isWhatsAppCaption ? MAX_WHATSAPP_CAPTION_LENGTH : undefined}
         leading={<AttachPhotoButton conversationId={conversationId} isDisabled={isWindowClosed} />}
+        trailing={
+          text === '' &&
+          !isWindowClosed && (
+            <IconButton
+              variant="subtle"
+              icon="message-flash-outline"
+              label={t('savedReplies.title')}
+              onPress={openSavedReplies}
+            />
+          )
+        }
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { fontSize, MIN_TOUCH_SIZE, spacing } from '@baton/design';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -19,6 +19,9 @@ interface ComposerInputProps {
   /** Makes the field and its button unlike those of a reply. */
   isNote?: boolean;
   leading?: ReactNode;
+  /** Shown inside the field, after the text. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
 }
 
 /** A growing text field with a Send button. Text over `maxLength` is refused, never truncated. */
@@ -32,6 +35,8 @@ export function ComposerInput({
   autoFocus,
   isNote,
   leading,
+  trailing,
+  ref,
 }: ComposerInputProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -39,6 +44,7 @@ export function ComposerInput({
   const themeName = useThemeName();
   const length = countCharacters(text.trim());
   const isTooLong = length > maxLength;
+  const textPadding = { paddingRight: trailing ? 0 : spacing.lg };
 
   return (
     <>
@@ -50,21 +56,25 @@ export function ComposerInput({
       <View style={styles.row}>
         {leading}
         <View style={[styles.field, isNote && styles.noteField]}>
-          {/* An invisible copy of the text sets the field's height, also after it is cleared. */}
-          <Text aria-hidden style={[styles.text, styles.sizer]}>
-            {text}{' '}
-          </Text>
-          <TextInput
-            multiline
-            aria-label={label}
-            placeholder={label}
-            placeholderTextColor={colors.textSubtle}
-            keyboardAppearance={themeName}
-            autoFocus={autoFocus}
-            value={text}
-            onChangeText={onChangeText}
-            style={[styles.text, StyleSheet.absoluteFill]}
-          />
+          <View style={styles.textArea}>
+            {/* An invisible copy of the text sets the field's height, also after it is cleared. */}
+            <Text aria-hidden style={[styles.text, textPadding, styles.sizer]}>
+              {text || label}{' '}
+            </Text>
+            <TextInput
+              ref={ref}
+              multiline
+              aria-label={label}
+              placeholder={label}
+              placeholderTextColor={colors.textSubtle}
+              keyboardAppearance={themeName}
+              autoFocus={autoFocus}
+              value={text}
+              onChangeText={onChangeText}
+              style={[styles.text, textPadding, StyleSheet.absoluteFill]}
+            />
+          </View>
+          {trailing}
         </View>
         <IconButton
           variant="primary"
@@ -81,13 +91,13 @@ export function ComposerInput({
 const useStyles = createStyles(colors => ({
   row: { alignItems: 'flex-end', flexDirection: 'row', gap: spacing.sm },
   field: {
+    alignItems: 'center',
     backgroundColor: colors.surfaceRaised,
     borderRadius: MIN_TOUCH_SIZE / 2,
     flex: 1,
-    maxHeight: 150,
-    minHeight: MIN_TOUCH_SIZE,
-    overflow: 'hidden',
+    flexDirection: 'row',
   },
+  textArea: { flex: 1, maxHeight: 150, minHeight: MIN_TOUCH_SIZE, overflow: 'hidden' },
   text: {
     color: colors.text,
     fontSize: fontSize.body,
@@ -95,7 +105,7 @@ const useStyles = createStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
     paddingBottom: spacing.md,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
     paddingTop: spacing.md,
     textAlignVertical: 'top',
   },

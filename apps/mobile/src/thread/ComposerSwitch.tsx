@@ -4,15 +4,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { createNote } from '../api/notes';
-import { MAX_NOTE_LENGTH } from '../rules/limits';
-import { useOrganizationState, useSession } from '../session/sessionContext';
-import { useIdempotentRequest } from '../session/useIdempotentRequest';
-import { useRowMutation } from '../session/useRowMutation';
-import { buildNoteKey, clearComposer, selectComposer, updateComposer } from '../state/composers';
+import { useSession } from '../session/sessionContext';
+import { buildNoteKey, selectComposer } from '../state/composers';
 import { Text } from '../ui/Text';
+import { useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import { ComposerInput } from './ComposerInput';
+import { NoteComposer } from './NoteComposer';
 
 const TAB_NAMES = ['reply', 'note'] as const;
 const SELECTED_COLORS = { reply: 'accent', note: 'warning' } as const;
@@ -32,6 +29,7 @@ export function ComposerSwitch({
 }: ComposerSwitchProps): ReactNode {
   const { t } = useTranslation();
   const { store } = useSession();
+  const colors = useColors();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>(() =>
     selectComposer(store.getState(), buildNoteKey(conversation.id)).text ? 'note' : 'reply'
   );
@@ -55,6 +53,11 @@ export function ComposerSwitch({
               >
                 {t(`notes.tabs.${name}`)}
               </Text>
+              {name === tabName && (
+                <View
+                  style={[styles.indicator, { backgroundColor: colors[SELECTED_COLORS[name]] }]}
+                />
+              )}
             </Touchable>
           ))}
         </View>
@@ -71,41 +74,17 @@ export function ComposerSwitch({
   );
 }
 
-function NoteComposer({ conversation }: { conversation: Conversation }): ReactNode {
-  const { t } = useTranslation();
-  const { store } = useSession();
-  const key = buildNoteKey(conversation.id);
-  const body = useOrganizationState(state => selectComposer(state, key).text);
-  const fields = { customer_id: conversation.customer_id, conversation_id: conversation.id, body };
-  const createNoteOnce = useIdempotentRequest(createNote);
-  const save = useRowMutation(
-    'notes',
-    api => createNoteOnce(api, fields),
-    () => clearComposer(store, key, body)
-  );
-  return (
-    <ComposerInput
-      isNote
-      label={t('notes.label')}
-      maxLength={MAX_NOTE_LENGTH}
-      text={body}
-      onChangeText={text => updateComposer(store, key, { text })}
-      canSend={body.trim() !== '' && !save.isBusy}
-      onSend={save.run}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     marginBottom: -spacing.sm,
     marginTop: -spacing.md,
   },
   tabs: { flexDirection: 'row' },
   tab: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.sm },
-  hint: { flexShrink: 1, paddingRight: spacing.xs },
+  indicator: { borderRadius: 1, height: 2, marginBottom: -4, marginTop: 2 },
+  hint: { flexShrink: 1, paddingHorizontal: spacing.sm },
 });

@@ -13,11 +13,7 @@ import { useIsOffline, useSession, useStoredRow } from '../session/sessionContex
 import { startDraftEdit } from '../state/composers';
 import { Button } from '../ui/Button';
 
-export interface DraftProps {
-  draft: Draft;
-}
-
-export function DraftActions({ draft }: DraftProps): ReactNode {
+export function DraftActions({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
   const { store } = useSession();
   const approve = useDraftReview(api => approveDraft(api, draft.id));

@@ -1,7 +1,7 @@
-import { radius, spacing } from '@baton/design';
+import type { Draft } from '@baton/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MessageText } from '../messages/MessageText';
 import { canReviewDraft } from '../rules/permissions';
@@ -10,12 +10,11 @@ import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { createStyles } from '../ui/theme';
-import { DraftActions, type DraftProps } from './DraftActions';
+import { DraftActions } from './DraftActions';
+import { DraftFrame } from './DraftFrame';
 
-export function DraftCard({ draft }: DraftProps): ReactNode {
+export function DraftCard({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const member = useCurrentMember();
   const conversation = useStoredRow('conversations', draft.conversation_id);
   const assigneeName = useMemberName(conversation?.assignee_id ?? null);
@@ -56,21 +55,7 @@ export function DraftCard({ draft }: DraftProps): ReactNode {
   );
 }
 
-export function DraftFrame({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
-  return <View style={styles.card}>{children}</View>;
-}
-
-const useStyles = createStyles(colors => ({
-  card: {
-    backgroundColor: colors.surface,
-    borderColor: colors.ai,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-    padding: spacing.md,
-  },
+const styles = StyleSheet.create({
   line: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   title: { flexGrow: 1 },
-}));
+});

@@ -78,6 +78,12 @@ export function DraftEditor({ conversation, pendingDraft }: DraftEditorProps): R
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', gap: 6, marginVertical: -spacing.sm },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 6,
+    marginRight: -spacing.xs,
+    marginVertical: -spacing.sm,
+  },
   title: { flex: 1 },
 });

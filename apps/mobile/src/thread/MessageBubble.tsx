@@ -18,11 +18,15 @@ import { useDiscardMessage } from './useDiscardMessage';
 
 const AUTHOR_TONES = { customer: 'neutral', member: 'accent', ai: 'ai' } as const;
 
-interface MessageProps {
+interface MessageBubbleProps {
   message: Message;
+  hidesAuthor?: boolean;
 }
 
-export const MessageBubble = memo(function MessageBubble({ message }: MessageProps): ReactNode {
+export const MessageBubble = memo(function MessageBubble({
+  message,
+  hidesAuthor,
+}: MessageBubbleProps): ReactNode {
   const author = useAuthor(message);
   const { direction, status, body } = message;
   const isFailed = status === 'failed';
@@ -31,7 +35,7 @@ export const MessageBubble = memo(function MessageBubble({ message }: MessagePro
       <Bubble
         side={direction}
         tone={isFailed ? 'danger' : AUTHOR_TONES[message.author_kind]}
-        author={author}
+        author={hidesAuthor ? undefined : author}
         copyText={body}
         isTransparent={message.kind === 'sticker' && message.attachment !== null}
       >
@@ -52,13 +56,13 @@ export const MessageBubble = memo(function MessageBubble({ message }: MessagePro
   );
 });
 
-function MessageFailure({ message }: MessageProps): ReactNode {
+function MessageFailure({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation();
-  const retry = useRowMutation('messages', client => retryMessage(client, message.id));
-  const { api, events } = useSession();
+  const session = useSession();
+  const retry = useRowMutation('messages', api => retryMessage(api, message.id));
   const discard = useDiscardMessage(async () => {
-    await discardMessage(api, message.id);
-    await events.catchUp();
+    await discardMessage(session.api, message.id);
+    await session.events.catchUp();
   });
   const canDiscard = message.failure_reason !== 'outcome_unknown';
   const reason = describeFailure(message, t);

@@ -5,11 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { OnlineActionButton } from '../session/OnlineActionButton';
 import { useTakeControl } from './useTakeControl';
 
-export function TakeControlButton({ conversation }: { conversation: Conversation }): ReactNode {
+interface TakeControlButtonProps {
+  conversation: Conversation;
+  variant?: 'secondary' | 'link';
+}
+
+export function TakeControlButton({
+  conversation,
+  variant = 'secondary',
+}: TakeControlButtonProps): ReactNode {
   const { t } = useTranslation();
   const takeControl = useTakeControl(conversation);
   return (
     <OnlineActionButton
+      variant={variant}
       icon="hand-back-right-outline"
       label={t('thread.control.take')}
       action={takeControl}

@@ -28,16 +28,18 @@ export function ThreadFooter({
     return <ReopenButton conversationId={conversation.id} />;
   }
   if (conversation.mode === 'human') {
-    return (
+    const trailing = (
       <>
-        {conversation.assignee_id === null && <TakeControlButton conversation={conversation} />}
-        <ComposerSwitch
-          conversation={conversation}
-          trailing={<WindowCountdown conversation={conversation} />}
-        >
-          <Composer conversation={conversation} />
-        </ComposerSwitch>
+        <WindowCountdown conversation={conversation} />
+        {conversation.assignee_id === null && (
+          <TakeControlButton conversation={conversation} variant="link" />
+        )}
       </>
+    );
+    return (
+      <ComposerSwitch conversation={conversation} trailing={trailing}>
+        <Composer conversation={conversation} />
+      </ComposerSwitch>
     );
   }
   if (isEditingDraft) {

@@ -15,6 +15,9 @@ import { Touchable } from '../ui/Touchable';
 import { ThreadMenu } from './ThreadMenu';
 import { useViewersText } from './useViewers';
 
+// The header does not scroll, so at the largest text sizes it would leave the messages no space.
+const MAX_FONT_SCALE = 1.4;
+
 export function ThreadHeader({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -32,10 +35,20 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
       >
         <Avatar name={name} size={40} channel={conversation.channel_kind} />
         <View style={styles.text}>
-          <Text role="heading" variant="rowTitle" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="rowTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {formatCustomerName(name, conversation.customer_phone, t)}
           </Text>
-          <Text variant="detail" color="textSubtle" numberOfLines={2}>
+          <Text
+            variant="detail"
+            color="textSubtle"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {viewersText ? `${assignmentText} · ${viewersText}` : assignmentText}
           </Text>
         </View>

@@ -1,5 +1,6 @@
 import type { Conversation } from '@baton/contracts';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,6 +26,7 @@ interface ThreadViewProps {
 }
 
 export function ThreadView({ conversation, messageId }: ThreadViewProps): ReactNode {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const pendingDraft = usePendingDraft(conversation.id);
   const isEditingDraft = useOrganizationState(
@@ -45,7 +47,7 @@ export function ThreadView({ conversation, messageId }: ThreadViewProps): ReactN
     >
       <ThreadHeader conversation={conversation} />
       <ModeBanner conversation={conversation} />
-      <OfflineBanner />
+      <OfflineBanner detail={pendingDraft && t('review.offline')} />
       <View style={styles.fill}>
         <ThreadHistory
           conversationId={conversation.id}

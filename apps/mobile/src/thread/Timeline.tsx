@@ -81,13 +81,13 @@ function TimelineRow({ item }: { item: TimelineItem }): ReactElement {
     case 'unread':
       return <UnreadDivider />;
     case 'message':
-      return <MessageBubble message={item.row} />;
+      return <MessageBubble message={item.row} hidesAuthor={item.isContinuation} />;
     case 'modeChange':
       return <ModeChangeLine modeChange={item.row} />;
     case 'note':
       return <NoteBubble note={item.row} />;
     case 'unsent':
-      return <UnsentBubble entry={item.entry} />;
+      return <UnsentBubble entry={item.entry} hidesAuthor={item.isContinuation} />;
     case 'draft':
       return <DraftCard draft={item.draft} />;
   }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../native/useNow';
 import { getFirstName } from '../rules/initials';
+import { preventLineBreaks } from '../rules/lineBreaks';
 import { formatDay, formatTime } from '../rules/timeFormat';
 import { useMemberName } from '../session/sessionContext';
 import { Text } from '../ui/Text';
@@ -45,7 +46,8 @@ export function ModeChangeLine({ modeChange }: { modeChange: ModeChange }): Reac
       : t('thread.modeChange.handoff', { reason: t(`thread.handoffReasons.${reason}`) });
   return (
     <Text variant="detailStrong" color="textSubtle" style={styles.line}>
-      {description} · {formatTime(modeChange.at)}
+      {description}
+      {preventLineBreaks(` · ${formatTime(modeChange.at)}`)}
     </Text>
   );
 }

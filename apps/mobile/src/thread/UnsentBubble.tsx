@@ -15,7 +15,12 @@ import { BubbleActions, BubbleFailure } from './BubbleFailure';
 import { BubbleStatus } from './BubbleStatus';
 import { useDiscardMessage } from './useDiscardMessage';
 
-export function UnsentBubble({ entry }: { entry: OutboxEntry }): ReactNode {
+interface UnsentBubbleProps {
+  entry: OutboxEntry;
+  hidesAuthor?: boolean;
+}
+
+export function UnsentBubble({ entry, hidesAuthor }: UnsentBubbleProps): ReactNode {
   const { t } = useTranslation();
   const { outbox } = useSession();
   const author = { label: getFirstName(useCurrentMember().display_name) };
@@ -29,7 +34,7 @@ export function UnsentBubble({ entry }: { entry: OutboxEntry }): ReactNode {
     <Bubble
       side="outbound"
       tone={failureCode ? 'danger' : 'accent'}
-      author={author}
+      author={hidesAuthor ? undefined : author}
       copyText={body}
     >
       {photo && <QueuedPhoto photo={photo} />}

@@ -4,6 +4,7 @@ import { buildMessage } from '../../tests/support/builders';
 import { buildTimelineItems } from './timelineItems';
 
 const MIDNIGHT = DateTime.local(2027, 1, 10);
+const EMPTY_CONTENTS = { modeChanges: [], notes: [], unsentEntries: [], memberId: 'ana' };
 
 function buildTimestamp(seconds: number) {
   return MIDNIGHT.plus({ seconds }).toUTC().toISO({ suppressMilliseconds: true });
@@ -13,8 +14,7 @@ function listItemTypes(messageSeconds: number[], contents = {}) {
   const messages = messageSeconds
     .map(seconds => buildMessage({ created_at: buildTimestamp(seconds), client_id: 'sent' }))
     .reverse();
-  const emptyContents = { modeChanges: [], notes: [], unsentEntries: [] };
-  return buildTimelineItems({ ...emptyContents, messages, ...contents }).map(item => item.type);
+  return buildTimelineItems({ ...EMPTY_CONTENTS, messages, ...contents }).map(item => item.type);
 }
 
 it('places notes and mode changes between the messages around them', () => {
@@ -36,4 +36,18 @@ it('omits an outbox entry whose message has arrived', () => {
   const unsentEntries = [{ clientId: 'sent', createdAt: buildTimestamp(1) }];
 
   expect(listItemTypes([1], { unsentEntries })).toEqual(['day', 'message']);
+});
+
+it('marks the consecutive messages of one member', () => {
+  const messages = [null, null, 'dan', 'dan', 'ana']
+    .map((authorId, index) =>
+      buildMessage({ author_id: authorId, created_at: buildTimestamp(index) })
+    )
+    .reverse();
+  const unsentEntries = [{ clientId: 'unsent', createdAt: buildTimestamp(9) }];
+
+  const items = buildTimelineItems({ ...EMPTY_CONTENTS, messages, unsentEntries });
+
+  const continuationKeys = items.filter(item => item.isContinuation).map(item => item.key);
+  expect(continuationKeys).toEqual([messages[1].id, 'unsent']);
 });

@@ -9,12 +9,17 @@ type HistoryItem = { key: string } & (
   | { type: 'note'; row: Note }
 );
 
-export type TimelineItem =
+export type TimelineItem = {
+  key: string;
+  /** Whether the item before it is a message of the same member. */
+  isContinuation?: boolean;
+} & (
   | HistoryItem
-  | { key: string; type: 'day'; timestamp: string }
-  | { key: string; type: 'unread' }
-  | { key: string; type: 'unsent'; entry: OutboxEntry }
-  | { key: string; type: 'draft'; draft: Draft };
+  | { type: 'day'; timestamp: string }
+  | { type: 'unread' }
+  | { type: 'unsent'; entry: OutboxEntry }
+  | { type: 'draft'; draft: Draft }
+);
 
 interface TimelineContents {
   /** Newest first. */
@@ -22,15 +27,24 @@ interface TimelineContents {
   modeChanges: ModeChange[];
   notes: Note[];
   unsentEntries: OutboxEntry[];
+  /** The author of `unsentEntries`. */
+  memberId: string;
   draft?: Draft;
   firstUnreadId?: string;
 }
 
 /** Returns the history oldest first with day separators, then unsent messages, then the draft. */
 export function buildTimelineItems(contents: TimelineContents): TimelineItem[] {
-  const { messages, unsentEntries, draft, firstUnreadId } = contents;
+  const { messages, unsentEntries, memberId, draft, firstUnreadId } = contents;
   const items: TimelineItem[] = [];
   let nextMidnight = '';
+
+  function getAuthorId(item: TimelineItem | undefined): string | null {
+    if (item?.type === 'message') {
+      return item.row.author_id;
+    }
+    return item?.type === 'unsent' ? memberId : null;
+  }
 
   function appendItem(item: TimelineItem, timestamp: string): void {
     if (timestamp >= nextMidnight) {
@@ -40,7 +54,9 @@ export function buildTimelineItems(contents: TimelineContents): TimelineItem[] {
     if (item.key === firstUnreadId) {
       items.push({ type: 'unread', key: 'unread' });
     }
-    items.push(item);
+    const authorId = getAuthorId(item);
+    const isContinuation = authorId !== null && authorId === getAuthorId(items.at(-1));
+    items.push(isContinuation ? { ...item, isContinuation } : item);
   }
 
   for (const item of mergeHistory(contents)) {

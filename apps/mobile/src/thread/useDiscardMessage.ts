@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { type Action, useAction } from '../session/useAction';
 import { useConfirmation } from '../ui/confirmation';
 
-/** Runs `discard` once the member confirms. */
-export function useDiscardMessage(discard: () => Promise<void>): Action {
+/** Runs `discardMessage` once the member confirms. */
+export function useDiscardMessage(discardMessage: () => Promise<void>): Action {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   return useAction(async () => {
@@ -15,7 +15,7 @@ export function useDiscardMessage(discard: () => Promise<void>): Action {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await discard();
+      await discardMessage();
     }
   });
 }

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/shallow';
 
 import { defineNoteList } from '../notes/noteLists';
-import { useOrganizationState } from '../session/sessionContext';
+import { useOrganizationState, useSession } from '../session/sessionContext';
 import type { PagedList } from '../session/usePagedList';
 import { defineModeChangeList } from './threadLists';
 import { buildTimelineItems, type TimelineItem } from './timelineItems';
@@ -32,12 +32,20 @@ export function useTimelineItems(source: TimelineSource): TimelineItem[] {
   const unsentEntries = useOrganizationState(
     useShallow(state => state.outbox.filter(entry => entry.conversationId === conversationId))
   );
+  const memberId = useSession().membership.id;
   const { rows, hasMore } = messages;
   const lastItemKey = anchor?.newerMessages.hasMore ? rows[0]?.id : undefined;
 
   return useMemo(() => {
-    const contents = { messages: rows, modeChanges, notes, unsentEntries, draft, firstUnreadId };
-    const items = buildTimelineItems(contents);
+    const items = buildTimelineItems({
+      messages: rows,
+      modeChanges,
+      notes,
+      unsentEntries,
+      memberId,
+      draft,
+      firstUnreadId,
+    });
     // FlashList anchors its scroll offset to the first visible item. An older page can remove the
     // leading day separator, and without that anchor the list would jump to its top and stop loading.
     const startIndex = hasMore ? 1 : 0;
@@ -45,5 +53,15 @@ export function useTimelineItems(source: TimelineSource): TimelineItem[] {
       ? items.findIndex(item => item.key === lastItemKey) + 1
       : items.length;
     return items.slice(startIndex, endIndex);
-  }, [rows, hasMore, modeChanges, notes, unsentEntries, draft, firstUnreadId, lastItemKey]);
+  }, [
+    rows,
+    hasMore,
+    modeChanges,
+    notes,
+    unsentEntries,
+    memberId,
+    draft,
+    firstUnreadId,
+    lastItemKey,
+  ]);
 }
