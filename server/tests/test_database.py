@@ -14,6 +14,17 @@ def test_query_accepts_more_parameters_than_protocol_binds(organization):
     assert list(Customer.objects.filter(name__in=names)) == [customer]
 
 
+def test_ordered_query_is_planned_for_its_values(organization):
+    for _ in range(10):
+        list(Customer.objects.filter(name="Ana").order_by("created_at")[:30])
+
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT parameter_types::text FROM pg_prepared_statements WHERE statement ~ 'LIMIT 30$'"
+        )
+        assert set(cursor.fetchall()) == {("{}",)}
+
+
 def test_timestamp_loads_in_utc(db):
     with connection.cursor() as cursor:
         cursor.execute("SELECT timestamptz '2027-01-10 12:00-06'")

@@ -1,7 +1,7 @@
 from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
-from baton.common.serializers import Serializer
+from baton.common.serializers import Serializer, UtcDateTimeField
 from baton.conversations.serializers import ConversationSerializer
 
 
@@ -15,7 +15,7 @@ class SearchResultSerializer(Serializer):
     message_id = serializers.UUIDField(
         source="message.id", allow_null=True, help_text="The newest message that matched."
     )
-    message_created_at = serializers.DateTimeField(source="message.created_at", allow_null=True)
+    message_created_at = UtcDateTimeField(source="message.created_at", allow_null=True)
     snippet = serializers.CharField(source="message.snippet", allow_null=True)
 
 

@@ -22,7 +22,7 @@ C_TIMESTAMP_LOADER = psycopg.adapters.get_loader(
 class DatabaseWrapper(base.DatabaseWrapper):
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
-        self.execute_wrappers.append(_inline_excess_parameters)
+        self.execute_wrappers.append(_inline_parameters_if_needed)
 
     def get_connection_params(self) -> dict[str, Any]:
         params = super().get_connection_params()
@@ -51,11 +51,16 @@ class DatabaseWrapper(base.DatabaseWrapper):
         return cursor
 
 
-def _inline_excess_parameters(
+def _inline_parameters_if_needed(
     execute: Callable[..., Any], sql: str, params: Any, many: bool, context: dict[str, Any]
 ) -> Any:
-    """A bulk insert or a cascading delete can exceed what the protocol binds to one statement."""
-    if not many and len(params or ()) > MAX_BOUND_PARAMETER_COUNT:
+    """Write `params` into `sql` where binding them is unsafe.
+
+    A bound statement reuses one plan for all values. For an ordered one, a plan that suits the
+    average organization can sort every row of the largest. A bulk insert or a cascading delete can
+    also exceed what the protocol binds.
+    """
+    if params and not many and ("ORDER BY" in sql or len(params) > MAX_BOUND_PARAMETER_COUNT):
         sql, params = context["connection"].ops.compose_sql(sql, params), None
     return execute(sql, params, many, context)
 
