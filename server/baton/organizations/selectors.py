@@ -4,15 +4,10 @@ from django.core.exceptions import ValidationError
 from django.db import connection
 from django.db.models import QuerySet
 
+from baton.organizations.compiled_queries import compile_query
 from baton.organizations.context import get_current_org_id, open_user_context
 from baton.organizations.errors import MembershipRequiredError
 from baton.organizations.models import Membership, Organization
-
-# Every request runs this query, and compiling a queryset would take longer than executing it.
-ACTIVE_MEMBERSHIP_SQL = """
-    SELECT id, org_id, revision, created_at, user_id, role, display_name, active
-    FROM organizations_membership WHERE org_id = %s AND user_id = %s AND active
-"""
 
 
 def get_current_organization() -> Organization:
@@ -20,11 +15,10 @@ def get_current_organization() -> Organization:
 
 
 def get_active_membership(*, user_id: UUID) -> Membership:
-    org_id = get_current_org_id()
-    memberships = list(Membership.objects.raw(ACTIVE_MEMBERSHIP_SQL, [org_id, user_id]))
+    memberships = _list_active_memberships(user_id=user_id)
     if not memberships:
         raise MembershipRequiredError(
-            f"The user has no active membership in organization {org_id}."
+            f"The user has no active membership in organization {get_current_org_id()}."
         )
     return memberships[0]
 
@@ -56,3 +50,8 @@ def list_organization_ids() -> list[UUID]:
     with connection.cursor() as cursor:
         cursor.execute("SELECT list_organization_ids()")
         return [org_id for (org_id,) in cursor.fetchall()]
+
+
+@compile_query
+def _list_active_memberships(*, user_id: UUID) -> QuerySet[Membership]:
+    return Membership.objects.filter(user_id=user_id, active=True)

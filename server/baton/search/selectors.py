@@ -3,9 +3,11 @@ from datetime import datetime
 from uuid import UUID
 
 from django.db import connection
+from django.db.models import QuerySet
 
 from baton.conversations.models import Conversation, Message
 from baton.conversations.selectors import list_conversations
+from baton.organizations.compiled_queries import compile_query, compile_values_query
 from baton.search.snippets import build_snippet
 
 MAX_RESULT_COUNT = 50
@@ -41,7 +43,7 @@ def search_conversations(*, query: str) -> list[SearchResult]:
         pattern, customer_match_ids, message_ids = cursor.fetchone()
     message_matches = _load_message_matches(message_ids, pattern)
     conversation_ids = _merge_conversation_ids(customer_match_ids, list(message_matches))
-    conversations = list_conversations().order_by().in_bulk(conversation_ids)
+    conversations = {row.id: row for row in _list_conversations(ids=conversation_ids)}
     return [
         SearchResult(
             conversation=conversations[conversation_id],
@@ -56,12 +58,22 @@ def search_conversations(*, query: str) -> list[SearchResult]:
 
 def _load_message_matches(message_ids: list[UUID], pattern: str) -> dict[UUID, MessageMatch]:
     """Return the matches by conversation id, newest first."""
-    messages = Message.objects.filter(id__in=message_ids).order_by("-created_at", "-id")
-    rows = messages.values_list("conversation_id", "id", "created_at", "body")
+    rows = sorted(_read_messages(ids=message_ids), reverse=True)
     return {
         conversation_id: MessageMatch(message_id, created_at, build_snippet(body, pattern))
-        for conversation_id, message_id, created_at, body in rows
+        for created_at, message_id, conversation_id, body in rows
     }
+
+
+@compile_values_query
+def _read_messages(*, ids: list[UUID]) -> QuerySet[Message, tuple[datetime, UUID, UUID, str]]:
+    messages = Message.objects.filter(id__in=ids)
+    return messages.values_list("created_at", "id", "conversation_id", "body")
+
+
+@compile_query
+def _list_conversations(*, ids: list[UUID]) -> QuerySet[Conversation]:
+    return list_conversations().filter(id__in=ids).order_by()
 
 
 def _merge_conversation_ids(

@@ -12,6 +12,13 @@ $$;
 REVOKE ALL ON FUNCTION find_channel_org_id FROM PUBLIC;
 """
 
+# These columns are correlated. Assuming that they are not, the planner expects too few rows for
+# some Inbox filters, and sorts every match instead of reading one page from an index.
+FILTER_STATISTICS_SQL = """
+CREATE STATISTICS conversation_filters (mcv)
+    ON status, mode, has_pending_draft, (assignee_id IS NULL) FROM conversations_conversation
+"""
+
 
 class Migration(migrations.Migration):
     dependencies = [("conversations", "0001_initial"), ("organizations", "0002_isolation")]
@@ -22,5 +29,5 @@ class Migration(migrations.Migration):
         IsolateModel("AiDraft"),
         IsolateModel("Message"),
         IsolateModel("ModeChange"),
-        migrations.RunSQL([FIND_CHANNEL_SQL]),
+        migrations.RunSQL([FIND_CHANNEL_SQL, FILTER_STATISTICS_SQL]),
     ]
