@@ -12,8 +12,23 @@ test('sign-in', async ({ app, page }) => {
   await captureScreen(page, 'sign-in-code-error');
 
   await app.getButton('Use another e-mail').click();
+  await app.getButton('Use a password').click();
+  await page.getByLabel('Password', { exact: true }).fill('incorrect');
+  await app.getButton('Sign in').click();
+  await app.getText(/do not match/).waitFor();
+  await captureScreen(page, 'sign-in-password-error');
+
   await app.getButton('Change server address').click();
   await captureScreen(page, 'sign-in-server');
+});
+
+test('sign-in without a connection', async ({ app, page, context }) => {
+  await app.openApp();
+  await app.getField('Work e-mail').fill('ana@example.com');
+  await context.setOffline(true);
+  await app.getButton('E-mail me a code').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'sign-in-offline');
 });
 
 test('not invited', async ({ app, page }) => {
@@ -28,6 +43,10 @@ test('organizations and settings', async ({ app, page }) => {
   await app.getRow('Casa Verde Plants').click();
   await app.openTab('Settings');
   await captureScreen(page, 'settings');
+
+  await app.getRow('Appearance').click();
+  await captureScreen(page, 'settings-appearance');
+  await app.selectOption('System');
 
   await app.getRow('Switch').click();
   await captureScreen(page, 'switch-organization');

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
+import { openSampleOrganization } from '../support/sampleData';
 
 const LANGUAGE_NAMES = { es: 'Español', 'pt-BR': 'Português' };
 const VIEWPORTS = [{ width: 320, height: 640 }];
@@ -23,8 +24,7 @@ for (const [language, languageName] of Object.entries(LANGUAGE_NAMES)) {
       return app.openTab(readTexts(language, topic).title);
     }
 
-    await app.signIn('ana@example.com');
-    await app.getRow('Casa Verde Plants').click();
+    await openSampleOrganization(app);
     await app.openTab('Settings');
     await app.getRow('Language').click();
     await app.selectOption(languageName);

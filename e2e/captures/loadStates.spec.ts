@@ -36,6 +36,15 @@ const SCREENS: Record<string, LoadedScreen> = {
       await app.getRow('Tom Becker').click();
     },
   },
+  'customer-picker': {
+    requestPath: /^\/customers$/,
+    async open(app) {
+      await app.openTab('Tasks');
+      await app.getButton('New task').click();
+      await app.getButton('No customer').click();
+    },
+    excludedState: 'denied',
+  },
   readiness: {
     requestPath: /^\/assistant\/readiness$/,
     async open(app) {
@@ -55,7 +64,7 @@ const STATES: Record<string, LoadState> = {
     getIndicator: app => app.getText('This did not load'),
   },
   denied: {
-    respond: route => route.fulfill({ status: 404, json: {} }),
+    respond: route => route.fulfill({ status: 403, json: {} }),
     getIndicator: app => app.getText('Not found'),
   },
   unreachable: {
@@ -64,15 +73,46 @@ const STATES: Record<string, LoadState> = {
   },
 };
 
-for (const [screenName, { requestPath, open, excludedState }] of Object.entries(SCREENS)) {
-  const states = Object.entries(STATES).filter(([name]) => name !== excludedState);
-  for (const [stateName, { respond, getIndicator }] of states) {
-    test(`${screenName} ${stateName}`, async ({ app, page }) => {
-      await page.route(url => requestPath.test(url.pathname), respond);
-      await openSampleOrganization(app);
-      await open(app);
-      await getIndicator(app).waitFor();
-      await captureScreen(page, `${screenName}-${stateName}`);
-    });
+for (const [stateName, { respond, getIndicator }] of Object.entries(STATES)) {
+  function interceptRequests(app: AppPage, requestPath: RegExp) {
+    return app.page.route(url => requestPath.test(url.pathname), respond);
   }
+
+  async function captureState(app: AppPage, screenName: string) {
+    await getIndicator(app).waitFor();
+    await captureScreen(app.page, `${screenName}-${stateName}`);
+  }
+
+  for (const [screenName, { requestPath, open, excludedState }] of Object.entries(SCREENS)) {
+    if (stateName !== excludedState) {
+      test(`${screenName} ${stateName}`, async ({ app }) => {
+        await interceptRequests(app, requestPath);
+        await openSampleOrganization(app);
+        await open(app);
+        await captureState(app, screenName);
+      });
+    }
+  }
+
+  test(`proposals ${stateName}`, async ({ app }) => {
+    await openSampleOrganization(app);
+    await app.openTab('Review');
+    // The button appears only after the same request has succeeded.
+    await app.getButton(/Proposals/).waitFor();
+    await interceptRequests(app, /^\/knowledge-proposals$/);
+    await app.getButton(/Proposals/).click();
+    await captureState(app, 'proposals');
+  });
+
+  test(`entry-picker ${stateName}`, async ({ app, organization, startConversation }) => {
+    await startConversation('training');
+    await interceptRequests(app, /^\/knowledge-entries$/);
+    await app.signIn(organization.emails.agent);
+    await app.openTab('Review');
+    await app.getButton('Edit then send').click();
+    await app.getField('Edited reply').fill('Yes, until noon.');
+    await app.getButton('Send').click();
+    await app.getButton('Pick an entry').click();
+    await captureState(app, 'entry-picker');
+  });
 }
