@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DateTime } from 'luxon';
 import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { i18n } from '../i18n/i18n';
 import { SheetHost } from '../ui/SheetHost';
@@ -24,13 +25,15 @@ function renderDialog(platform: 'android' | 'ios') {
   const onResult = jest.fn();
   render(
     <I18nextProvider i18n={i18n}>
-      <SheetHost>
-        <Dialog
-          title="Due"
-          initialValue={INITIAL_VALUE}
-          onClose={value => onResult(value && value.toISO())}
-        />
-      </SheetHost>
+      <GestureHandlerRootView>
+        <SheetHost>
+          <Dialog
+            title="Due"
+            initialValue={INITIAL_VALUE}
+            onClose={value => onResult(value && value.toISO())}
+          />
+        </SheetHost>
+      </GestureHandlerRootView>
     </I18nextProvider>
   );
   return onResult;

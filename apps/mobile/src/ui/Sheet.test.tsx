@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { i18n } from '../i18n/i18n';
 import { Sheet } from './Sheet';
@@ -11,12 +12,14 @@ beforeEach(() => {
   jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
   render(
     <I18nextProvider i18n={i18n}>
-      <SheetHost>
-        <Text>Screen</Text>
-        <Sheet title="Assign" onClose={jest.fn()}>
-          <Text>Dan Kim</Text>
-        </Sheet>
-      </SheetHost>
+      <GestureHandlerRootView>
+        <SheetHost>
+          <Text>Screen</Text>
+          <Sheet title="Assign" onClose={jest.fn()}>
+            <Text>Dan Kim</Text>
+          </Sheet>
+        </SheetHost>
+      </GestureHandlerRootView>
     </I18nextProvider>
   );
 });

@@ -10,6 +10,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,11 +19,16 @@ import { SheetContext } from './SheetHost';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { useBackHandler } from './useBackHandler';
+import { useDragToClose } from './useDragToClose';
 import { useRequiredContext } from './useRequiredContext';
+
+const MAX_HEIGHT = '88%';
 
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** For content whose height changes, such as search results. */
+  isFullHeight?: boolean;
   /** Rendered by SheetHost, so it reads the session's contexts but not a screen's. */
   children: ReactNode;
 }
@@ -37,10 +43,11 @@ export function Sheet(props: SheetProps): ReactNode {
   return null;
 }
 
-function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
+function SheetPanel({ title, onClose, isFullHeight, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const drag = useDragToClose(onClose);
   useBackHandler(onClose);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -52,21 +59,28 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
           style={styles.scrim}
         />
       </Animated.View>
+      {/* The entering animation and the drag each set a transform, so each needs its own view. */}
       <Animated.View
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={onClose}
         entering={SlideInDown.duration(duration.normal)}
-        style={styles.panel}
+        style={isFullHeight ? styles.fullHeight : styles.contentHeight}
       >
-        <View style={styles.handle} />
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
-          <SheetTitle title={title} />
-          {children}
-        </ScrollView>
+        <Animated.View style={[styles.panel, drag.style]}>
+          <GestureDetector gesture={drag.gesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.handle} />
+              <SheetTitle title={title} />
+            </View>
+          </GestureDetector>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -93,19 +107,24 @@ function SheetTitle({ title }: { title: string }): ReactNode {
 const useStyles = createStyles(colors => ({
   container: { flex: 1, justifyContent: 'flex-end' },
   scrim: { backgroundColor: colors.scrim, flex: 1 },
+  contentHeight: { maxHeight: MAX_HEIGHT },
+  fullHeight: { height: MAX_HEIGHT },
   panel: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    maxHeight: '88%',
+    flexGrow: 1,
+    flexShrink: 1,
   },
+  header: { paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
   handle: {
     alignSelf: 'center',
     backgroundColor: colors.border,
     borderRadius: radius.pill,
     height: 5,
-    marginVertical: spacing.sm,
+    marginBottom: spacing.md,
+    marginTop: spacing.sm,
     width: 38,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
 }));
