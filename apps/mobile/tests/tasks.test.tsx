@@ -11,6 +11,7 @@ import {
   pressButton,
   pressElement,
   renderApp,
+  renderThread,
   selectOption,
 } from './support/renderApp';
 
@@ -129,6 +130,27 @@ it('saves the chosen due time, assignee and customer', async () => {
       client_id: expect.any(String),
     },
   ]);
+});
+
+it("names the thread's customer before the profile has loaded", async () => {
+  await renderThread(environment, { customer_name: 'Hotel Alameda' });
+
+  await pressButton('More actions');
+  await pressButton('Add task');
+
+  expect(screen.getByRole('button', { name: 'Hotel Alameda' })).toBeOnTheScreen();
+});
+
+it('unlinks the customer of a task', async () => {
+  const task = saveOwnTask({ customer_id: 'customer', customer_name: 'Hotel Alameda' });
+  await openTasksTab();
+  await pressButton(/Send the quote/);
+
+  await pressButton('Hotel Alameda');
+  await selectOption('No customer');
+  await pressButton('Save');
+
+  expect(server.listRequests(`PATCH /tasks/${task.id}`)[0].body).toEqual({ customer_id: null });
 });
 
 it.each([

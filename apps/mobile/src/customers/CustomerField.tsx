@@ -1,6 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { formatCustomerName } from '../rules/customerName';
 import { formatPhone } from '../rules/phoneFormat';
@@ -8,7 +7,6 @@ import { SEARCH_DEBOUNCE_MS } from '../rules/searchQuery';
 import { ListPlaceholder } from '../session/PagedListView';
 import { usePagedList } from '../session/usePagedList';
 import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
@@ -53,7 +51,7 @@ export function CustomerField({
       onPress={() => setIsOpen(true)}
     >
       {isOpen && (
-        <Sheet title={t('customers.label')} onClose={() => setIsOpen(false)}>
+        <Sheet isFullHeight title={t('customers.label')} onClose={() => setIsOpen(false)}>
           <CustomerChoices customerId={customerId} onChange={selectCustomer} />
         </Sheet>
       )}
@@ -70,39 +68,39 @@ function CustomerChoices({ customerId, onChange }: SelectionProps): ReactNode {
     <EmptyState
       icon="account-search-outline"
       title={t('customers.picker.empty.title')}
-      message={t('customers.picker.empty.message')}
+      message={t(query ? 'customers.picker.empty.noMatch' : 'customers.picker.empty.message')}
     />
   );
 
   return (
     <>
       <SearchField label={t('customers.search')} value={text} onChangeText={setText} />
-      {customerId !== null && (
-        <Button
-          variant="secondary"
-          icon="link-off"
-          label={t('customers.picker.unlink')}
-          onPress={() => onChange(null)}
-        />
+      {customerId !== null && query === '' && (
+        <Card>
+          <ListRow
+            icon="link-off"
+            title={t('customers.none')}
+            isSelected={false}
+            onPress={() => onChange(null)}
+          />
+        </Card>
       )}
-      <View style={styles.results}>
-        {list.rows.length === 0 ? (
-          <ListPlaceholder list={list} emptyState={emptyState} />
-        ) : (
-          <Card>
-            {list.rows.map(({ id, name, phone, email }) => (
-              <ListRow
-                key={id}
-                avatar={<Avatar name={name} size={36} />}
-                title={formatCustomerName(name, phone, t)}
-                subtitle={phone ? formatPhone(phone) : (email ?? undefined)}
-                isSelected={id === customerId}
-                onPress={() => onChange(id)}
-              />
-            ))}
-          </Card>
-        )}
-      </View>
+      {list.rows.length === 0 ? (
+        <ListPlaceholder list={list} emptyState={emptyState} />
+      ) : (
+        <Card>
+          {list.rows.map(({ id, name, phone, email }) => (
+            <ListRow
+              key={id}
+              avatar={<Avatar name={name} size={36} />}
+              title={formatCustomerName(name, phone, t)}
+              subtitle={phone ? formatPhone(phone) : (email ?? undefined)}
+              isSelected={id === customerId}
+              onPress={() => onChange(id)}
+            />
+          ))}
+        </Card>
+      )}
       {list.hasMore && (
         <Text variant="detail" color="textSubtle">
           {t('customers.picker.more')}
@@ -111,8 +109,3 @@ function CustomerChoices({ customerId, onChange }: SelectionProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Keeps the search field from moving far as the results change.
-  results: { minHeight: 320 },
-});

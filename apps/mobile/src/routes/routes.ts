@@ -8,6 +8,13 @@ interface ImageParam {
   height: number;
 }
 
+export interface NewTaskDefaults {
+  customerId?: string;
+  /** Shown while the store does not hold the customer. */
+  customerName?: string | null;
+  initialTitle?: string;
+}
+
 export type TabParams = {
   Inbox: undefined;
   Review: undefined;
@@ -32,7 +39,7 @@ export type StackParams = {
   CustomerEditor: { customerId: string };
   AddNote: { customerId: string; conversationId?: string };
   /** Without `taskId`, it creates a task. */
-  TaskEditor: { taskId?: string; customerId?: string; initialTitle?: string };
+  TaskEditor: { taskId?: string } & NewTaskDefaults;
   Lead: { leadId: string };
   /** Without `leadId`, it creates a lead, filled in from the customer if there is one. */
   LeadEditor: { leadId?: string; customerId?: string };

@@ -48,6 +48,7 @@ function LeadContent({ lead }: { lead: Lead }): ReactNode {
   function addFollowUpTask(): void {
     navigation.navigate('TaskEditor', {
       customerId: lead.customer_id ?? undefined,
+      customerName: lead.customer_name,
       initialTitle: t('leads.followUp', { name: lead.name }),
     });
   }
@@ -86,6 +87,9 @@ function LeadContent({ lead }: { lead: Lead }): ReactNode {
             tone={STAGE_TONES[lead.stage]}
             text={t(`leads.${canManage ? 'closedForManager' : 'closed'}.${lead.stage}`)}
           />
+        )}
+        {!isClosedStage(lead.stage) && !canManage && (
+          <Notice icon="lock-outline" tone="neutral" text={t('leads.readOnly')} />
         )}
         <LeadDetails lead={lead} />
         {lead.phone && (

@@ -7,14 +7,14 @@ import { TaskForm } from '../tasks/TaskForm';
 import { Screen } from '../ui/Screen';
 
 export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactNode {
-  const { taskId, customerId, initialTitle } = route.params;
+  const { taskId, ...defaults } = route.params;
   return taskId ? (
     <RowScreen resource="tasks" id={taskId} fetchRow={fetchTask}>
       {task => <TaskForm task={task} />}
     </RowScreen>
   ) : (
     <Screen>
-      <TaskForm customerId={customerId} initialTitle={initialTitle} />
+      <TaskForm {...defaults} />
     </Screen>
   );
 }

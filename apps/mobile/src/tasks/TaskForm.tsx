@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createTask, deleteTask, updateTask } from '../api/tasks';
 import { CustomerField } from '../customers/CustomerField';
+import type { NewTaskDefaults } from '../routes/routes';
 import { useStackNavigation } from '../routes/useStackNavigation';
 import { MAX_TASK_TITLE_LENGTH } from '../rules/limits';
 import { canDeleteNoteOrTask } from '../rules/permissions';
@@ -25,15 +26,17 @@ import { useTaskCompletion } from './useTaskCompletion';
 
 type TaskValues = Required<Omit<NewTaskRequest, 'client_id' | 'done'>>;
 
-interface TaskFormProps {
+interface TaskFormProps extends NewTaskDefaults {
   /** Omitted for a new task. */
   task?: Task;
-  /** The customer of a new task. */
-  customerId?: string;
-  initialTitle?: string;
 }
 
-export function TaskForm({ task, customerId, initialTitle = '' }: TaskFormProps): ReactNode {
+export function TaskForm({
+  task,
+  customerId,
+  customerName,
+  initialTitle = '',
+}: TaskFormProps): ReactNode {
   const { t } = useTranslation();
   const { api, store } = useSession();
   const member = useCurrentMember();
@@ -94,7 +97,7 @@ export function TaskForm({ task, customerId, initialTitle = '' }: TaskFormProps)
         render={({ field }) => (
           <CustomerField
             customerId={field.value}
-            initialName={task?.customer_name}
+            initialName={task?.customer_name ?? customerName}
             onChange={field.onChange}
           />
         )}

@@ -56,7 +56,8 @@ export function useMenuItems(
       icon: 'calendar-plus',
       title: t('tasks.add'),
       isAvailable: true,
-      onPress: () => navigation.navigate('TaskEditor', { customerId }),
+      onPress: () =>
+        navigation.navigate('TaskEditor', { customerId, customerName: conversation.customer_name }),
     },
     {
       icon: 'account-star-outline',
