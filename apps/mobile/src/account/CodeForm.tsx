@@ -1,6 +1,8 @@
+import { fontSize } from '@baton/design';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { describeError } from '../api/describeError';
 import { getErrorCode } from '../api/errors';
@@ -59,6 +61,8 @@ export function CodeForm({ email, onBack }: CodeFormProps): ReactNode {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        enterKeyHint="go"
+        style={styles.code}
         onSubmitEditing={() => void submitForm()}
       />
       <Button
@@ -81,3 +85,7 @@ export function CodeForm({ email, onBack }: CodeFormProps): ReactNode {
 function extractDigits(code: string): string {
   return code.replace(/\D/g, '');
 }
+
+const styles = StyleSheet.create({
+  code: { fontSize: fontSize.heading, fontWeight: '700', letterSpacing: 6 },
+});

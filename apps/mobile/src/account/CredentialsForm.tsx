@@ -106,7 +106,7 @@ function ServerAddress({ onChange }: { onChange: () => void }): ReactNode {
   return (
     <View style={styles.server}>
       <Icon name="server-outline" size={16} color="textSubtle" />
-      <Text variant="detail" color="textSubtle" numberOfLines={1} style={styles.address}>
+      <Text variant="detail" color="textSubtle" style={styles.address}>
         {formatServerUrl(serverUrl)}
       </Text>
       <Button

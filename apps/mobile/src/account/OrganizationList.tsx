@@ -1,6 +1,8 @@
 import type { Membership } from '@baton/contracts';
+import { spacing } from '@baton/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useAccount, useAccountState } from '../session/accountContext';
 import { useAction } from '../session/useAction';
@@ -20,19 +22,27 @@ export function OrganizationList({ onSelectActive }: { onSelectActive?: () => vo
     account.switchOrganization(membership, confirmDiscard)
   );
 
-  return memberships.map(membership => (
-    <Card key={membership.id}>
-      <ListRow
-        avatar={<Avatar name={membership.org_name} />}
-        title={membership.org_name}
-        subtitle={t(`common.roles.${membership.role}`)}
-        trailing={<Icon name="chevron-right" color="textSubtle" />}
-        isSelected={activeId ? membership.id === activeId : undefined}
-        isDisabled={switchOrganization.isBusy}
-        onPress={
-          membership.id === activeId ? onSelectActive : () => switchOrganization.run(membership)
-        }
-      />
-    </Card>
-  ));
+  return (
+    <View style={styles.list}>
+      {memberships.map(membership => (
+        <Card key={membership.id}>
+          <ListRow
+            avatar={<Avatar name={membership.org_name} />}
+            title={membership.org_name}
+            subtitle={t(`common.roles.${membership.role}`)}
+            trailing={<Icon name="chevron-right" color="textSubtle" />}
+            isSelected={activeId ? membership.id === activeId : undefined}
+            isDisabled={switchOrganization.isBusy}
+            onPress={
+              membership.id === activeId ? onSelectActive : () => switchOrganization.run(membership)
+            }
+          />
+        </Card>
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+});

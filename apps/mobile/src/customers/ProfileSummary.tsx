@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
   },
-  action: { flex: 1 },
+  action: { flexGrow: 1, minWidth: '48%' },
 });

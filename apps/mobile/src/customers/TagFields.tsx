@@ -47,6 +47,7 @@ export function TagFields({ form }: { form: UseFormReturn<CustomerValues> }): Re
               <Chip
                 key={tag}
                 label={tag}
+                isTinted
                 trailingIcon="close"
                 accessibilityLabel={t('customers.tags.remove', { tag })}
                 onPress={() => setTags(tags.filter(item => item !== tag))}

@@ -81,6 +81,7 @@ export function LeadForm({ lead, customer }: LeadFormProps): ReactNode {
         control={control}
         name="phone"
         label={t('customers.fields.phone')}
+        placeholder={t('forms.optional')}
         onNext={() => form.setFocus('email')}
       />
       <FormTextField
@@ -88,6 +89,7 @@ export function LeadForm({ lead, customer }: LeadFormProps): ReactNode {
         control={control}
         name="email"
         label={t('customers.fields.email')}
+        placeholder={t('forms.optional')}
         rules={{ validate: email => validateOptionalEmail(email, t) }}
         onNext={() => form.setFocus('value')}
       />
@@ -97,6 +99,7 @@ export function LeadForm({ lead, customer }: LeadFormProps): ReactNode {
         inputMode="decimal"
         enterKeyHint="done"
         label={t('leads.fields.value', { currency: membership.org_currency })}
+        placeholder={t('forms.optional')}
       />
       <Controller
         control={control}

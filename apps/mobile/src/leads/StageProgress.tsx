@@ -61,13 +61,13 @@ export function StageProgress({ stage, onChange }: StageProgressProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  steps: { columnGap: spacing.xs, flexDirection: 'row', flexWrap: 'wrap' },
+  steps: { columnGap: spacing.xs, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   step: {
     flexGrow: 1,
     gap: 6,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    minWidth: '21%',
+    minWidth: '23%',
   },
   bar: { borderRadius: radius.pill, height: 6 },
 });

@@ -43,7 +43,11 @@ export function TabNavigator(): ReactNode {
     return {
       tabBarAccessibilityLabel: accessibilityLabel,
       tabBarBadge: count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count,
-      tabBarBadgeStyle: [styles.label, { backgroundColor: colors[color], color: colors.onAccent }],
+      tabBarBadgeStyle: [
+        styles.label,
+        styles.badge,
+        { backgroundColor: colors[color], color: colors.onAccent },
+      ],
     };
   }
 
@@ -105,4 +109,6 @@ function buildTabOptions(title: string, icon: IconName): BottomTabNavigationOpti
 
 const styles = StyleSheet.create({
   label: { fontFamily: 'System', fontSize: fontSize.badge, fontWeight: '700' },
+  // The default position covers half of the icon.
+  badge: { end: -10 },
 });

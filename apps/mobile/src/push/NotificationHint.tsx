@@ -38,6 +38,7 @@ export function NotificationHint(): ReactNode {
             </Text>
           </Touchable>
           <IconButton
+            variant="subtle"
             icon="close"
             label={t('push.dismissHint')}
             onPress={() => update.run({ isNotificationHintDismissed: true })}

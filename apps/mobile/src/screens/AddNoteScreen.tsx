@@ -38,7 +38,6 @@ export function AddNoteScreen({ route }: ScreenProps<'AddNote'>): ReactNode {
   return (
     <Screen>
       <FormLayout title={t('notes.add')} form={form} onSave={saveNote}>
-        <Notice icon="lock-outline" text={t('notes.privacy')} />
         <FormTextField
           autoFocus
           multiline
@@ -48,6 +47,7 @@ export function AddNoteScreen({ route }: ScreenProps<'AddNote'>): ReactNode {
           rules={{ validate: body => validateText(body, limits, t) }}
           style={styles.input}
         />
+        <Notice icon="lock-outline" text={t('notes.privacy')} />
       </FormLayout>
     </Screen>
   );

@@ -147,6 +147,6 @@ function ProfileContent({ customer }: { customer: Customer }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   note: { paddingHorizontal: spacing.lg },
 });

@@ -1,5 +1,6 @@
 import type { Lead } from '@baton/contracts';
 import { spacing } from '@baton/design';
+import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,18 +8,17 @@ import { StyleSheet, View } from 'react-native';
 import { defineLeadList } from '../leads/leadList';
 import { LeadRow } from '../leads/LeadRow';
 import { PipelineTotals } from '../leads/PipelineTotals';
+import { StageFilterBar } from '../leads/StageFilterBar';
 import { useLeadSummary } from '../leads/useLeadSummary';
 import { useStackNavigation } from '../routes/useStackNavigation';
-import { LEAD_STAGES, type LeadStage } from '../rules/leadStages';
+import type { LeadStage } from '../rules/leadStages';
 import { hasPermission } from '../rules/permissions';
 import { SEARCH_DEBOUNCE_MS } from '../rules/searchQuery';
 import { OfflineBanner } from '../session/OfflineBanner';
-import { PagedListView } from '../session/PagedListView';
+import { ListPlaceholder, usePagedListProps } from '../session/PagedListView';
 import { useCurrentMember } from '../session/sessionContext';
 import { TabHeader } from '../session/TabHeader';
 import { usePagedList } from '../session/usePagedList';
-import { Chip } from '../ui/Chip';
-import { ChipBar } from '../ui/ChipBar';
 import { EmptyState } from '../ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../ui/FloatingButton';
 import { IconButton } from '../ui/IconButton';
@@ -34,8 +34,8 @@ export function LeadsScreen(): ReactNode {
   const [stage, setStage] = useState<LeadStage>();
   const [searchText, setSearchText] = useState<string | null>(null);
   const query = useDebouncedValue(searchText?.trim() ?? '', SEARCH_DEBOUNCE_MS);
-  const definition = useMemo(() => defineLeadList({ stage, q: query }), [stage, query]);
-  const list = usePagedList(definition);
+  const list = usePagedList(useMemo(() => defineLeadList({ stage, q: query }), [stage, query]));
+  const listProps = usePagedListProps(list);
   const isSearching = searchText !== null;
 
   const emptyState =
@@ -67,39 +67,35 @@ export function LeadsScreen(): ReactNode {
           />
         }
       />
-      <View style={styles.toolbar}>
-        {isSearching ? (
-          <SearchField
-            autoFocus
-            label={t('customers.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        ) : (
-          <PipelineTotals summary={summary} />
-        )}
-      </View>
-      <ChipBar>
-        <Chip label={t('leads.all')} isSelected={!stage} onPress={() => setStage(undefined)} />
-        {LEAD_STAGES.map(name => (
-          <Chip
-            key={name}
-            label={t(`leads.stages.${name}`)}
-            count={summary?.[name]}
-            isSelected={name === stage}
-            onPress={() => setStage(name)}
-          />
-        ))}
-      </ChipBar>
       <OfflineBanner detail={t('leads.offline')} />
-      <PagedListView
-        key={definition.key}
-        list={list}
+      {isSearching && (
+        <SearchField
+          autoFocus
+          label={t('customers.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+          style={styles.toolbar}
+        />
+      )}
+      {/* The totals and filters scroll with the rows, because large text makes them tall. */}
+      <FlashList
+        {...listProps}
+        key={query}
         renderItem={renderRow}
-        emptyState={emptyState}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={FLOATING_BUTTON_CLEARANCE}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <>
+            {!isSearching && (
+              <View style={styles.toolbar}>
+                <PipelineTotals summary={summary} />
+              </View>
+            )}
+            <StageFilterBar stage={stage} summary={summary} onChange={setStage} />
+          </>
+        }
+        ListEmptyComponent={<ListPlaceholder list={list} emptyState={emptyState} />}
       />
       {canManage && (
         <FloatingButton
@@ -116,5 +112,6 @@ function renderRow({ item }: { item: Lead }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
+  list: { ...FLOATING_BUTTON_CLEARANCE, flexGrow: 1 },
+  toolbar: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 });

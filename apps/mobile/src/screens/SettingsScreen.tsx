@@ -15,7 +15,6 @@ import { useAccountState } from '../session/accountContext';
 import { useCurrentMember, useMembership } from '../session/sessionContext';
 import { TabHeader } from '../session/TabHeader';
 import { Avatar } from '../ui/Avatar';
-import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -35,13 +34,12 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t('settings.title')} />
-      <ScrollContent>
+      <ScrollContent style={styles.content}>
         <Card>
           <ListRow
             avatar={<Avatar name={member.display_name} tone="accent" />}
             title={member.display_name}
             subtitle={email}
-            trailing={<Badge label={t(`common.roles.${member.role}`)} />}
           />
         </Card>
 
@@ -50,6 +48,7 @@ export function SettingsScreen(): ReactNode {
           <ListRow
             icon="domain"
             title={membership.org_name}
+            subtitle={t(`common.roles.${member.role}`)}
             onPress={() => navigation.navigate('SwitchOrganization')}
             trailing={
               <Text variant="bodyStrong" color="accent">
@@ -82,5 +81,6 @@ export function SettingsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs },
   signOut: { marginTop: spacing.md },
 });

@@ -31,7 +31,7 @@ export function TabHeader({ title, trailing }: TabHeaderProps): ReactNode {
           </Text>
           <Icon name="chevron-down" size={16} color="textSubtle" />
         </Touchable>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="title">
           {title}
         </Text>
       </View>

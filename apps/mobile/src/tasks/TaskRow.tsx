@@ -52,12 +52,11 @@ export const TaskRow = memo(function TaskRow({
           <Text
             variant="bodyStrong"
             color={task.done ? 'textSubtle' : 'text'}
-            numberOfLines={3}
             style={task.done && styles.completed}
           >
             {task.title}
           </Text>
-          <Text variant="detail" color="textSubtle" numberOfLines={1}>
+          <Text variant="detail" color="textSubtle" numberOfLines={2}>
             {names[detail]}
           </Text>
         </View>
@@ -136,11 +135,12 @@ const useStyles = createStyles(colors => ({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.xs,
+    columnGap: spacing.sm,
     paddingVertical: spacing.md,
+    rowGap: spacing.xs,
   },
   divided: { borderBottomColor: colors.border, borderBottomWidth: 1 },
-  texts: { flex: 1, minWidth: '55%' },
+  texts: { flex: 1, minWidth: '60%' },
   dueTime: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
   completed: { textDecorationLine: 'line-through' },
 }));

@@ -17,6 +17,7 @@ const useStyles = createStyles(colors => ({
     borderTopColor: colors.border,
     borderTopWidth: 1,
     gap: spacing.sm,
-    padding: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
   },
 }));

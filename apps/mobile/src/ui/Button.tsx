@@ -11,6 +11,7 @@ const VARIANTS = {
   primary: { shape: 'filled', color: 'onAccent' },
   secondary: { shape: 'outlined', color: 'text' },
   danger: { shape: 'outlined', color: 'danger' },
+  dangerPrimary: { shape: 'dangerFilled', color: 'onAccent' },
   link: { shape: 'plain', color: 'accent' },
   subtle: { shape: 'plain', color: 'textSubtle' },
 } as const satisfies Record<string, { shape: string; color: ColorName }>;
@@ -68,7 +69,8 @@ const useStyles = createStyles(colors => ({
     paddingVertical: spacing.sm,
   },
   filled: { backgroundColor: colors.accent },
-  outlined: { borderColor: colors.border, borderWidth: 1 },
+  outlined: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
+  dangerFilled: { backgroundColor: colors.danger },
   plain: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.sm },
   content: { alignItems: 'center', flexDirection: 'row', gap: 6, justifyContent: 'center' },
   hidden: { opacity: 0 },

@@ -7,11 +7,19 @@ import { Text } from './Text';
 import { createStyles } from './theme';
 import { Touchable } from './Touchable';
 
+const TEXT_COLORS = {
+  plain: { labelColor: 'textMuted', detailColor: 'textSubtle' },
+  tinted: { labelColor: 'accent', detailColor: 'accent' },
+  selected: { labelColor: 'onAccent', detailColor: 'onAccent' },
+} as const;
+
 interface ChipProps {
   label: string;
   onPress: () => void;
   /** When set, the chip is one of a group of choices. Otherwise it is a button. */
   isSelected?: boolean;
+  /** Marks a button as a value that is applied, such as a customer's tag. */
+  isTinted?: boolean;
   count?: number;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
@@ -21,12 +29,15 @@ export function Chip({
   label,
   onPress,
   isSelected,
+  isTinted,
   count = 0,
   trailingIcon,
   accessibilityLabel,
 }: ChipProps): ReactNode {
   const styles = useStyles();
-  const detailColor = isSelected ? 'onAccent' : 'textSubtle';
+  const restingAppearance = isTinted ? 'tinted' : 'plain';
+  const appearance = isSelected ? 'selected' : restingAppearance;
+  const { labelColor, detailColor } = TEXT_COLORS[appearance];
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -35,12 +46,8 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
-        <Text
-          variant="detailStrong"
-          color={isSelected ? 'onAccent' : 'textMuted'}
-          style={styles.label}
-        >
+      <View style={[styles.chip, styles[appearance]]}>
+        <Text variant="detailStrong" color={labelColor} style={styles.label}>
           {label}
         </Text>
         {count > 0 && (
@@ -60,10 +67,10 @@ const useStyles = createStyles(colors => ({
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.xs,
   },
   chip: {
     alignItems: 'center',
-    borderColor: colors.border,
     borderRadius: radius.pill,
     borderWidth: 1,
     flexDirection: 'row',
@@ -71,7 +78,10 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'center',
     minHeight: 34,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
   },
   label: { flexShrink: 1 },
+  plain: { backgroundColor: colors.surface, borderColor: colors.border },
+  tinted: { backgroundColor: colors.accentFill, borderColor: colors.accentFill },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: spacing.xxl,
   },
-  textGroup: { gap: spacing.sm, maxWidth: '100%' },
+  textGroup: { gap: spacing.sm, maxWidth: 300, width: '100%' },
   text: { textAlign: 'center' },
   action: { paddingHorizontal: spacing.xl },
 });

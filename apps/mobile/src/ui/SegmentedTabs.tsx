@@ -32,7 +32,7 @@ export function SegmentedTabs<Value extends string>({
         >
           <Text
             variant="detailStrong"
-            color={option === value ? 'text' : 'textMuted'}
+            color={option === value ? 'onAccent' : 'textMuted'}
             style={styles.label}
           >
             {getLabel(option)}
@@ -59,6 +59,6 @@ const useStyles = createStyles(colors => ({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.xs,
   },
-  selected: { backgroundColor: colors.background },
+  selected: { backgroundColor: colors.accent },
   label: { textAlign: 'center' },
 }));

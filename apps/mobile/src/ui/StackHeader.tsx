@@ -26,7 +26,7 @@ export function StackHeader({ title, children, trailing }: StackHeaderProps): Re
       />
       <View style={styles.content}>
         {title ? (
-          <Text role="heading" variant="rowTitle" numberOfLines={1}>
+          <Text role="heading" variant="rowTitle" numberOfLines={2}>
             {title}
           </Text>
         ) : (
@@ -42,8 +42,10 @@ const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
     flexDirection: 'row',
-    minHeight: 60,
-    paddingHorizontal: spacing.xs,
+    minHeight: 56,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   content: { flex: 1 },
 });

@@ -4,6 +4,9 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 
 import { useColors } from './theme';
 
+// Any larger, and a word of a title no longer fits on a narrow phone.
+const MAX_TITLE_SCALE = 1.5;
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof styles;
   color?: ColorName;
@@ -12,7 +15,13 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
   const colors = useColors();
-  return <NativeText style={[styles[variant], { color: colors[color] }, style]} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
+      style={[styles[variant], { color: colors[color] }, style]}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -65,7 +65,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
           <Sheet title={current.title} onClose={() => submitAnswer(false)}>
             <Text color="textMuted">{current.message}</Text>
             <Button
-              variant={current.isDestructive ? 'danger' : 'primary'}
+              variant={current.isDestructive ? 'dangerPrimary' : 'primary'}
               label={current.confirmLabel}
               onPress={() => submitAnswer(true)}
             />

@@ -62,8 +62,10 @@ function ToastCard({
         name={isError ? 'alert-circle' : 'check-circle'}
         color={isError ? 'danger' : 'success'}
       />
-      <Text style={styles.text}>{text1}</Text>
-      {action && <Button variant="link" label={action.label} onPress={runAction} />}
+      <View style={styles.content}>
+        <Text style={styles.text}>{text1}</Text>
+        {action && <Button variant="link" label={action.label} onPress={runAction} />}
+      </View>
     </View>
   );
 }
@@ -80,5 +82,13 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: spacing.md,
     width: '92%',
   },
-  text: { flex: 1, paddingVertical: spacing.md },
+  content: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
+  // An action that would leave the text less than this wraps below it.
+  text: { flex: 1, minWidth: '60%', paddingVertical: spacing.md },
 }));
