@@ -4,10 +4,7 @@ import pytest
 import redis
 from celery import Task
 from django.conf import settings
-from django.db import connection
 
-from baton.common.database.base import APPLICATION_ROLE
-from baton.common.database.roles import assume_login_role
 from baton.organizations.context import open_system_context
 from baton.organizations.models import Role
 from tests.clients import ApiClient, create_member_client, suspend_context
@@ -22,10 +19,7 @@ pytest_plugins = ["tests.sockets"]
 
 
 @pytest.fixture(scope="session")
-def django_db_setup(django_db_setup, django_db_blocker):
-    # Django empties the tables after each transactional test.
-    with django_db_blocker.unblock(), assume_login_role(), connection.cursor() as cursor:
-        cursor.execute(f"GRANT TRUNCATE ON ALL TABLES IN SCHEMA public TO {APPLICATION_ROLE}")
+def django_db_setup(django_db_setup):
     yield
     shutil.rmtree(settings.MEDIA_ROOT, ignore_errors=True)
     with redis.Redis.from_url(settings.REDIS_URL) as client:

@@ -19,6 +19,7 @@ os.environ.update(
 from baton.config.settings import *  # noqa: E402, F403 (it reads the environment set above)
 
 DATABASES["default"]["TEST"] = {"NAME": RUN_NAME}  # noqa: F405 (from the star import)
+INSTALLED_APPS.append("tests")  # noqa: F405 (for its flush command)
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 # Tests do not run collectstatic, so there is no directory and no manifest.
 STATIC_ROOT = ""
