@@ -3,11 +3,12 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from django.db.models import Max
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from baton.conversations.choices import ChannelKind
 from baton.conversations.models import Conversation
+from baton.organizations.compiled_queries import compile_values_query
 
 REPLY_WINDOWS: dict[str, timedelta] = {ChannelKind.WHATSAPP: timedelta(hours=24)}
 
@@ -28,6 +29,13 @@ def is_reply_window_open(conversation: Conversation) -> bool:
 
 def find_window_start(*, channel_id: UUID, customer_id: UUID) -> datetime | None:
     """Return when the customer last wrote to the channel. Closing a conversation ends no window."""
+    rows = _list_window_starts(channel_id=channel_id, customer_id=customer_id)
+    return max((start for (start,) in rows if start), default=None)
+
+
+@compile_values_query
+def _list_window_starts(
+    *, channel_id: UUID, customer_id: UUID
+) -> QuerySet[Conversation, tuple[datetime | None]]:
     conversations = Conversation.objects.filter(channel_id=channel_id, customer_id=customer_id)
-    start: datetime | None = conversations.aggregate(start=Max("last_customer_message_at"))["start"]
-    return start
+    return conversations.values_list("last_customer_message_at")

@@ -1,6 +1,5 @@
 from datetime import timedelta
 from enum import StrEnum
-from typing import cast
 from uuid import UUID
 
 from django.db import connection
@@ -25,19 +24,23 @@ class EventBuffer:
         distinct_events = dict.fromkeys(self.events)
         types = [event_type for event_type, _ in distinct_events]
         row_ids = [row_id for _, row_id in distinct_events]
+        parameters = [self.org_id, types, row_ids, timezone.now()]
+        sql = "SELECT append_events(%s, %s, %s, %s)"
+        if not get_current_context().is_nested:
+            # Every writer of the organization waits for this lock. With a separate COMMIT, it would
+            # also be held while this thread waits for the GIL.
+            sql += "; COMMIT"
         with connection.cursor() as cursor:
-            cursor.execute(
-                "SELECT append_events(%s, %s, %s, %s)",
-                [self.org_id, types, row_ids, timezone.now()],
-            )
+            cursor.execute(connection.ops.compose_sql(sql, parameters))
         send_signal(event_recorded, org_id=self.org_id)
 
 
 def record_event(event_type: StrEnum, row_id: UUID) -> None:
     """Append an event when the current context exits, as its transaction's last statement."""
-    callbacks = get_current_context().exit_callbacks
-    buffer = cast(EventBuffer, callbacks.setdefault("events", EventBuffer(get_current_org_id())))
-    buffer.events.append((event_type.value, row_id))
+    context = get_current_context()
+    if not isinstance(context.exit_callback, EventBuffer):
+        context.exit_callback = EventBuffer(get_current_org_id())
+    context.exit_callback.events.append((event_type.value, row_id))
 
 
 def delete_expired_events() -> None:

@@ -3,7 +3,7 @@
 from collections.abc import Callable, Iterator
 from contextlib import AbstractContextManager, contextmanager
 from contextvars import ContextVar
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from uuid import UUID
 
 from django.db import connection, transaction
@@ -11,13 +11,15 @@ from django.db import connection, transaction
 SYSTEM_ACTOR = "system"
 
 
-@dataclass(frozen=True)
+@dataclass
 class DatabaseContext:
     org_id: UUID | None = None
     actor: str = ""
     """A user id, SYSTEM_ACTOR, or empty for nobody."""
-    exit_callbacks: dict[str, Callable[[], None]] = field(default_factory=dict)
-    """Run as the last statements of the context's transaction, unless it rolls back."""
+    is_nested: bool = False
+    """Whether an enclosing block owns the transaction."""
+    exit_callback: Callable[[], None] | None = None
+    """Runs as the context's last statement, unless it rolls back. It may commit, if not nested."""
 
 
 _current_context: ContextVar[DatabaseContext | None] = ContextVar("database_context", default=None)
@@ -49,8 +51,7 @@ def open_user_context(user_id: UUID, org_id: UUID | None = None) -> AbstractCont
 
 @contextmanager
 def open_context(*, org_id: UUID | None, actor: str) -> Iterator[None]:
-    context = DatabaseContext(org_id=org_id, actor=actor)
-    is_nested = connection.in_atomic_block
+    context = DatabaseContext(org_id=org_id, actor=actor, is_nested=connection.in_atomic_block)
     with transaction.atomic():
         _configure_transaction(context)
         reset_token = _current_context.set(context)
@@ -58,12 +59,12 @@ def open_context(*, org_id: UUID | None, actor: str) -> Iterator[None]:
             yield
             if transaction.get_rollback():
                 return
-            for callback in context.exit_callbacks.values():
-                callback()
+            if context.exit_callback:
+                context.exit_callback()
         finally:
             _current_context.reset(reset_token)
         # A transaction-local setting outlives a released savepoint.
-        if is_nested:
+        if context.is_nested:
             _configure_transaction(get_current_context())
 
 

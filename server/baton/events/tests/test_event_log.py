@@ -2,9 +2,13 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from django.db import IntegrityError
 from django.utils import timezone
 
+from baton.conversations.models import Conversation
 from baton.customers.events import CustomerEvent
+from baton.customers.models import Customer
+from baton.customers.services import create_customer
 from baton.events.models import Event
 from baton.events.services import record_event
 from baton.events.tasks import delete_expired_events
@@ -51,6 +55,20 @@ def test_concurrent_writers_leave_no_gap(organization):
     run_concurrently(*[lambda: record_events(organization, [uuid4(), uuid4()])] * 8)
 
     assert list_sequences(organization) == list(range(1, 17))
+
+
+@pytest.mark.django_db(transaction=True)
+def test_deferred_constraint_failure_commits_no_row_or_event(organization, channel):
+    @open_system_context(organization.id)
+    def create_rows():
+        create_customer()
+        Conversation.objects.create(org=organization, channel=channel, customer_id=uuid4())
+
+    with pytest.raises(IntegrityError):
+        create_rows()
+
+    with open_system_context(organization.id):
+        assert (Customer.objects.count(), Event.objects.count()) == (0, 0)
 
 
 def test_events_are_deleted_after_seven_days(organization, time_machine):

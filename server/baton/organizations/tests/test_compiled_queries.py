@@ -1,11 +1,13 @@
 from uuid import uuid4
 
 import pytest
+from django.db.models import F
 
+from baton.conversations.models import Message
 from baton.organizations.compiled_queries import compile_query, compile_values_query
 from baton.organizations.context import open_system_context
 from baton.organizations.models import Membership
-from tests.factories import MembershipFactory
+from tests.factories import MembershipFactory, MessageFactory
 
 
 @compile_query
@@ -31,6 +33,17 @@ def test_each_organization_reads_its_own_rows(agent, other_organization):
         namesake = MembershipFactory(org=other_organization, display_name=agent.display_name)
 
         assert find_members(name=agent.display_name) == [namesake]
+
+
+def test_row_equals_that_of_queryset(organization):
+    def list_messages():
+        return Message.objects.annotate(mode=F("conversation__mode"))
+
+    MessageFactory(content={"filename": "plan.pdf"})
+
+    [row] = compile_query(list_messages)()
+
+    assert vars(row) | {"_state": None} == vars(list_messages().get()) | {"_state": None}
 
 
 def test_none_matches_no_row(agent):

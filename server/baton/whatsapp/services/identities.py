@@ -106,13 +106,16 @@ def _lock_customers(*, wa_id: str | None, user_id: str | None) -> QuerySet[Custo
 
 
 def _find_by_alias(identity: Identity, at: datetime) -> Customer | None:
-    alias = (
-        CustomerAlias.objects.filter(identifier__in=[identity.wa_id, identity.user_id])
-        .exclude(retired_at__lt=at)
-        .order_by("retired_at")
-        .first()
-    )
-    return lock_customer(customer_id=alias.customer_id) if alias else None
+    aliases = _list_aliases(wa_id=identity.wa_id, user_id=identity.user_id, at=at)
+    return lock_customer(customer_id=aliases[0].customer_id) if aliases else None
+
+
+@compile_query
+def _list_aliases(
+    *, wa_id: str | None, user_id: str | None, at: datetime
+) -> QuerySet[CustomerAlias]:
+    aliases = CustomerAlias.objects.filter(Q(identifier=wa_id) | Q(identifier=user_id))
+    return aliases.filter(Q(retired_at=None) | Q(retired_at__gte=at)).order_by("retired_at")
 
 
 def _link_customer_by_phone(identity: Identity) -> Customer | None:
