@@ -4862,6 +4862,14 @@ components:
           type: string
           format: uuid
           nullable: true
+        channel_kind:
+          enum:
+          - whatsapp
+          - web
+          - null
+          type: string
+          x-spec-enum-id: 0c63be3185698141
+          nullable: true
         customer_name:
           type: string
           nullable: true
@@ -4873,6 +4881,7 @@ components:
           type: string
           format: date-time
       required:
+      - channel_kind
       - conversation_id
       - created_at
       - customer_name

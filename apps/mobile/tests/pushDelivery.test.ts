@@ -87,6 +87,8 @@ describe('content', () => {
   it.each([
     [{}, 'Lucía Fernández', 'Is it in stock?'],
     [{ text: '' }, 'Lucía Fernández', 'New message'],
+    [{ text: 'Size *M*' }, 'Lucía Fernández', 'Size M'],
+    [{ text: 'Size *M*', channel_kind: 'web' }, 'Lucía Fernández', 'Size *M*'],
     [{ customer_name: '' }, 'Visitor', 'Is it in stock?'],
     [{ kind: 'draft' }, 'Lucía Fernández', 'Draft ready for review: Is it in stock?'],
     [

@@ -42,7 +42,7 @@ def group_notifications_by_user(*, after: int, until: int) -> dict[UUID, list[No
     notifications = (
         Notification.objects.filter(sequence__gt=after, sequence__lte=until)
         .exclude(IS_OBSOLETE)
-        .annotate(customer_name=F("customer__name"))
+        .annotate(customer_name=F("customer__name"), channel_kind=F("conversation__channel__kind"))
         .order_by("sequence")
     )
     by_member: defaultdict[UUID, list[Notification]] = defaultdict(list)

@@ -3,6 +3,7 @@ from rest_framework import serializers
 
 from baton.accounts.models import MAX_LANGUAGE_LENGTH
 from baton.common.serializers import Serializer
+from baton.conversations.choices import ChannelKind
 from baton.notifications.choices import NotificationKind, Platform
 from baton.notifications.models import MAX_TOKEN_LENGTH
 
@@ -37,6 +38,7 @@ class NotificationSerializer(Serializer):
     sequence = serializers.IntegerField()
     kind = serializers.ChoiceField(NotificationKind.choices)
     conversation_id = serializers.UUIDField(allow_null=True)
+    channel_kind = serializers.ChoiceField(ChannelKind.values, allow_null=True)
     customer_name = serializers.CharField(allow_null=True)
     text = serializers.CharField()
     is_silent = serializers.BooleanField()

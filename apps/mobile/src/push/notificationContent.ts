@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { LocalNotification } from '../native/pushGateway';
 import { formatCustomerName } from '../rules/customerName';
+import { stripMarkup } from '../rules/whatsAppMarkup';
 
 interface DisplayContext {
   activeOrgId: string | undefined;
@@ -17,7 +18,7 @@ export function buildLocalNotification(
   { activeOrgId, isLockEnabled, orgName }: DisplayContext,
   t: TFunction
 ): LocalNotification {
-  const { kind, text, customer_name: customerName } = notification;
+  const { kind, customer_name: customerName } = notification;
   const redacted: LocalNotification = {
     id: notification.subject_id,
     title: orgName ?? t('push.appName'),
@@ -28,6 +29,8 @@ export function buildLocalNotification(
   if (isLockEnabled || notification.org_id !== activeOrgId) {
     return redacted;
   }
+  const text =
+    notification.channel_kind === 'whatsapp' ? stripMarkup(notification.text) : notification.text;
   const body = kind === 'message' ? text : t('push.kindWithText', { kind: redacted.body, text });
   return {
     ...redacted,

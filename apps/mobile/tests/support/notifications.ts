@@ -10,6 +10,7 @@ function buildNotification(fields: Partial<Notification> = {}): Notification {
     sequence: 1,
     kind: 'message',
     conversation_id: 'conversation',
+    channel_kind: 'whatsapp',
     customer_name: 'Lucía Fernández',
     text: 'Is it in stock?',
     is_silent: false,

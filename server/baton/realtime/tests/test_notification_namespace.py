@@ -35,6 +35,16 @@ def test_user_receives_customer_name_and_text(connect_subscriber, organization):
     assert (payload["customer_name"], payload["text"]) == ("Lucía", "Hola")
 
 
+def test_notification_names_channel_kind(connect_subscriber, organization):
+    conversation = ConversationFactory(org=organization, channel__kind="whatsapp")
+    socket = connect_subscriber()
+
+    receive_text(conversation)
+    process_events(conversation.org_id)
+
+    assert socket.wait_for_event("notification")["channel_kind"] == "whatsapp"
+
+
 def test_user_receives_notification_of_second_organization(
     connect_subscriber, agent, other_organization
 ):
