@@ -1,9 +1,14 @@
 from unittest.mock import patch
+from uuid import uuid4
 
 import pytest
+from django.core.management import call_command
 
 from baton.accounts.services.session_tokens import create_session_token
 from baton.conversations.tests.helpers import post_action, post_message, receive_text
+from baton.customers.events import CustomerEvent
+from baton.events.selectors import EVENT_PAGE_SIZE
+from baton.events.services import record_event
 from baton.organizations.context import open_system_context
 from baton.webchat.selectors import find_visitor
 from baton.webchat.services import create_visitor
@@ -44,6 +49,27 @@ def test_event_arrives_although_broadcast_is_lost(connect_socket, auth, conversa
 
     with patch("baton.realtime.receivers.publish_broadcast"):
         message = receive_text(conversation)
+
+    assert socket.wait_for_event("message:new")["row_id"] == str(message.id)
+
+
+def test_member_receives_more_than_one_page_of_events(connect_socket, auth, organization):
+    socket = connect_socket(auth)
+    event_count = EVENT_PAGE_SIZE + 1
+
+    with open_system_context(organization.id):
+        for _ in range(event_count):
+            record_event(CustomerEvent.DELETED, uuid4())
+
+    wait_until(lambda: len(socket.events) == event_count)
+    assert [payload["sequence"] for _, payload in socket.events] == [*range(1, event_count + 1)]
+
+
+def test_events_continue_after_log_reset(connect_socket, auth, conversation):
+    socket = connect_socket(auth)
+    call_command("reset_event_log")
+
+    message = receive_text(conversation)
 
     assert socket.wait_for_event("message:new")["row_id"] == str(message.id)
 

@@ -10,8 +10,17 @@ from baton.attachments.tests.factories import encode_image
 from baton.conversations.tests.helpers import post_action, post_message
 from baton.whatsapp import tasks
 from baton.whatsapp.models import ReadReceipt
+from baton.whatsapp.tests.factories import BusinessNumberFactory
 from baton.whatsapp.tests.fake_graph import run_delivery, send_reply
-from baton.whatsapp.tests.webhooks import WA_ID, build_status, build_text, post_change, post_items
+from baton.whatsapp.tests.webhooks import (
+    WA_ID,
+    build_entry,
+    build_status,
+    build_text,
+    post_change,
+    post_entries,
+    post_items,
+)
 
 
 @pytest.fixture
@@ -132,6 +141,23 @@ def test_status_confirms_send_whose_response_was_lost(number, agent_client, conv
 
     reply.refresh_from_db()
     assert (reply.status, reply.external_id) == ("sent", "wamid.1")
+
+
+def test_status_from_other_number_is_ignored(agent_client, conversation, graph):
+    reply = send_reply(agent_client, conversation)
+
+    post_status(BusinessNumberFactory(), graph.message_bodies[0], "read")
+
+    reply.refresh_from_db()
+    assert reply.status == "sent"
+
+
+def test_status_of_deleted_message_is_acknowledged(number, agent_client, conversation, graph):
+    send_reply(agent_client, conversation).delete()
+    callback_data = graph.message_bodies[0]["biz_opaque_callback_data"]
+    status = build_status("wamid.1", "read", biz_opaque_callback_data=callback_data)
+
+    assert post_entries(build_entry(number, statuses=[status])).status_code == 200
 
 
 def test_failed_status_states_reason(number, agent_client, conversation, graph):
