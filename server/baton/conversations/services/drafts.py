@@ -4,7 +4,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from baton.conversations.choices import AuthorKind, DraftState, RejectionReason
+from baton.conversations.choices import AuthorKind, DraftState, HandoffReason, RejectionReason
 from baton.conversations.errors import DraftConflictError
 from baton.conversations.events import DraftEvent
 from baton.conversations.models import AiDraft, Conversation
@@ -42,6 +42,9 @@ def approve_draft(*, draft_id: UUID, reviewer: Membership) -> AiDraft:
         draft=draft,
         reviewed_by=reviewer,
     )
+    if draft.is_fallback:
+        # The fallback reply tells the customer that a person will answer.
+        update_conversation(draft.conversation, handoff_reason=HandoffReason.NO_ANSWER)
     _record_review(draft, DraftState.APPROVED, reviewer)
     return draft
 

@@ -2,6 +2,7 @@ import pytest
 
 from baton.conversations.choices import AuthorKind, DraftState
 from baton.conversations.services.drafts import create_pending_draft
+from baton.conversations.tests.helpers import post_action, receive_text
 from baton.organizations.context import open_system_context
 from tests.concurrency import run_concurrently
 from tests.factories import AiDraftFactory
@@ -50,6 +51,21 @@ def test_approve_sends_draft_as_ai(agent, agent_client, conversation, draft):
     assert (sent.body, sent.author_kind, sent.reviewed_by) == (draft.body, AuthorKind.AI, agent)
 
 
+@pytest.mark.parametrize(
+    ("action", "is_fallback", "expected_reason"),
+    [("approve", True, "no_answer"), ("approve", False, None), ("edit", True, None)],
+)
+def test_only_approved_fallback_needs_person(
+    agent_client, conversation, action, is_fallback, expected_reason
+):
+    draft = AiDraftFactory(conversation=conversation, is_fallback=is_fallback)
+
+    review_draft(agent_client, draft, action)
+
+    conversation.refresh_from_db()
+    assert (conversation.mode, conversation.handoff_reason) == ("training", expected_reason)
+
+
 def test_edit_sends_new_text_as_member(agent, agent_client, conversation, draft):
     review_draft(agent_client, draft, "edit")
 
@@ -74,6 +90,17 @@ def test_expired_draft_cannot_be_approved(agent_client, conversation):
     expired = AiDraftFactory(conversation=conversation, state=DraftState.EXPIRED)
 
     assert review_draft(agent_client, expired, "approve").json()["code"] == "draft_conflict"
+
+
+def test_expiry_by_message_clears_pending_flag(conversation, draft):
+    receive_text(conversation)
+
+    assert not conversation.has_pending_draft
+
+
+@pytest.mark.parametrize("action", ["close", "take-control"])
+def test_expiry_by_action_clears_pending_flag(agent_client, conversation, draft, action):
+    assert not post_action(agent_client, conversation, action).json()["has_pending_draft"]
 
 
 def test_newer_draft_expires_older_draft(conversation, draft):

@@ -95,19 +95,19 @@ def _build_notifications(conversation_ids: set[UUID]) -> list[Notification]:
             continue
         notification = _build_notification(conversation, kind, recipient_ids)
         # A draft follows its message within seconds, and the phone has already sounded for that.
-        notification.is_silent = (
-            kind == NotificationKind.DRAFT
-            and (*message_key, NotificationKind.MESSAGE) in previous_keys
+        notification.is_silent = kind == NotificationKind.DRAFT and any(
+            (*message_key, previous_kind) in previous_keys
+            for previous_kind in (NotificationKind.MESSAGE, NotificationKind.HANDOFF)
         )
         notifications.append(notification)
     return notifications
 
 
 def _choose_kind(conversation: Conversation) -> NotificationKind | None:
-    if conversation.handoff_reason is not None:
-        return NotificationKind.HANDOFF
     if conversation.has_pending_draft:
         return NotificationKind.DRAFT
+    if conversation.handoff_reason is not None:
+        return NotificationKind.HANDOFF
     # Automation either answers the message, or records a draft or a handoff event.
     is_automating = conversation.mode == Mode.AUTOMATION and conversation.draft_due_at is not None
     if conversation.waiting_since is None or is_automating:

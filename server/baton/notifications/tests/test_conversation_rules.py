@@ -118,6 +118,16 @@ def test_draft_silently_updates_message_notification(conversation, agent):
     assert [(item.kind, item.is_silent) for item in list_notifications(agent)] == [("draft", True)]
 
 
+def test_draft_silently_updates_handoff_notification(conversation, agent):
+    conversation.save_changes(handoff_reason=HandoffReason.NO_ANSWER)
+    receive_text(conversation)
+    tasks.process_events(agent.org_id)
+
+    create_draft(conversation)
+
+    assert [(item.kind, item.is_silent) for item in list_notifications(agent)] == [("draft", True)]
+
+
 def test_draft_sounds_if_its_message_did_not(agent):
     conversation = ConversationFactory(mode=Mode.AUTOMATION)
     receive_text(conversation)
