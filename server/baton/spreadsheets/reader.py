@@ -22,16 +22,15 @@ MAX_COLUMN_COUNT = 1000
 MAX_HEADER_LINE_NUMBER = 50
 MAX_HEADER_LENGTH = 2000
 SEPARATORS = ",;\t|"
-# Among all code pages, a short Western European file is often taken for another one.
-CODE_PAGES = ["cp1252", "mac_roman"]
-ENCODINGS = ["utf_8", "utf_16", *CODE_PAGES]
-MAX_CODE_PAGE_CHAOS = 0.2
-# Mac Roman's accented letters, decoded as Windows-1252.
-MISREAD_LETTER = re.compile(
+# In order of preference. Names are too unlike prose for charset_normalizer's scores to choose.
+ENCODINGS = ["utf_8", "utf_16", "cp1252", "mac_roman"]
+# Letters of another code page, decoded as Windows-1252.
+MISREAD_LETTERS = re.compile(
     r"""
-    [A-Za-z] [‚ƒ„‡ˆ‰‹Ž˜›Ÿ]                         # JosŽ, Jo‹o
+    [A-Za-z] [‚ƒ„‡ˆ‰‹Ž˜›Ÿ]                         # Mac Roman: JosŽ, Jo‹o
     | [A-Za-z] [–—™] [a-z]                         # Pe–a, L—pez
     | [A-Za-z]{2} ’ (?![dmst]\b|ll|[rv]e\b) [a-z]  # Mar’a, but not don’t
+    | [À-ÿ]{4}                                     # Another alphabet: Íàòàëüÿ
     """,
     re.VERBOSE,
 )
@@ -85,24 +84,15 @@ def _read_text(file: IO[bytes]) -> str:
     if len(content) > MAX_FILE_BYTES:
         message = gettext("The file is larger than 10 MB. Split it into smaller files.")
         raise ValidationError(message, code="too_large")
-    # Names are too unlike prose for the library's scores, which can rank valid UTF-8 second.
-    matches = charset_normalizer.from_bytes(
-        content, cp_isolation=ENCODINGS, threshold=math.inf, language_threshold=1
-    )
-    match = max(matches, key=lambda candidate: candidate.multi_byte_usage, default=None)
-    if match is None or _is_misread(match):
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
+    if match is None or (match.encoding == "cp1252" and MISREAD_LETTERS.search(str(match))):
         message = gettext(
             "This file’s encoding would garble its accents, as Excel for Mac’s plain CSV does. "
             "In your spreadsheet, save it as “CSV UTF-8”."
         )
         raise ValidationError(message, code="unknown_encoding")
     return str(match)
-
-
-def _is_misread(match: charset_normalizer.CharsetMatch) -> bool:
-    if match.encoding not in CODE_PAGES:
-        return False
-    return match.chaos > MAX_CODE_PAGE_CHAOS or MISREAD_LETTER.search(str(match)) is not None
 
 
 def _read_records(text: str, schema: TableSchema) -> Iterator[tuple[int, list[str]]]:
