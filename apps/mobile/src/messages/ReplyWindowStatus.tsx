@@ -2,7 +2,7 @@ import type { Conversation } from '@baton/contracts';
 import { spacing } from '@baton/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatRemainingTime } from '../rules/replyWindow';
 import { Badge } from '../ui/Badge';
@@ -10,6 +10,9 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { TemplateButton } from './TemplateButton';
 import { useReplyWindow } from './useReplyWindow';
+
+// With large text, a taller notice would leave the thread no space for messages.
+const MAX_NOTICE_HEIGHT_FRACTION = 0.18;
 
 interface ConversationProps {
   conversation: Conversation;
@@ -46,9 +49,12 @@ export function WindowBadge({ conversation }: ConversationProps): ReactNode {
 
 export function WindowClosedNotice({ conversation }: ConversationProps): ReactNode {
   const { t } = useTranslation();
+  const maxHeight = useWindowDimensions().height * MAX_NOTICE_HEIGHT_FRACTION;
   return (
     <>
-      <Notice icon="timer-off-outline" text={t('messages.window.closed')} />
+      <ScrollView nestedScrollEnabled alwaysBounceVertical={false} style={{ maxHeight }}>
+        <Notice icon="timer-off-outline" text={t('messages.window.closed')} />
+      </ScrollView>
       <TemplateButton
         label={t('messages.templates.send')}
         recipient={{ conversation_id: conversation.id }}
