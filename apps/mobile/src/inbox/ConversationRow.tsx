@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useCustomerTitle } from '../customers/useCustomerTitle';
 import { KIND_ICONS } from '../messages/messageKinds';
-import { formatCustomerName } from '../rules/customerName';
-import { useCustomerName } from '../session/sessionContext';
 import type { AccessibilityActionProps } from '../ui/AvatarRow';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -24,7 +23,7 @@ interface ConversationRowProps extends AccessibilityActionProps {
 export function ConversationRow({ conversation, ...actionProps }: ConversationRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const name = useCustomerName(conversation);
+  const title = useCustomerTitle(conversation);
   const previewText = usePreviewText(conversation);
   const unreadCount = conversation.unread_count;
   const isUnread = unreadCount > 0;
@@ -35,7 +34,7 @@ export function ConversationRow({ conversation, ...actionProps }: ConversationRo
     <ConversationRowLayout
       {...actionProps}
       conversation={conversation}
-      title={formatCustomerName(name, conversation.customer_phone, t)}
+      title={title}
       timestamp={conversation.last_message_at}
       isUnread={isUnread}
     >

@@ -2,10 +2,9 @@ import type { Conversation, Message } from '@baton/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCustomerTitle } from '../customers/useCustomerTitle';
 import { useNow } from '../native/useNow';
-import { formatCustomerName } from '../rules/customerName';
 import { formatDay, formatTime } from '../rules/timeFormat';
-import { useCustomerName } from '../session/sessionContext';
 import { StackHeader } from '../ui/StackHeader';
 import { Text } from '../ui/Text';
 import { useAuthorName } from './useAuthorName';
@@ -20,11 +19,7 @@ interface MediaHeaderProps {
 export function MediaHeader({ conversation, message, trailing }: MediaHeaderProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow('day');
-  const customerName = formatCustomerName(
-    useCustomerName(conversation),
-    conversation.customer_phone,
-    t
-  );
+  const customerName = useCustomerTitle(conversation);
   const authorName = useAuthorName(message.author_kind, message.author_id);
   return (
     <StackHeader trailing={trailing}>

@@ -4,9 +4,9 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useCustomerTitle } from '../customers/useCustomerTitle';
 import { useNow } from '../native/useNow';
 import { useStackNavigation } from '../routes/useStackNavigation';
-import { formatCustomerName } from '../rules/customerName';
 import { formatWaitingTime } from '../rules/waitingTime';
 import { useCustomerName } from '../session/sessionContext';
 import { usePagedList } from '../session/usePagedList';
@@ -26,6 +26,7 @@ export function CustomerQuestion({ conversation }: { conversation: Conversation 
   const now = useNow('minute');
   const conversationId = conversation.id;
   const name = useCustomerName(conversation);
+  const title = useCustomerTitle(conversation);
   const messages = usePagedList(useMemo(() => defineMessageList(conversationId), [conversationId]));
 
   return (
@@ -34,7 +35,7 @@ export function CustomerQuestion({ conversation }: { conversation: Conversation 
         <Avatar name={name} size={40} channel={conversation.channel_kind} />
         <View accessible role="heading" style={styles.titles}>
           <Text variant="rowTitle" numberOfLines={2}>
-            {formatCustomerName(name, conversation.customer_phone, t)}
+            {title}
           </Text>
           <Text variant="detail" color="textSubtle">
             {formatWaitingTime(getWaitingSince(conversation), now, t)}
@@ -74,6 +75,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     marginVertical: spacing.xs,
   },
-  titles: { flex: 1, marginLeft: spacing.md, marginRight: spacing.sm, minWidth: '35%' },
+  titles: { flex: 1, marginLeft: spacing.md, marginRight: spacing.sm, minWidth: '45%' },
   link: { marginHorizontal: -spacing.sm },
 });

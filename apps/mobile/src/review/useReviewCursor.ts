@@ -2,9 +2,9 @@ import type { Draft } from '@baton/contracts';
 import { useEffect, useState } from 'react';
 
 import { useOrganizationState, useSession, useStoredRow } from '../session/sessionContext';
+import { useIsScreenVisible } from '../session/useIsScreenVisible';
 import type { PagedList } from '../session/usePagedList';
 import { selectComposer } from '../state/composers';
-import { useIsScreenVisible } from '../session/useIsScreenVisible';
 import type { QueueItem } from './useReviewQueue';
 
 const PREFETCH_ITEM_COUNT = 5;

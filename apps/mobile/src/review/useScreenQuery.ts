@@ -3,9 +3,9 @@ import { useCallback, useState } from 'react';
 import type { ApiClient } from '../api/client';
 import { useSession } from '../session/sessionContext';
 import { useAction } from '../session/useAction';
+import { useIsScreenVisible } from '../session/useIsScreenVisible';
 import { useLoader } from '../session/useLoader';
 import type { PagedList } from '../session/usePagedList';
-import { useIsScreenVisible } from '../session/useIsScreenVisible';
 
 interface ScreenQuery<Data> extends Pick<
   PagedList<unknown>,

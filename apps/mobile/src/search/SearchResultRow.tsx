@@ -1,14 +1,13 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useCustomerTitle } from '../customers/useCustomerTitle';
 import { ConversationRowLayout } from '../inbox/ConversationRowLayout';
 import { RowPreview } from '../inbox/RowPreview';
 import { usePreviewText } from '../inbox/usePreviewText';
 import { usePlainText } from '../messages/usePlainText';
-import { formatCustomerName } from '../rules/customerName';
 import { formatPhone } from '../rules/phoneFormat';
 import { formatSnippet } from '../rules/snippet';
-import { useCustomerName, useStoredRow } from '../session/sessionContext';
+import { useStoredRow } from '../session/sessionContext';
 import { HighlightedText } from './HighlightedText';
 import { getMatchTime, type SearchMatch } from './searchItems';
 
@@ -21,10 +20,9 @@ export const SearchResultRow = memo(function SearchResultRow({
   match,
   pattern,
 }: SearchResultRowProps): ReactNode {
-  const { t } = useTranslation();
   const conversation = useStoredRow('conversations', match.conversation.id) ?? match.conversation;
   const phone = conversation.customer_phone;
-  const name = formatCustomerName(useCustomerName(conversation), phone, t);
+  const name = useCustomerTitle(conversation);
   const previewText = usePreviewText(conversation);
   const { message } = match;
   const snippet = usePlainText(message?.snippet ?? '', conversation.id);

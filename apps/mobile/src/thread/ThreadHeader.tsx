@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useCustomerTitle } from '../customers/useCustomerTitle';
 import { useStackNavigation } from '../routes/useStackNavigation';
-import { formatCustomerName } from '../rules/customerName';
 import { getFirstName } from '../rules/initials';
 import { useCustomerName, useMemberName, useSession } from '../session/sessionContext';
 import { Avatar } from '../ui/Avatar';
@@ -22,6 +22,7 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const name = useCustomerName(conversation);
+  const title = useCustomerTitle(conversation);
   const assignmentText = useAssignmentText(conversation.assignee_id);
   const viewersText = useViewersText(conversation.id);
   return (
@@ -41,7 +42,7 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {formatCustomerName(name, conversation.customer_phone, t)}
+            {title}
           </Text>
           <Text
             variant="detail"
