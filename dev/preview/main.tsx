@@ -7,7 +7,7 @@ import { createRoot } from 'react-dom/client';
 
 import { createFakeDevice } from '../fakes/device';
 import { bindTransportToNetwork } from '../fakes/transport';
-import { installAccessibilityFocus } from './accessibilityFocus';
+import { extendAccessibilityInfo } from './accessibilityInfo';
 import { bindLauncherToBrowser } from './browserLauncher';
 import { browserPhotoSources, canvasImageEditor } from './browserPhotos';
 import { BrowserPlayer } from './BrowserPlayer';
@@ -20,7 +20,7 @@ if (!rootElement || !panelElement) {
   throw new Error('index.html needs elements with the ids "app" and "device".');
 }
 cancelClicksAfterDrag(rootElement);
-installAccessibilityFocus();
+extendAccessibilityInfo();
 
 const device = createFakeDevice(localStorage);
 device.camera = { ...device.camera, ...browserPhotoSources };

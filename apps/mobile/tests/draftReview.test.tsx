@@ -34,6 +34,14 @@ it('marks a fallback draft', async () => {
   expect(screen.getByText('No answer found')).toBeOnTheScreen();
 });
 
+it('flags the facts that no source has', async () => {
+  await applyChange(() =>
+    server.saveRow('drafts', { ...draft, unsupported_facts: ['$890', '14:00'] })
+  );
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/\$890 · 14:00/);
+});
+
 it("hides the actions from an agent in a colleague's conversation", async () => {
   await applyChange(() => {
     const { id } = server.saveRow('members', buildColleague());

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { listAnnouncements } from './support/announcements';
 import { buildDraft, buildMessage } from './support/builders';
 import { createSignedInEnvironment } from './support/environment';
 import { applyChange, renderThread } from './support/renderApp';
@@ -9,7 +10,7 @@ let environment;
 
 beforeEach(async () => {
   environment = await createSignedInEnvironment();
-  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
 });
 
 function receiveMessage(body, fields = {}) {
@@ -42,10 +43,6 @@ it('draws no divider for a message that arrives in the open thread', async () =>
 describe('a screen reader in the open thread', () => {
   beforeEach(() => renderThread(environment, { id: 'thread', channel_kind: 'whatsapp' }));
 
-  function listAnnouncements() {
-    return AccessibilityInfo.announceForAccessibility.mock.calls.map(([text]) => text);
-  }
-
   it.each([
     ['New message. The large one', 'The *large* one', 'text'],
     ['New message. Photo', '', 'image'],
@@ -61,6 +58,18 @@ describe('a screen reader in the open thread', () => {
     await applyChange(() => environment.server.saveRow('drafts', draft));
 
     expect(listAnnouncements()).toEqual(['An AI draft is ready to review.']);
+  });
+
+  it('announces that a reply was not delivered', async () => {
+    const reply = buildMessage({
+      conversation_id: 'thread',
+      direction: 'outbound',
+      status: 'failed',
+    });
+
+    await applyChange(() => environment.server.saveRow('messages', reply));
+
+    expect(listAnnouncements()).toEqual(['Not delivered']);
   });
 
   it('does not repeat the last customer message when a reply is discarded', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
+import { listAnnouncements } from './support/announcements';
 import { buildColleague, buildDraft } from './support/builders';
 import { HttpFailure } from './support/FakeServer';
 import { applyChange, fillField, pressButton, pressElement, renderApp } from './support/renderApp';
@@ -59,7 +59,7 @@ describe('with two drafts', () => {
   it('names the next customer to a screen reader', async () => {
     await pressButton('Approve');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Draft for Tom');
+    expect(listAnnouncements().at(-1)).toBe('Draft for Tom');
   });
 
   it('does not approve the next draft on a double tap', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
+import { listAnnouncements } from './support/announcements';
 import { buildConversation, buildMessage } from './support/builders';
 import { createDeferred, createSignedInEnvironment } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
@@ -81,7 +81,7 @@ it('tells a screen reader the number of results', async () => {
 
   await typeQuery('mart');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Results: 2');
+  expect(listAnnouncements().at(-1)).toBe('Results: 2');
 });
 
 it('ignores a slow response to an earlier query', async () => {

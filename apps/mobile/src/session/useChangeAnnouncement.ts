@@ -24,7 +24,8 @@ export function useChangeAnnouncement(
     const hasChanged = previous.current.isLoaded && previous.current.key !== key;
     previous.current = { key, isLoaded };
     if (hasChanged && isLoaded && isVisible && text) {
-      AccessibilityInfo.announceForAccessibility(text);
+      // Without `queue`, iOS interrupts the previous announcement.
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
     }
   }, [key, text, isLoaded, isVisible]);
 }

@@ -1,6 +1,7 @@
 import type { Conversation } from '@baton/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { assignConversation } from '../api/conversations';
 import { hasPermission } from '../rules/permissions';
@@ -30,26 +31,28 @@ export function AssignSheet({ conversation, onClose }: AssignSheetProps): ReactN
 
   return (
     <Sheet title={t('thread.menu.assign')} onClose={onClose}>
-      <Card>
-        {candidates.map(({ id, display_name: name, role }) => (
+      <View role="radiogroup">
+        <Card>
+          {candidates.map(({ id, display_name: name, role }) => (
+            <ListRow
+              key={id}
+              avatar={<Avatar name={name} size={36} />}
+              title={id === currentMember.id ? t('thread.assign.you', { name }) : name}
+              subtitle={t(`common.roles.${role}`)}
+              isSelected={id === conversation.assignee_id}
+              isDisabled={isDisabled}
+              onPress={() => assign.run(conversation.id, id)}
+            />
+          ))}
           <ListRow
-            key={id}
-            avatar={<Avatar name={name} size={36} />}
-            title={id === currentMember.id ? t('thread.assign.you', { name }) : name}
-            subtitle={t(`common.roles.${role}`)}
-            isSelected={id === conversation.assignee_id}
+            avatar={<IconCircle icon="account-off-outline" tone="neutral" size={36} />}
+            title={t('thread.header.unassigned')}
+            isSelected={conversation.assignee_id === null}
             isDisabled={isDisabled}
-            onPress={() => assign.run(conversation.id, id)}
+            onPress={() => assign.run(conversation.id, null)}
           />
-        ))}
-        <ListRow
-          avatar={<IconCircle icon="account-off-outline" tone="neutral" size={36} />}
-          title={t('thread.header.unassigned')}
-          isSelected={conversation.assignee_id === null}
-          isDisabled={isDisabled}
-          onPress={() => assign.run(conversation.id, null)}
-        />
-      </Card>
+        </Card>
+      </View>
       {!canAssignAnyone && (
         <Text variant="detail" color="textSubtle">
           {t('thread.assign.agentHint')}

@@ -1,6 +1,8 @@
 import type { Conversation } from '@baton/contracts';
+import { spacing } from '@baton/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { changeMode } from '../api/conversations';
 import { useIsOffline } from '../session/sessionContext';
@@ -24,18 +26,24 @@ export function ModeSheet({ title, modes, conversation, onClose }: ModeSheetProp
   const change = useRowMutation('conversations', changeMode, onClose);
   return (
     <Sheet title={title} onClose={onClose}>
-      {modes.map(mode => (
-        <Card key={mode} isHighlighted={mode === conversation.mode}>
-          <ListRow
-            avatar={<IconCircle {...MODE_APPEARANCE[mode]} />}
-            title={t(`common.modes.${mode}`)}
-            subtitle={t(`thread.modeDescriptions.${mode}`)}
-            isSelected={mode === conversation.mode}
-            isDisabled={isOffline || change.isBusy}
-            onPress={() => change.run(conversation.id, mode)}
-          />
-        </Card>
-      ))}
+      <View role="radiogroup" style={styles.options}>
+        {modes.map(mode => (
+          <Card key={mode} isHighlighted={mode === conversation.mode}>
+            <ListRow
+              avatar={<IconCircle {...MODE_APPEARANCE[mode]} />}
+              title={t(`common.modes.${mode}`)}
+              subtitle={t(`thread.modeDescriptions.${mode}`)}
+              isSelected={mode === conversation.mode}
+              isDisabled={isOffline || change.isBusy}
+              onPress={() => change.run(conversation.id, mode)}
+            />
+          </Card>
+        ))}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.md },
+});

@@ -7,6 +7,7 @@ import { usePagedList } from '../session/usePagedList';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { defineMessageList } from './threadLists';
 import { Timeline } from './Timeline';
+import { useFailureAnnouncement } from './useFailureAnnouncement';
 import { useFirstUnreadId } from './useFirstUnreadId';
 import { useMessageAnnouncement } from './useMessageAnnouncement';
 import { useMessageRange } from './useMessageRange';
@@ -23,6 +24,7 @@ export function ThreadHistory({ messageId, ...props }: ThreadHistoryProps): Reac
   const latest = usePagedList(useMemo(() => defineMessageList(conversationId), [conversationId]));
   const firstUnreadId = useFirstUnreadId(conversationId, latest.rows);
   useMessageAnnouncement(conversationId, latest);
+  useFailureAnnouncement(conversationId, latest);
   return messageId ? (
     <AnchoredTimeline key={messageId} messageId={messageId} {...props} />
   ) : (

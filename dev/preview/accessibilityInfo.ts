@@ -1,7 +1,10 @@
 import { AccessibilityInfo } from 'react-native';
 
-/** react-native-web lacks `sendAccessibilityEvent`. A browser's screen reader follows DOM focus. */
-export function installAccessibilityFocus(): void {
+/** Adds the methods that react-native-web's AccessibilityInfo lacks. */
+export function extendAccessibilityInfo(): void {
+  AccessibilityInfo.announceForAccessibilityWithOptions =
+    AccessibilityInfo.announceForAccessibility;
+  // A browser's screen reader follows DOM focus.
   AccessibilityInfo.sendAccessibilityEvent = (instance, eventType) => {
     // On a phone, the screen reader's focus does not take the keyboard from a field.
     const isTyping = document.activeElement?.matches('input, textarea');
