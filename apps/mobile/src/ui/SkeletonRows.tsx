@@ -29,7 +29,7 @@ const useStyles = createStyles(colors => ({
   list: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
   lines: { flex: 1, gap: spacing.md },
-  shape: { backgroundColor: colors.surfaceRaised, borderRadius: radius.pill },
+  shape: { backgroundColor: colors.border, borderRadius: radius.pill },
   avatar: { height: 48, width: 48 },
   title: { height: 14, width: '45%' },
   detail: { height: 12, width: '85%' },
