@@ -1,24 +1,37 @@
-// These tests cannot import React Native, so a platform's preset would only add its load time.
-const LOGIC_TEST_PATTERN = '/src/(messages|photos|rules|search|state|thread)/[^/]+\\.test\\.ts$';
+// A .test.ts file outside src/native loads no React Native, so it runs once and without a preset.
+const LOGIC_TEST_PATTERN = '(?<!/src/native)/[^/]+\\.test\\.ts$';
+
+const sharedOptions = {
+  // Projects with the same id share one transform cache.
+  id: 'baton-mobile',
+  roots: ['<rootDir>/src', '<rootDir>/tests'],
+  transform: { '^.+\\.(js|ts|tsx)$': '<rootDir>/jest.transformer.js' },
+  // Reading any other global goes through the sandbox's slow property interceptor.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+};
 
 const logicProject = {
+  ...sharedOptions,
   displayName: 'logic',
-  roots: ['<rootDir>/src'],
   testRegex: LOGIC_TEST_PATTERN,
-  fakeTimers: { enableGlobally: true },
+  testEnvironmentOptions: { customExportConditions: ['react-native'] },
+  setupFilesAfterEnv: ['<rootDir>/tests/support/fakeTimers.ts'],
   transformIgnorePatterns: ['node_modules/(?!uuid)'],
 };
 
 function buildPlatformProject(platform) {
   return {
+    ...sharedOptions,
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
-    roots: ['<rootDir>/src', '<rootDir>/tests'],
     testPathIgnorePatterns: [LOGIC_TEST_PATTERN],
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/setup.ts',
+      '<rootDir>/tests/support/fakeTimers.ts',
+    ],
     transformIgnorePatterns: [
       'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify|uuid|standard-navigation))',
     ],
@@ -27,8 +40,9 @@ function buildPlatformProject(platform) {
 
 module.exports = {
   projects: [logicProject, ...['ios', 'android'].map(buildPlatformProject)],
-  testTimeout: 120_000,
-  // Jest's default on two cores is a single process, whose heap grows with each test file.
-  maxWorkers: '100%',
-  workerIdleMemoryLimit: '1GB',
+  // With an empty cache, the first test that renders also transforms about a thousand modules.
+  testTimeout: 300_000,
+  // With an empty cache, parallel workers transform the same modules at the same time.
+  maxWorkers: '50%',
+  workerIdleMemoryLimit: '1.5GB',
 };

@@ -21,6 +21,10 @@ function mockNativeModule(constants) {
   });
 }
 
+// Imports load at their first use, and the constants below need both mocks to exist.
+jest.requireMock('@notifee/react-native');
+jest.requireMock('@react-native-community/push-notification-ios');
+
 const { NotifeeApiModule: notifeeModule, RNCPushNotificationIOS: apnsModule } = NativeModules;
 const HEADLESS_TASKS = new Map(jest.mocked(AppRegistry.registerHeadlessTask).mock.calls);
 const EVENT_NAME = 'app.notifee.notification-event';

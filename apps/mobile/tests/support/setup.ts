@@ -6,6 +6,5 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
 
-// Testing Library's waitFor and findBy advance fake timers, so no test waits for real time.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+// React captures a stack for each element that it creates, and Jest sets this limit to 100.
+Error.stackTraceLimit = 10;

@@ -1,0 +1,3 @@
+// Testing Library's waitFor and findBy advance fake timers, so no test waits for real time.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
