@@ -1,0 +1,51 @@
+/** Fails unless each release bundle builds, holds no development code, and compiles for Hermes. */
+import assert from 'node:assert/strict';
+import path from 'node:path';
+
+import {
+  APP_ENTRY_PATH,
+  buildBundle,
+  compileBytecode,
+  type Platform,
+  PLATFORMS,
+  withTemporaryDirectory,
+} from './tools';
+
+const FORBIDDEN_DIRECTORIES = ['dev', 'node_modules/react-native-web', 'node_modules/react-dom'];
+const FORBIDDEN_ENTRY_PATH = 'node_modules/react-native-web/dist/modules/canUseDom/index.js';
+
+await withTemporaryDirectory(async outputDirectory => {
+  await checkForbiddenPathDetection(path.join(outputDirectory, 'forbidden.bundle'));
+  for (const platform of PLATFORMS) {
+    await checkReleaseBundle(platform, path.join(outputDirectory, `${platform}.bundle`));
+  }
+});
+
+function isForbiddenPath(modulePath: string): boolean {
+  return FORBIDDEN_DIRECTORIES.some(directory => modulePath.startsWith(`${directory}/`));
+}
+
+/** Fails if a change in Metro's source map format would let every bundle pass. */
+async function checkForbiddenPathDetection(bundlePath: string): Promise<void> {
+  const modulePaths = await buildBundle('ios', FORBIDDEN_ENTRY_PATH, bundlePath);
+  assert.deepEqual(modulePaths.filter(isForbiddenPath), [FORBIDDEN_ENTRY_PATH]);
+  console.log('forbidden path detection: passed');
+}
+
+async function checkReleaseBundle(platform: Platform, bundlePath: string): Promise<void> {
+  const modulePaths = await buildBundle(platform, APP_ENTRY_PATH, bundlePath);
+  const forbiddenPaths = modulePaths.filter(isForbiddenPath);
+  assert(
+    forbiddenPaths.length === 0,
+    `The ${platform} bundle contains development modules:\n${forbiddenPaths.join('\n')}`
+  );
+  console.log(`${platform} bundle: ${modulePaths.length} modules`);
+
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.log(`${platform} bytecode: skipped, hermesc has no Linux binary for ${process.arch}`);
+    return;
+  }
+  // Hermes refuses unsupported syntax before it optimizes, which is most of its run time.
+  await compileBytecode(bundlePath, ['-O0']);
+  console.log(`${platform} bytecode: compiled`);
+}
