@@ -21,6 +21,8 @@ export interface StackConfiguration {
   databaseUrl: string;
   redisUrl: string;
   ports: Record<PortName, number>;
+  /** Replaces the Django settings of the server's processes and of manage.py. */
+  settingsModule?: string;
 }
 
 /** DEV_PORT_OFFSET shifts every port, so that a second checkout can run beside the first. */
@@ -66,7 +68,7 @@ export function getDataDirectory({ databaseUrl }: StackConfiguration): string {
 
 /** Returns the variables for the server's processes and the stand-in, with development secrets. */
 export function buildEnvironment(configuration: StackConfiguration): Record<string, string> {
-  const { databaseUrl, redisUrl, ports } = configuration;
+  const { databaseUrl, redisUrl, ports, settingsModule } = configuration;
   return {
     SECRET_KEY: 'development-only-secret-key-0123456789-abcdefghijklmnopqrstuvwxyz',
     // 10.0.2.2 is the host's address inside an Android emulator.
@@ -75,6 +77,7 @@ export function buildEnvironment(configuration: StackConfiguration): Record<stri
     RATE_SIGN_IN_PER_ADDRESS: '10000/900',
     RATE_VISITOR_PER_ADDRESS: '10000/3600',
     ...process.env,
+    DJANGO_SETTINGS_MODULE: settingsModule ?? 'baton.config.settings',
     DATABASE_URL: databaseUrl,
     REDIS_URL: redisUrl,
     REDIS_PREFIX: getDatabaseName(databaseUrl),

@@ -26,5 +26,6 @@ export function runManagementCommand(
   configuration: StackConfiguration,
   ...args: string[]
 ): Promise<string> {
-  return runPython(configuration, 'server/manage.py', ...args, '--settings=dev.settings');
+  const { settingsModule = 'dev.settings' } = configuration;
+  return runPython(configuration, 'server/manage.py', ...args, `--settings=${settingsModule}`);
 }

@@ -1,78 +1,52 @@
 import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
-
-import concurrently from 'concurrently';
 
 import {
   buildEnvironment,
   buildLocalUrl,
   getDataDirectory,
   PYTHON_PATH,
-  ROOT_DIRECTORY,
   type StackConfiguration,
 } from './configuration';
-import { runManagementCommand, runPython } from './python';
-import { prepareStaticFiles } from './staticFiles';
+import { type Command, type ProcessGroup, startProcessGroup } from './processGroup';
 
 const POLL_INTERVAL_MS = 200;
 
-export interface RunningStack {
-  /** Resolves when every process has exited: to false if one of them failed. */
-  exited: Promise<boolean>;
-  stop: () => Promise<void>;
-}
-
-export async function prepareDatabase(configuration: StackConfiguration): Promise<void> {
-  await runPython(configuration, '-m', 'dev.database', 'create');
-  await runManagementCommand(configuration, 'migrate');
-}
-
-/** Starts every process, and resolves once they answer. If one exits, the others are stopped. */
+/** Starts the server's processes, the stand-in and `extraCommands`, and waits until they answer. */
 export async function startStack(
   configuration: StackConfiguration,
-  extraCommands: Record<string, string> = {}
-): Promise<RunningStack> {
+  extraCommands: Record<string, Command> = {}
+): Promise<ProcessGroup> {
   await mkdir(getDataDirectory(configuration), { recursive: true });
-  await prepareStaticFiles(configuration);
-  const env = buildEnvironment(configuration);
-  const { commands, result } = concurrently(
-    Object.entries({ ...buildCommands(configuration), ...extraCommands }).map(
-      ([name, command]) => ({ name, command: `exec ${command}`, env })
-    ),
-    { cwd: ROOT_DIRECTORY, killOthersOn: ['failure', 'success'], prefixColors: ['auto'] }
-  );
-  const exited = result.then(
-    () => true,
-    () => false
+  const stack = startProcessGroup(
+    { ...buildServerCommands(configuration), ...extraCommands },
+    buildEnvironment(configuration)
   );
 
   const { server, standIn, preview } = configuration.ports;
   for (const url of [`${buildLocalUrl(server)}/health`, ...[standIn, preview].map(buildLocalUrl)]) {
     while (!(await isResponding(url))) {
-      if (commands.some(command => command.exited)) {
-        await exited;
-        throw new Error(`A process exited before ${url} responded.`);
+      if (stack.stopSignal.aborted) {
+        await stack.exited;
+        throw new Error(`The stack stopped before ${url} responded.`);
       }
       await delay(POLL_INTERVAL_MS);
     }
   }
-
-  async function stop(): Promise<void> {
-    commands[0]?.kill();
-    await exited;
-  }
-  return { exited, stop };
+  return stack;
 }
 
-function buildCommands(configuration: StackConfiguration): Record<string, string> {
-  const python = `"${PYTHON_PATH}" -m`;
-  const celery = `${python} celery --quiet --app baton.config`;
+function buildServerCommands(configuration: StackConfiguration): Record<string, Command> {
+  const python = [PYTHON_PATH, '-m'];
+  const uvicorn = [...python, 'uvicorn', 'baton.config.asgi:application'];
+  const celery = [...python, 'celery', '--quiet', '--app=baton.config'];
+  const schedulePath = path.join(getDataDirectory(configuration), 'schedule');
   return {
-    server: `${python} uvicorn baton.config.asgi:application --port ${configuration.ports.server} --log-level warning`,
-    worker: `${celery} worker --without-mingle --without-gossip`,
-    scheduler: `${celery} beat --schedule "${getDataDirectory(configuration)}/schedule"`,
-    'stand-in': `${python} dev.stand_in`,
-    preview: 'node --import tsx dev/launcher/servePreview.ts',
+    server: { args: [...uvicorn, `--port=${configuration.ports.server}`, '--log-level=warning'] },
+    worker: { args: [...celery, 'worker', '--without-mingle', '--without-gossip'] },
+    scheduler: { args: [...celery, 'beat', `--schedule=${schedulePath}`] },
+    'stand-in': { args: [...python, 'dev.stand_in'] },
   };
 }
 

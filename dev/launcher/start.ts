@@ -1,9 +1,12 @@
 import getPort from 'get-port';
 
 import { buildLocalUrl, getDevConfiguration } from './configuration';
+import { prepareDatabase } from './database';
 import { findMissingPrerequisite } from './prerequisites';
+import { buildPreviewServeCommand, buildPreviewWatchCommand, clearPreview } from './preview';
 import { runManagementCommand } from './python';
-import { prepareDatabase, startStack } from './stack';
+import { startStack } from './stack';
+import { prepareStaticFiles } from './staticFiles';
 
 const configuration = getDevConfiguration();
 const { ports } = configuration;
@@ -17,8 +20,15 @@ if (problem) {
 try {
   await prepareDatabase(configuration);
   const testLogins = await runManagementCommand(configuration, 'seed');
+  await prepareStaticFiles(configuration);
+  await clearPreview(configuration);
   const stack = await startStack(configuration, {
-    metro: `npm run --silent start --workspace @baton/mobile -- --port ${ports.metro} --no-interactive`,
+    preview: buildPreviewServeCommand(configuration),
+    'preview-build': buildPreviewWatchCommand(configuration),
+    metro: {
+      args: ['react-native', 'start', `--port=${ports.metro}`, '--no-interactive'],
+      directory: 'apps/mobile',
+    },
   });
   console.log(`
 Baton is running. Ctrl-C stops it.

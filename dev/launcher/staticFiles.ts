@@ -5,9 +5,14 @@ import { runManagementCommand } from './python';
 
 /** Builds the widget and collects the static files, as a deployment does. */
 export async function prepareStaticFiles(configuration: StackConfiguration): Promise<void> {
-  await execa('npm', ['run', '--silent', 'build:widget'], {
-    cwd: ROOT_DIRECTORY,
-    stderr: 'inherit',
-  });
+  await buildWidget();
+  await collectStaticFiles(configuration);
+}
+
+export async function buildWidget(): Promise<void> {
+  await execa({ cwd: ROOT_DIRECTORY, stderr: 'inherit' })`npm run --silent build:widget`;
+}
+
+export async function collectStaticFiles(configuration: StackConfiguration): Promise<void> {
   await runManagementCommand(configuration, 'collectstatic', '--no-input');
 }

@@ -1,11 +1,17 @@
-import { expect, test } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 
+import { createIsolatedConfiguration } from '../../dev/launcher/configuration';
 import { runManagementCommand } from '../../dev/launcher/python';
 import { AppPage } from '../support/AppPage';
 import { ConsolePage } from '../support/ConsolePage';
-import { startIsolatedStack } from '../support/globalSetup';
+import { startIsolatedStack } from '../support/isolatedStack';
 import { readEmailValue, readSignInCode } from '../support/mailbox';
-import { getStackConfiguration, getUrl, requestJson } from '../support/stack';
+import {
+  getStackConfiguration,
+  getUrl,
+  requestJson,
+  setStackConfiguration,
+} from '../support/stack';
 import { DESKTOP_VIEWPORT } from '../support/widgetFixtures';
 import { WidgetPage } from '../support/WidgetPage';
 
@@ -13,13 +19,25 @@ const ADMIN_EMAIL = 'ines@example.com';
 const AGENT_EMAIL = 'teo@example.com';
 const PHONE_NUMBER_ID = '424242';
 
-test.slow();
-
-let stopStack: (() => Promise<void>) | undefined;
-test.beforeEach(async () => {
-  stopStack = await startIsolatedStack({ isSeeded: false });
+const test = baseTest.extend<{ emptyStack: void }>({
+  // A second server on the production settings. The app still comes from the shared preview.
+  emptyStack: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+    async ({}, use) => {
+      const sharedConfiguration = getStackConfiguration();
+      const configuration = await createIsolatedConfiguration(`baton_e2e_${process.pid}`);
+      configuration.ports.preview = sharedConfiguration.ports.preview;
+      const removeStack = await startIsolatedStack(configuration);
+      setStackConfiguration(configuration);
+      await use();
+      setStackConfiguration(sharedConfiguration);
+      await removeStack();
+    },
+    { auto: true, timeout: 360_000 },
+  ],
 });
-test.afterEach(() => stopStack?.());
+
+test.slow();
 
 test('a team goes from an empty database to answering on both channels', async ({ context }) => {
   const webConsole = new ConsolePage(await context.newPage());
@@ -119,8 +137,11 @@ async function addKnowledge(webConsole: ConsolePage) {
 }
 
 async function signInAsInvitedAgent(app: AppPage) {
-  expect(await readEmailValue(AGENT_EMAIL, /Server address: (\S+)/)).toBe(getUrl('server'));
+  const serverUrl = await readEmailValue(AGENT_EMAIL, /Server address: (\S+)/);
   await app.openApp();
+  await app.getButton('Change server address').click();
+  await app.getField('Server address').fill(serverUrl);
+  await app.getButton('Connect').click();
   await app.getField('Work e-mail').fill(AGENT_EMAIL);
   await app.getButton('E-mail me a code').click();
   await app.getField('6-digit code').fill(await readSignInCode(AGENT_EMAIL));
