@@ -85,7 +85,7 @@ def model(settings):
     settings.AI_BASE_URL = f"http://127.0.0.1:{server.port}/model/v1"
     settings.AI_MODEL = "scripted"
     yield ScriptedModel(application.test_client())
-    stand_in_model.released.set()
+    stand_in_model.release_event.set()
     server.shutdown()
     stand_in_model.script.clear()
     stand_in_model.received_requests.clear()
