@@ -40,6 +40,10 @@
       #app div:has(+ [role='switch']:checked) {
         background-color: white !important;
       }
+      /* react-native-web keeps a disabled button's content clickable, which hides its tooltip. */
+      #app [aria-disabled='true'] > * {
+        pointer-events: none;
+      }
       #device {
         color: var(--color-text);
         display: contents;

@@ -63,3 +63,12 @@ test('a message whose response is lost arrives once', async ({ app, page, visito
 
   expect(await visitor.listReplies()).toEqual(['Hola']);
 });
+
+test('a tap on a control that needs the server says why it is disabled', async ({ app, page }) => {
+  await setDeviceCheckbox(page, 'Airplane mode', true);
+
+  // Playwright would otherwise wait for the button to be enabled.
+  await app.getButton('Take control').click({ force: true });
+
+  await expect(page.getByRole('tooltip')).toHaveText('This needs a connection');
+});
