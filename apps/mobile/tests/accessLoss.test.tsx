@@ -30,6 +30,10 @@ describe('after a 401', () => {
     expect(screen.getByText('Your session ended. Sign in again.')).toBeOnTheScreen();
   });
 
+  it('fills in the e-mail', () => {
+    expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue(CREDENTIALS.email);
+  });
+
   it('has deleted the cache and the token', () => {
     expect(JSON.stringify(device.disk)).not.toMatch(/Lucía|secret-token/);
   });

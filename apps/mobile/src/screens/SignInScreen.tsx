@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { CodeForm } from '../account/CodeForm';
 import { CredentialsForm } from '../account/CredentialsForm';
 import { ServerForm } from '../account/ServerForm';
-import { usePreference } from '../session/accountContext';
+import { useAccountState, usePreference } from '../session/accountContext';
 
 interface SignInState {
   step: 'server' | 'credentials' | 'code';
@@ -12,7 +12,11 @@ interface SignInState {
 
 export function SignInScreen(): ReactNode {
   const serverUrl = usePreference('serverUrl');
-  const [{ step, email }, setState] = useState<SignInState>({ step: 'credentials', email: '' });
+  const previousEmail = useAccountState(state => state.previousEmail);
+  const [{ step, email }, setState] = useState<SignInState>({
+    step: 'credentials',
+    email: previousEmail,
+  });
 
   function showCredentials(): void {
     setState({ step: 'credentials', email });

@@ -28,6 +28,8 @@ export interface AccountState {
   session: OrganizationSession | null;
   /** Why the server ended the previous session, for the screen that follows it. */
   lostAccess: 'token' | 'membership' | null;
+  /** The e-mail of the session that the server ended, for Sign-in to offer. Otherwise empty. */
+  previousEmail: string;
 }
 
 /** Asks whether to discard messages that could not be sent, or are still in a composer. */
@@ -68,6 +70,7 @@ export function createAccount({
     memberships: [],
     session: null,
     lostAccess: null,
+    previousEmail: '',
   }));
   // Transitions run one at a time, so that a wipe never overlaps the opening of a session.
   const runTransition = createSerialQueue();
@@ -145,16 +148,18 @@ export function createAccount({
     await deleteCachedData(device);
   }
 
-  async function clearAccount(lostAccess: AccountState['lostAccess']): Promise<void> {
+  async function clearAccount(
+    signInState: Pick<AccountState, 'lostAccess' | 'previousEmail'>
+  ): Promise<void> {
     await Promise.allSettled([deleteAccount(device), closeSession()]);
-    store.setState({ credentials: null, memberships: [], session: null, lostAccess });
+    store.setState({ credentials: null, memberships: [], session: null, ...signInState });
   }
 
   /** Keeps the outbox and the composers, which the same user's next sign-in restores. */
   function handleTokenLoss(credentials: Session): Promise<void> {
     return runTransition(async () => {
       if (store.getState().credentials === credentials) {
-        await clearAccount('token');
+        await clearAccount({ lostAccess: 'token', previousEmail: credentials.email });
       }
     });
   }
@@ -231,7 +236,7 @@ export function createAccount({
     }
     await runTransition(async () => {
       const api = createClient(store.getState().credentials?.token);
-      await clearAccount(null);
+      await clearAccount({ lostAccess: null, previousEmail: '' });
       await deleteUnsentMessages(device);
       // If the server is unreachable, the token is gone from the device and expires unused.
       void Promise.allSettled([revokeSession(api)]);
