@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildConversation, buildDraft, buildMessage } from './support/builders';
-import { createSignedInEnvironment, restartProcess } from './support/environment';
+import { createDeferred, createSignedInEnvironment, restartProcess } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
 import {
   applyChange,
@@ -243,6 +243,16 @@ describe('offline with a pending draft', () => {
 
     expect(screen.getByText('This needs a connection')).toBeOnTheScreen();
   });
+});
+
+it('shows a spinner below cached rows while their list is slow to load', async () => {
+  const conversation = server.saveRow('conversations', buildConversation());
+  server.setRoute('GET /conversations', () => createDeferred().promise);
+
+  await renderApp(environment);
+
+  expect(screen.getByText(conversation.customer_name)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
 
 it('leads from the Inbox to a message that failed because its conversation was closed', async () => {

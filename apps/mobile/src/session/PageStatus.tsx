@@ -7,11 +7,16 @@ import { Button } from '../ui/Button';
 import { useColors } from '../ui/theme';
 import type { PagedList } from './usePagedList';
 
+interface PageStatusProps {
+  list: PagedList<unknown>;
+  isLoading?: boolean;
+}
+
 /** The end of a list whose next page is loading or has failed. */
-export function PageStatus({ list }: { list: PagedList<unknown> }): ReactNode {
+export function PageStatus({ list, isLoading = list.isLoadingMore }: PageStatusProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  if (list.isLoadingMore) {
+  if (isLoading) {
     return (
       <ActivityIndicator
         aria-label={t('common.loading')}

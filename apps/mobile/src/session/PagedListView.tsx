@@ -46,12 +46,16 @@ export function usePagedListProps<Item extends { id: string }>(
   list: PagedList<Item>
 ): Omit<FlashListProps<Item>, 'renderItem'> {
   const colors = useColors();
+  // Cached rows may be only part of the list.
+  const isAwaitingFirstPage = list.rows.length > 0 && !list.isLoaded && !list.error;
   return {
     data: list.rows,
     keyExtractor: getItemId,
     maintainVisibleContentPosition: SCROLL_ANCHORING,
     onEndReached: list.loadMore,
-    ListFooterComponent: <PageStatus list={list} />,
+    ListFooterComponent: (
+      <PageStatus list={list} isLoading={list.isLoadingMore || isAwaitingFirstPage} />
+    ),
     refreshControl: (
       <RefreshControl
         refreshing={list.isRefreshing}
