@@ -23,3 +23,18 @@ export class ApiError extends Error {
 export function getErrorCode(error: unknown): string {
   return error instanceof ApiError ? error.code : 'unknown';
 }
+
+/** Resolves to null if `request` fails with `code`. Any other failure still rejects. */
+export async function ignoreErrorCode<Result>(
+  code: string,
+  request: Promise<Result>
+): Promise<Result | null> {
+  try {
+    return await request;
+  } catch (error) {
+    if (getErrorCode(error) !== code) {
+      throw error;
+    }
+    return null;
+  }
+}

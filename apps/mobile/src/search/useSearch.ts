@@ -3,8 +3,9 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 
 import { searchConversations } from '../api/search';
 import { parseSearchQuery, SEARCH_DEBOUNCE_MS } from '../rules/searchQuery';
+import { fetchConsistently } from '../session/fetchConsistently';
 import { useIsOffline, useOrganizationState, useSession } from '../session/sessionContext';
-import { fetchConsistently, useLoader } from '../session/useLoader';
+import { useLoader } from '../session/useLoader';
 import { mergeRows } from '../state/store';
 import { useDebouncedValue } from '../ui/useDebouncedValue';
 import { searchCachedRows } from './searchCachedRows';

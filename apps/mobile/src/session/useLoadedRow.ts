@@ -4,8 +4,9 @@ import type { ApiClient } from '../api/client';
 import { mergeRows } from '../state/store';
 import type { ResourceName, Row } from '../state/tables';
 import type { LoadErrorKind } from '../ui/LoadError';
+import { fetchConsistently } from './fetchConsistently';
 import { useSession, useStoredRow } from './sessionContext';
-import { fetchConsistently, useLoader } from './useLoader';
+import { useLoader } from './useLoader';
 
 interface LoadedRow<Name extends ResourceName> {
   row: Row<Name> | undefined;

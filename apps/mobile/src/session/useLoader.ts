@@ -1,9 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import type { ApiClient } from '../api/client';
 import { ApiError } from '../api/errors';
 import type { LoadErrorKind } from '../ui/LoadError';
-import type { OrganizationSession } from './organizationSession';
 import { useOrganizationState } from './sessionContext';
 
 const OFFLINE_RETRY_DELAY_MS = 10_000;
@@ -47,19 +45,6 @@ export function useLoader(load: () => Promise<void>, isNeeded: boolean): Loader 
   }, []);
 
   return { error: isNeeded && failure?.load === load ? failure.kind : null, retry };
-}
-
-/** Runs `request` so that events cover every change that its response does not include. */
-export async function fetchConsistently<Result>(
-  session: OrganizationSession,
-  request: (api: ApiClient) => Promise<Result>
-): Promise<Result> {
-  await session.events.ensureSequence();
-  const { generation } = session.store.getState();
-  const result = await request(session.api);
-  return generation === session.store.getState().generation
-    ? result
-    : fetchConsistently(session, request);
 }
 
 function classifyLoadError(error: unknown): LoadErrorKind {

@@ -3,9 +3,10 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { ResourceName, Row } from '../state/tables';
 import { createListSelector, type ListDefinition, mergePage } from '../sync/lists';
 import type { LoadErrorKind } from '../ui/LoadError';
+import { fetchConsistently } from './fetchConsistently';
 import { useOrganizationState, useSession } from './sessionContext';
 import { useAction } from './useAction';
-import { fetchConsistently, useLoader } from './useLoader';
+import { useLoader } from './useLoader';
 
 export interface PagedList<Item> {
   /** Cached rows until the first page arrives. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ApiClient } from '../api/client';
-import { getErrorCode } from '../api/errors';
+import { ignoreErrorCode } from '../api/errors';
 import { mergeChanges } from '../state/tables';
 import { useConfirmation } from '../ui/confirmation';
 import { showToast } from '../ui/toast';
@@ -24,16 +24,10 @@ export function useRowDeletion(
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteRow(api, id).catch(ignoreMissingRow);
+      await ignoreErrorCode('not_found', deleteRow(api, id));
       store.setState(state => mergeChanges(state, [{ resource, row_id: id, row: null }]));
       showToast(t(`${resource}.deletion.done`));
     }
     return isConfirmed;
   };
-}
-
-function ignoreMissingRow(error: unknown): void {
-  if (getErrorCode(error) !== 'not_found') {
-    throw error;
-  }
 }

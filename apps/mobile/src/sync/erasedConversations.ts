@@ -1,6 +1,6 @@
 import type { ApiClient } from '../api/client';
 import { fetchConversation } from '../api/conversations';
-import { getErrorCode } from '../api/errors';
+import { ignoreErrorCode } from '../api/errors';
 import { parseConversationId } from '../state/composers';
 import type { OrganizationState, OrganizationStore } from '../state/store';
 import { mergeChanges } from '../state/tables';
@@ -31,12 +31,8 @@ export function trackErasedConversations({ api, store, outbox, signal }: Tracker
   });
 
   async function checkConversation(id: string): Promise<void> {
-    try {
-      await fetchConversation(api, id);
-    } catch (error) {
-      if (getErrorCode(error) !== 'not_found') {
-        throw error;
-      }
+    const conversation = await ignoreErrorCode('not_found', fetchConversation(api, id));
+    if (conversation === null) {
       store.setState(state =>
         mergeChanges(state, [{ resource: 'conversations', row_id: id, row: null }])
       );

@@ -1,7 +1,7 @@
 import type { Event } from '@baton/contracts';
 
 import type { ApiClient } from '../api/client';
-import { ApiError, getErrorCode } from '../api/errors';
+import { ApiError, ignoreErrorCode } from '../api/errors';
 import { fetchEvents } from '../api/events';
 import { fetchAllMembers } from '../api/members';
 import { mergeRows, type OrganizationState, type OrganizationStore } from '../state/store';
@@ -45,7 +45,10 @@ export function createEventSync(
 
   async function replayEvents(): Promise<void> {
     const { sequence } = store.getState();
-    const page = sequence === null ? null : await fetchEvents(api, sequence).catch(ignoreExpiry);
+    const page =
+      sequence === null
+        ? null
+        : await ignoreErrorCode('events_expired', fetchEvents(api, sequence));
     if (page === null || page.latest_sequence - (sequence ?? 0) > MAX_REPLAY_COUNT) {
       return restartFromLatestSequence();
     }
@@ -87,11 +90,4 @@ function selectValidRanges(
   return events.some(event => event.type === 'lead:imported')
     ? Object.fromEntries(Object.entries(ranges).filter(([key]) => !key.startsWith('leads/')))
     : ranges;
-}
-
-function ignoreExpiry(error: unknown): null {
-  if (getErrorCode(error) !== 'events_expired') {
-    throw error;
-  }
-  return null;
 }

@@ -34,9 +34,11 @@ export function createRowRetention(store: OrganizationStore): RowRetention {
 
   function pruneTable(resource: ResourceName): void {
     const state = store.getState();
-    const active = Array.from(retainers).filter(retainer => retainer.resource === resource);
+    const resourceRetainers = Array.from(retainers).filter(
+      retainer => retainer.resource === resource
+    );
     const keptIds = new Set([
-      ...active.flatMap(retainer => retainer.getRowIds()),
+      ...resourceRetainers.flatMap(retainer => retainer.getRowIds()),
       ...selectRecentRows(state, resource, KEPT_RECENT_ROW_COUNT).map(row => row.id),
     ]);
     const table = new Map(
@@ -44,7 +46,8 @@ export function createRowRetention(store: OrganizationStore): RowRetention {
     );
     // A list that has lost rows loads again when a screen next shows it.
     const listRanges = Object.entries(state.listRanges).filter(
-      ([key, range]) => range.resource !== resource || active.some(({ listKey }) => listKey === key)
+      ([key, range]) =>
+        range.resource !== resource || resourceRetainers.some(({ listKey }) => listKey === key)
     );
     sizeAfterPruning.set(resource, table.size);
     store.setState({
