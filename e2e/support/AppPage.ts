@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getUrl, TEST_PASSWORD } from './stack';
 
@@ -52,6 +52,14 @@ export class AppPage {
   async selectMenuItem(name: string) {
     await this.getButton('More actions').click();
     await this.getButton(name).click();
+  }
+
+  /** Scrolls the list under the mouse by `distance` pixels at a time, while its pages load. */
+  async scrollUntilVisible(target: Locator, distance: number) {
+    await expect(async () => {
+      await this.page.mouse.wheel(0, distance);
+      await expect(target).toBeInViewport({ timeout: 500 });
+    }).toPass();
   }
 
   async sendMessage(text: string) {

@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 const PANEL_VIEWPORT = { width: 900, height: 844 };
 
 /** Widens the window while `operate` runs, because the panel is hidden at phone widths. */
-export async function operateDevicePanel(
+async function operateDevicePanel(
   page: Page,
   operate: (panel: Locator) => Promise<unknown>
 ) {
@@ -15,6 +15,12 @@ export async function operateDevicePanel(
 
 export function pressDeviceButton(page: Page, name: string) {
   return operateDevicePanel(page, panel => panel.getByRole('button', { name }).click());
+}
+
+export function moveAppToBackground(page: Page) {
+  return operateDevicePanel(page, panel =>
+    panel.getByLabel('App state').selectOption('background')
+  );
 }
 
 export function setDeviceCheckbox(page: Page, label: string, isChecked: boolean) {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { getUrl, requestJson, type Role, type TestOrganization } from './stack';
 
 /** Signs in over HTTP, as a colleague on another phone would. */
@@ -14,6 +16,13 @@ export async function createMemberApi(organization: TestOrganization, role: Role
     headers,
     sendRequest,
     post: (path: string, body = {}) => sendRequest('POST', path, body),
+    sendReply: (conversationId: string, body: string, fields = {}) =>
+      sendRequest('POST', '/messages', {
+        conversation_id: conversationId,
+        client_id: randomUUID(),
+        body,
+        ...fields,
+      }),
     listRows: async (path: string) => (await sendRequest('GET', path)).results,
   };
 }

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Message } from '@baton/contracts';
 import { expect } from '@playwright/test';
 
@@ -35,7 +33,7 @@ export const test = baseTest.extend<WidgetFixtures>({
 
 function createThread(api: MemberApi, id: string) {
   function sendReply(body: string, fields = {}) {
-    return api.post('/messages', { conversation_id: id, client_id: randomUUID(), body, ...fields });
+    return api.sendReply(id, body, fields);
   }
 
   async function sendPhoto(jpeg: Buffer, caption: string) {

@@ -42,7 +42,11 @@ test('every touch target is at least 44 points', async ({ app, page }) => {
 
 test('axe finds no missing label and no low contrast', async ({ app, page }) => {
   await visitMainScreens(app, 'Hotel Alameda', async screenName => {
-    const { violations } = await new AxeBuilder({ page }).withRules(AXE_RULES).analyze();
+    // Legacy mode runs in the page, instead of opening a second page for each analysis.
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .withRules(AXE_RULES)
+      .analyze();
     const failures = violations.flatMap(({ id, nodes }) =>
       nodes.map(node => `${id}: ${node.html}`)
     );

@@ -84,7 +84,6 @@ test.describe('in a thread', () => {
 
 test("scrolling a profile's Tasks tab loads its older pages", async ({
   app,
-  page,
   organization,
   supervisorApi,
 }) => {
@@ -103,8 +102,5 @@ test("scrolling a profile's Tasks tab loads its older pages", async ({
   await app.getButton('Customer Café Nube').click();
   await app.openTab('Tasks 30+');
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(app.getText('Task 1')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await app.scrollUntilVisible(app.getText('Task 1'), 2000);
 });

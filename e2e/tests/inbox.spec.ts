@@ -19,17 +19,14 @@ test('a web chat appears live with its icon, unread count and mode', async ({
   await expect(row).toContainText('Training');
 });
 
-test('scrolling loads conversations beyond the first page', async ({ app, page, organization }) => {
+test('scrolling loads conversations beyond the first page', async ({ app, organization }) => {
   for (let index = 0; index < 35; index++) {
     await createVisitor(organization.widget_key, `Visitor #${index}.`).sendMessage('Hello');
   }
   await app.signIn(organization.emails.agent);
   await app.getRow('Visitor #34.').hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(app.getRow('Visitor #0.')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await app.scrollUntilVisible(app.getRow('Visitor #0.'), 2000);
 });
 
 test('a member who reconnects sees what a colleague did meanwhile', async ({
@@ -47,7 +44,7 @@ test('a member who reconnects sees what a colleague did meanwhile', async ({
   await context.setOffline(true);
 
   await supervisorApi.post(`/conversations/${id}/take-control`);
-  await supervisorApi.post('/messages', { conversation_id: id, client_id: 'a', body: 'On it' });
+  await supervisorApi.sendReply(id, 'On it');
   await supervisorApi.post(`/conversations/${id}/close`);
   await context.setOffline(false);
 

@@ -1,29 +1,38 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 import { getUrl } from '../support/stack';
 
-test("a query through the stand-in finds only the member's own customers", async ({
-  page,
-  organization,
-  supervisorApi,
-  visitor,
-}) => {
+let customerPath: string;
+
+test.beforeEach(async ({ supervisorApi, visitor }) => {
   await visitor.sendMessage('Hello');
   const [customer] = await supervisorApi.listRows('/customers');
+  customerPath = `/customers/${customer.id}`;
+});
+
+/** Returns the element in which the stand-in shows the response. */
+async function queryCustomer(page: Page, memberEmail: string) {
   await page.goto(getUrl('standIn'));
   const panel = page.getByRole('region', { name: 'Query as a member' });
-  await panel.getByLabel('Path').fill(`/customers/${customer.id}`);
+  await panel.getByLabel('Path').fill(customerPath);
+  await panel.getByLabel("Member's e-mail").fill(memberEmail);
+  await panel.getByRole('button', { name: 'Run query' }).click();
+  return panel.getByRole('status');
+}
 
-  async function runQuery(email: string) {
-    await panel.getByLabel("Member's e-mail").fill(email);
-    await panel.getByRole('button', { name: 'Run query' }).click();
-  }
+test("a member's query finds their own customer", async ({ page, organization, visitor }) => {
+  const response = await queryCustomer(page, organization.emails.agent);
 
-  await runQuery(organization.emails.agent);
-  await expect(panel.getByRole('status')).toContainText(visitor.name);
+  await expect(response).toContainText(visitor.name);
+});
 
-  await runQuery('dan@example.com');
-  await expect(panel.getByRole('status')).toContainText('HTTP 404');
-  await expect(panel.getByRole('status')).not.toContainText(visitor.name);
+test("a member's query does not find another organization's customer", async ({
+  page,
+  visitor,
+}) => {
+  const response = await queryCustomer(page, 'dan@example.com');
+
+  await expect(response).toContainText('HTTP 404');
+  await expect(response).not.toContainText(visitor.name);
 });

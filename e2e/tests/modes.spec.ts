@@ -9,11 +9,7 @@ let conversationId: string;
 
 test.beforeEach(async ({ app, organization, supervisorApi, visitor, startConversation }) => {
   conversationId = await startConversation('human');
-  await supervisorApi.post('/messages', {
-    conversation_id: conversationId,
-    client_id: 'a',
-    body: 'Hi!',
-  });
+  await supervisorApi.sendReply(conversationId, 'Hi!');
   await supervisorApi.post(`/conversations/${conversationId}/mode`, { mode: 'automation' });
   await app.signIn(organization.emails.agent);
   await app.openThread(visitor.name);

@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import { AppPage } from '../support/AppPage';
-import { operateDevicePanel, pressDeviceButton, setDeviceCheckbox } from '../support/devicePanel';
+import { moveAppToBackground, pressDeviceButton, setDeviceCheckbox } from '../support/devicePanel';
 import { test } from '../support/fixtures';
+import { enableLock } from '../support/lock';
 import { createOrganizations, getUrl, requestJson } from '../support/stack';
 import { createVisitor } from '../support/visitor';
 
@@ -20,26 +21,25 @@ test('a tap for another organization unlocks, switches and opens the thread', as
   page,
   organization,
 }) => {
-  const [second] = await createOrganizations(`--agent-email=${organization.emails.agent}`);
+  const [secondOrganization] = await createOrganizations(
+    `--agent-email=${organization.emails.agent}`
+  );
   const subscription = waitForSubscription(page);
   await app.signIn(organization.emails.agent);
   await app.getRow(organization.org_name).click();
-  await app.openTab('Settings');
-  await page.getByRole('switch', { name: 'Biometric lock' }).click();
-  await app.getButton('Match').click();
-  await expect(page.getByRole('switch', { name: 'Biometric lock' })).toBeChecked();
+  await enableLock(app);
   await pressDeviceButton(page, 'Background for 2 minutes');
   await subscription;
-  await createVisitor(second.widget_key, 'Mateo Ruiz').sendMessage('Is my bike ready?');
+  await createVisitor(secondOrganization.widget_key, 'Mateo Ruiz').sendMessage('Is my bike ready?');
 
-  await pressDeviceButton(page, second.org_name);
+  await pressDeviceButton(page, secondOrganization.org_name);
   await expect(app.getText('Baton is locked')).toBeVisible();
   await app.getButton('Match').click();
 
   await expect(page.getByRole('heading', { name: 'Mateo Ruiz' })).toBeVisible();
   await expect(app.getText('Is my bike ready?')).toBeVisible();
   await app.getButton('Back').click();
-  await expect(app.getText(second.org_name)).toBeVisible();
+  await expect(app.getText(secondOrganization.org_name)).toBeVisible();
 });
 
 test('a tap shows the message that arrived in the background', async ({
@@ -52,7 +52,7 @@ test('a tap shows the message that arrived in the background', async ({
   await startConversation('human');
   await Promise.all([waitForSubscription(page), app.signIn(organization.emails.agent)]);
   await app.openThread(visitor.name);
-  await operateDevicePanel(page, panel => panel.getByLabel('App state').selectOption('background'));
+  await moveAppToBackground(page);
   await visitor.sendMessage('Are you there?');
 
   await pressDeviceButton(page, `${visitor.name}: Are you there?`);
@@ -104,9 +104,7 @@ test('the header names a colleague until their app is in the background', async 
   await colleague.openThread(visitor.name);
   await expect(app.getText('Unassigned · Dan is viewing')).toBeVisible();
 
-  await operateDevicePanel(colleague.page, panel =>
-    panel.getByLabel('App state').selectOption('background')
-  );
+  await moveAppToBackground(colleague.page);
 
   await expect(app.getText('Unassigned')).toBeVisible();
   await colleague.page.close();

@@ -35,20 +35,13 @@ test.describe('in the sample organization', () => {
     await expect(app.getButton('Jump to latest')).toBeHidden();
   });
 
-  test('scrolling from a match loads both ends of the thread', async ({ app, page }) => {
+  test('scrolling from a match loads both ends of the thread', async ({ app }) => {
     await searchInbox(app, 'vaso 20 aprovado');
     await app.openThread('João Araújo');
     await app.getText('Vaso 20 aprovado').hover();
 
-    for (const [distance, text] of [
-      [2000, LATEST_MESSAGE],
-      [-2000, OLD_MESSAGE],
-    ] as const) {
-      await expect(async () => {
-        await page.mouse.wheel(0, distance);
-        await expect(app.getText(text)).toBeInViewport({ timeout: 500 });
-      }).toPass();
-    }
+    await app.scrollUntilVisible(app.getText(LATEST_MESSAGE), 2000);
+    await app.scrollUntilVisible(app.getText(OLD_MESSAGE), -2000);
   });
 
   test('offline, a cached message is found and opens', async ({ app, context }) => {
@@ -75,11 +68,7 @@ test('a reply written at an old match shows at the end of the thread', async ({
 }) => {
   const id = await startConversation('human');
   for (let index = 1; index <= 70; index++) {
-    await supervisorApi.post('/messages', {
-      conversation_id: id,
-      client_id: `${index}`,
-      body: 'Hi',
-    });
+    await supervisorApi.sendReply(id, 'Hi');
   }
   await app.signIn(organization.emails.agent);
   await searchInbox(app, 'can you deliver');

@@ -6,11 +6,7 @@ import { DELIVERY_ENTRY, test } from '../support/fixtures';
 test.beforeEach(async ({ app, organization, supervisorApi, visitor, startConversation }) => {
   const id = await startConversation('human');
   for (let index = 1; index <= 70; index++) {
-    await supervisorApi.post('/messages', {
-      conversation_id: id,
-      client_id: `${index}`,
-      body: `Reply ${index}`,
-    });
+    await supervisorApi.sendReply(id, `Reply ${index}`);
   }
   await app.signIn(organization.emails.agent);
   await app.openThread(visitor.name);
@@ -23,13 +19,10 @@ test('a new message scrolls into view', async ({ app, visitor }) => {
   await expect(app.getText('Thank you')).toBeInViewport();
 });
 
-test('scrolling up loads older history', async ({ app, page }) => {
+test('scrolling up loads older history', async ({ app }) => {
   await app.getText('Reply 70').hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, -2000);
-    await expect(app.getText(DELIVERY_ENTRY.questions[0])).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await app.scrollUntilVisible(app.getText(DELIVERY_ENTRY.questions[0]), -2000);
 });
 
 test('a typed reply reaches the visitor', async ({ app, visitor }) => {
