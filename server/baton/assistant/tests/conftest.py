@@ -53,12 +53,12 @@ def send_burst(run_worker):
 def request_draft(organization, send_burst):
     """Returns the draft for a new customer's question."""
 
-    def draft_for_new_customer(question):
+    def request_draft_as_new_customer(question):
         conversation = ConversationFactory()
         send_burst(conversation, question)
         return conversation.drafts.get()
 
-    return draft_for_new_customer
+    return request_draft_as_new_customer
 
 
 class ScriptedModel:
@@ -67,9 +67,6 @@ class ScriptedModel:
 
     def add_response(self, **fields):
         assert self._client.post("/model/script", json=fields).status_code == 204
-
-    def release_responses(self):
-        self._client.post("/model/release")
 
     def list_requests(self):
         return self._client.get("/model/requests").json

@@ -6,6 +6,7 @@ from baton.organizations.context import get_current_org_id, open_system_context
 
 KNOWN_QUESTION = "What time do you close?"
 REWORDED_QUESTION = "At what time does the shop close today?"
+PERSON_REQUEST = "quero falar com uma pessoa"
 UNKNOWN_QUESTION = "My invoice has the wrong tax number"
 
 

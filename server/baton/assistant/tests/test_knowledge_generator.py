@@ -24,7 +24,7 @@ def build_example(text, kind, entry=None):
     return ExampleSnapshot(entry_id=entry_id, kind=kind, text=text, created_at=timezone.now())
 
 
-def draft_reply(question, *entries, examples=()):
+def generate_reply(question, *entries, examples=()):
     knowledge = KnowledgeSnapshot(entries, tuple(examples))
     return generate_draft(DraftRequest(question=question, knowledge=knowledge, fallback_reply="?"))
 
@@ -35,27 +35,27 @@ STOCK = build_entry("Stock", "Is the 120 cm olive tree available?", "¿Tienen or
 
 
 def test_no_entries_give_fallback():
-    assert draft_reply("What time do you close?").is_fallback
+    assert generate_reply("What time do you close?").is_fallback
 
 
 def test_single_entry_answers_its_question():
-    assert draft_reply("what time do you close today", HOURS).body == HOURS.answer
+    assert generate_reply("what time do you close today", HOURS).body == HOURS.answer
 
 
 def test_misspelled_question_finds_its_entry():
-    assert draft_reply("do u delivr on saturday", HOURS, DELIVERY).sources == (DELIVERY,)
+    assert generate_reply("do u delivr on saturday", HOURS, DELIVERY).sources == (DELIVERY,)
 
 
 def test_question_without_spaces_finds_its_entry():
     hours, delivery = build_entry("营业时间", "你们几点关门"), build_entry("配送", "周六可以送货吗")
 
-    assert draft_reply("今天几点关门", hours, delivery).sources == (hours,)
+    assert generate_reply("今天几点关门", hours, delivery).sources == (hours,)
 
 
 @pytest.mark.parametrize("entries", [(HOURS,), (HOURS, DELIVERY), (build_entry("🌻"),)])
 @pytest.mark.parametrize("question", ["My invoice has the wrong tax number", "hi", "🌻", ""])
 def test_unrelated_question_gives_fallback(question, entries):
-    assert draft_reply(question, *entries).is_fallback
+    assert generate_reply(question, *entries).is_fallback
 
 
 @pytest.mark.parametrize(
@@ -68,7 +68,7 @@ def test_unrelated_question_gives_fallback(question, entries):
     ],
 )
 def test_near_copy_of_known_question_is_exact_match(question):
-    assert draft_reply(question, HOURS, DELIVERY, STOCK).confidence == EXACT_MATCH_CONFIDENCE
+    assert generate_reply(question, HOURS, DELIVERY, STOCK).confidence == EXACT_MATCH_CONFIDENCE
 
 
 @pytest.mark.parametrize(
@@ -82,34 +82,34 @@ def test_near_copy_of_known_question_is_exact_match(question):
     ],
 )
 def test_changed_meaning_is_no_exact_match(question):
-    assert draft_reply(question, HOURS, DELIVERY, STOCK).confidence < EXACT_MATCH_CONFIDENCE
+    assert generate_reply(question, HOURS, DELIVERY, STOCK).confidence < EXACT_MATCH_CONFIDENCE
 
 
 @pytest.mark.parametrize(("known", "asked"), [("Austria", "Australia"), ("Ireland", "Iceland")])
 def test_similar_name_is_no_exact_match(known, asked):
     shipping = build_entry("Shipping", f"Do you ship to {known}?")
 
-    assert draft_reply(f"Do you ship to {asked}?", shipping).confidence < EXACT_MATCH_CONFIDENCE
+    assert generate_reply(f"Do you ship to {asked}?", shipping).confidence < EXACT_MATCH_CONFIDENCE
 
 
 def test_question_of_two_entries_is_no_exact_match():
     cafe_hours = build_entry("Café", "What time do you close?")
 
-    assert draft_reply("What time do you close?", HOURS, cafe_hours).confidence < 1
+    assert generate_reply("What time do you close?", HOURS, cafe_hours).confidence < 1
 
 
 def test_rejected_question_is_no_exact_match():
     rejection = build_example("When are you open?", ExampleKind.NEGATIVE, HOURS)
 
-    assert draft_reply("When are you open?", HOURS, examples=[rejection]).confidence < 1
+    assert generate_reply("When are you open?", HOURS, examples=[rejection]).confidence < 1
 
 
 def test_rejection_leaves_confidence_of_other_entry():
     question = "Do you deliver on weekends?"
     rejection = build_example(question, ExampleKind.NEGATIVE, HOURS)
 
-    before = draft_reply(question, HOURS, DELIVERY)
-    after = draft_reply(question, HOURS, DELIVERY, examples=[rejection])
+    before = generate_reply(question, HOURS, DELIVERY)
+    after = generate_reply(question, HOURS, DELIVERY, examples=[rejection])
 
     assert after.confidence >= before.confidence
 
@@ -117,7 +117,7 @@ def test_rejection_leaves_confidence_of_other_entry():
 def test_neighborhood_of_only_counterexamples_gives_fallback():
     examples = [build_example("Are you hiring?", ExampleKind.UNANSWERABLE)] * NEIGHBOR_COUNT
 
-    assert draft_reply("Are you hiring?", HOURS, examples=examples).is_fallback
+    assert generate_reply("Are you hiring?", HOURS, examples=examples).is_fallback
 
 
 def test_web_process_does_not_import_numpy():

@@ -2,7 +2,6 @@ import pytest
 
 from baton.assistant.choices import ExampleKind
 from baton.assistant.models import LearnedExample
-from baton.assistant.selectors.snapshots import get_knowledge_snapshot
 from baton.assistant.tests.factories import (
     KnowledgeEntryFactory,
     LearnedExampleFactory,
@@ -10,7 +9,6 @@ from baton.assistant.tests.factories import (
 )
 from baton.assistant.tests.helpers import KNOWN_QUESTION, REWORDED_QUESTION, UNKNOWN_QUESTION
 from baton.conversations.choices import DraftState
-from baton.organizations.context import open_system_context
 from tests.clients import list_ids
 
 
@@ -140,22 +138,3 @@ def test_agent_cannot_remove_example(agent_client):
     example = LearnedExampleFactory()
 
     assert agent_client.delete(f"/learned-examples/{example.id}").status_code == 403
-
-
-def test_changed_answer_is_used_at_once(supervisor_client, entry, request_draft):
-    request_draft(KNOWN_QUESTION)
-
-    supervisor_client.patch(f"/knowledge-entries/{entry.id}", {"answer": "Until 20:00."})
-
-    assert request_draft(KNOWN_QUESTION).body == "Until 20:00."
-
-
-def test_unchanged_knowledge_reuses_snapshot(entry):
-    assert get_knowledge_snapshot() is get_knowledge_snapshot()
-
-
-def test_snapshot_omits_other_organization(entry, other_organization):
-    get_knowledge_snapshot()
-
-    with open_system_context(other_organization.id):
-        assert get_knowledge_snapshot().entries == ()

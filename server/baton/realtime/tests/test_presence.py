@@ -68,7 +68,7 @@ def test_disconnection_removes_viewer(agent_socket, colleague_socket, agent):
     assert wait_for_viewers(agent_socket, agent)
 
 
-def test_viewer_of_dead_process_expires(agent_socket, agent, colleague):
+def test_viewer_of_stopped_process_expires(agent_socket, agent, colleague):
     with open_system_context(agent.org_id):
         save_presence(process_id=uuid4(), viewers={THREAD["conversation_id"]: [str(colleague.id)]})
     wait_for_viewers(agent_socket, agent, colleague)
@@ -77,9 +77,9 @@ def test_viewer_of_dead_process_expires(agent_socket, agent, colleague):
 
 
 def test_other_organization_sees_no_viewer(socket_url, agent_socket, other_organization):
-    outsider = MembershipFactory(org=other_organization)
+    foreign_member = MembershipFactory(org=other_organization)
 
-    assert get_viewer_ids(open_thread(socket_url, outsider)) == {str(outsider.id)}
+    assert get_viewer_ids(open_thread(socket_url, foreign_member)) == {str(foreign_member.id)}
 
 
 @pytest.mark.parametrize("data", [None, "text", {"conversation_id": "x"}])

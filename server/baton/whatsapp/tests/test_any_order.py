@@ -37,13 +37,13 @@ def build_history(number):
     """Return one entry for each event of two customers' chats, oldest first."""
     ages = (timedelta(minutes=minutes) for minutes in range(30, 0, -1))
     question = build_text("Size S", age=next(ages))
-    mistake = build_text("Wrong chat", context={"id": question["id"]}, age=next(ages))
+    revoked_message = build_text("Wrong chat", context={"id": question["id"]}, age=next(ages))
     echo = build_echo("We have it", age=next(ages))
     items = [
         build_edit(question["id"], "Size M", age=next(ages)),
         build_edit(question["id"], "Size L", age=next(ages)),
-        build_edit(mistake["id"], "Sorry", age=next(ages)),
-        build_revoke(mistake["id"], age=next(ages)),
+        build_edit(revoked_message["id"], "Sorry", age=next(ages)),
+        build_revoke(revoked_message["id"], age=next(ages)),
         build_reaction(echo["id"], "👍", age=next(ages)),
         build_reaction(echo["id"], "", age=next(ages)),
         build_reaction(echo["id"], "❤️", age=next(ages)),
@@ -54,7 +54,7 @@ def build_history(number):
     statuses = [build_status(echo["id"], status) for status in ("sent", "delivered", "read")]
     return [
         build_entry(number, messages=[question]),
-        build_entry(number, messages=[mistake]),
+        build_entry(number, messages=[revoked_message]),
         build_entry(number, "smb_message_echoes", message_echoes=[echo]),
         *[build_entry(number, statuses=[status]) for status in statuses],
         *[build_entry(number, messages=[item]) for item in items],

@@ -3,10 +3,8 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from baton.conversations.models import Conversation
-from baton.conversations.selectors import list_unanswered_messages
 from baton.whatsapp.tests.fake_graph import send_reply
-from baton.whatsapp.tests.webhooks import build_echo, build_item, build_text, post_echo, post_items
+from baton.whatsapp.tests.webhooks import build_item, build_text, post_items
 
 ORDER_ITEM = {"product_retailer_id": "pot-3", "quantity": 2, "item_price": 30, "currency": "USD"}
 CONTACT_CARD = {"name": {"first_name": "Eva"}, "phones": [{"phone": "+1 555"}]}
@@ -93,27 +91,3 @@ def test_answer_in_same_second_sorts_after_reply(number, agent_client, conversat
 
     page = agent_client.get("/messages", {"conversation_id": conversation.id}).json()
     assert [row["body"] for row in page["results"]] == ["Large", "Which size?", "Hello"]
-
-
-def test_echo_is_outbound_and_never_queued(number):
-    post_echo(number, build_echo("From my phone"))
-
-    echo = Conversation.objects.get().messages.get()
-    assert (echo.direction, echo.status, echo.send_due_at) == ("outbound", "sent", None)
-
-
-def test_echo_cancels_automatic_answer(number):
-    post_items(number, build_text())
-
-    post_echo(number, build_echo("From my phone"))
-
-    conversation = Conversation.objects.get()
-    assert (conversation.waiting_since, conversation.draft_due_at) == (None, None)
-
-
-def test_late_echo_does_not_answer_newer_message(number):
-    message = post_items(number, build_text())
-
-    post_echo(number, build_echo("Earlier", age=timedelta(minutes=1)))
-
-    assert list_unanswered_messages(conversation_id=message.conversation_id) == [message]

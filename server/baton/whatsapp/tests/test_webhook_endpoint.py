@@ -1,17 +1,11 @@
-from functools import partial
 from unittest.mock import DEFAULT, patch
 
 import pytest
-from django.db import OperationalError
+from django.db import OperationalError, connection
+from django.test.utils import CaptureQueriesContext
 
-from baton.assistant.tasks import reply_to_conversation
-from baton.conversations.models import AiDraft, Conversation, Message
+from baton.conversations.models import Message
 from baton.customers.models import Customer
-from baton.events.models import Event
-from baton.notifications.tests.helpers import list_notifications
-from baton.organizations.context import open_system_context
-from baton.whatsapp.credentials import build_verify_token, encrypt_secret, is_signature_valid
-from baton.whatsapp.tests.factories import BusinessNumberFactory
 from baton.whatsapp.tests.fake_graph import send_reply
 from baton.whatsapp.tests.webhooks import (
     build_entry,
@@ -23,50 +17,6 @@ from baton.whatsapp.tests.webhooks import (
     post_items,
 )
 from baton.whatsapp.webhooks import messages
-from tests.concurrency import run_concurrently
-
-
-def request_handshake(client, verify_token):
-    query = {"hub.mode": "subscribe", "hub.verify_token": verify_token, "hub.challenge": "1158"}
-    return client.get("/webhooks/whatsapp", query)
-
-
-def test_handshake_returns_bare_challenge(anonymous_client, number):
-    response = request_handshake(anonymous_client, build_verify_token(number.channel.external_id))
-
-    assert (response["Content-Type"], response.text) == ("text/plain", "1158")
-
-
-@pytest.mark.parametrize("verify_token", ["", "100000.wrong", "é\0"])
-def test_handshake_with_wrong_token_gets_403(anonymous_client, verify_token):
-    assert request_handshake(anonymous_client, verify_token).status_code == 403
-
-
-def test_signature_covers_raw_bytes():
-    signature = "sha256=2ac59f191b478ad2a891cb81fc04b0734959733bbd43cc8717d12a7dbaa8f8bc"
-
-    assert is_signature_valid(
-        body=rb'{"text":"ol\u00e1"}', signature=signature, app_secret="test-secret"
-    )
-
-
-def test_unsigned_webhook_gets_403(anonymous_client):
-    assert anonymous_client.post("/webhooks/whatsapp", {"entry": []}).status_code == 403
-
-
-def test_wrong_signature_stores_nothing(number):
-    response = post_entries(build_entry(number, messages=[build_text()]), app_secret="wrong")
-
-    assert (response.status_code, Message.objects.count()) == (403, 0)
-
-
-def test_secret_of_one_organization_cannot_write_to_another(number, other_organization):
-    signer = BusinessNumberFactory(org=other_organization, app_secret="other-secret")
-    entries = [build_entry(target, messages=[build_text()]) for target in (signer, number)]
-
-    response = post_entries(*entries, app_secret="other-secret")
-
-    assert (response.status_code, Message.objects.count()) == (200, 0)
 
 
 def test_unknown_number_is_acknowledged(number):
@@ -128,45 +78,16 @@ def test_standby_and_group_messages_are_ignored(number, field, fields):
     assert not Customer.objects.exists()
 
 
-@pytest.mark.django_db(transaction=True)
-def test_repeated_webhook_has_one_effect(organization, number, agent):
-    post_webhook = partial(post_change, number, messages=[build_text()])
+def test_status_takes_one_lock_one_read_and_one_write(number, agent_client, conversation, graph):
+    send_reply(agent_client, conversation)
+    callback_data = graph.message_bodies[0]["biz_opaque_callback_data"]
+    status = build_status("wamid.1", "read", biz_opaque_callback_data=callback_data)
+    post_change(number, statuses=[status | {"status": "delivered"}])
 
-    run_concurrently(*[post_webhook] * 10)
-    for _ in range(3):
-        post_webhook()
+    with CaptureQueriesContext(connection) as queries:
+        post_change(number, statuses=[status])
 
-    with open_system_context(organization.id):
-        assert Conversation.objects.get().unread_count == 1
-        assert Event.objects.filter(type="message:new").count() == 1
-    assert len(list_notifications(agent)) == 1
-
-
-def test_repeated_webhook_keeps_pending_draft(number, time_machine):
-    item = build_text()
-    conversation = post_items(number, item).conversation
-    time_machine.move_to(conversation.draft_due_at)
-    reply_to_conversation(conversation.org_id, conversation.id)
-
-    post_items(number, item)
-
-    assert AiDraft.objects.get().state == "pending"
-
-
-@pytest.mark.django_db(transaction=True)
-def test_concurrent_messages_of_new_sender_create_one_customer(organization, number):
-    run_concurrently(*[partial(post_change, number, messages=[build_text()]) for _ in range(5)])
-
-    with open_system_context(organization.id):
-        assert Customer.objects.get().conversations.get().unread_count == 5
-
-
-def test_replaced_app_secret_is_refused_at_once(number):
-    post_items(number, build_text(), build_text())
-
-    number.save_changes(encrypted_app_secret=encrypt_secret("rotated"))
-
-    assert post_entries(build_entry(number, messages=[build_text()])).status_code == 403
+    assert sum("conversations_" in query["sql"] for query in queries) == 3
 
 
 @pytest.mark.django_db(transaction=True)

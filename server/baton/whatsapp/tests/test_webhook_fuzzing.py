@@ -53,11 +53,11 @@ def check_body(agent_client):
     return check_body
 
 
-def list_slots(container):
+def list_nested_keys(container):
     """Yield (container, key) for every value nested in `container`."""
     for key in container if isinstance(container, dict) else range(len(container)):
         if isinstance(container[key], dict | list):
-            yield from list_slots(container[key])
+            yield from list_nested_keys(container[key])
         yield container, key
 
 
@@ -65,10 +65,10 @@ def list_slots(container):
 @given(data=strategies.data())
 def test_mutated_webhook_causes_no_server_error(envelopes, check_body, data):
     envelope = copy.deepcopy(data.draw(strategies.sampled_from(envelopes)))
-    slots = list(list_slots(envelope))
-    indexes = strategies.lists(strategies.integers(0, len(slots) - 1), min_size=1, max_size=3)
+    nested_keys = list(list_nested_keys(envelope))
+    indexes = strategies.lists(strategies.integers(0, len(nested_keys) - 1), min_size=1, max_size=3)
     for index in data.draw(indexes):
-        container, key = slots[index]
+        container, key = nested_keys[index]
         container[key] = data.draw(boundary_values | json_values, label=str(key))
 
     check_body(json.dumps(envelope).encode())

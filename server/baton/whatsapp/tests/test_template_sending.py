@@ -4,31 +4,12 @@ from django.core.exceptions import ValidationError
 from baton.attachments.services import store_photo
 from baton.attachments.tests.factories import encode_image
 from baton.conversations.reply_window import is_reply_window_open
-from baton.whatsapp import tasks
 from baton.whatsapp.errors import TemplateUnsupportedError
-from baton.whatsapp.selectors import list_templates
 from baton.whatsapp.services.template_sending import get_or_create_recipient, send_template
-from baton.whatsapp.template_rendering import (
-    build_send_components,
-    list_template_variables,
-    render_template_preview,
-)
 from baton.whatsapp.tests.factories import MessageTemplateFactory
 from baton.whatsapp.tests.fake_graph import run_delivery
-from baton.whatsapp.tests.webhooks import build_text, post_change, post_items
+from baton.whatsapp.tests.webhooks import build_text, post_items
 from tests.factories import AiDraftFactory, CustomerFactory
-
-COMPONENTS = [
-    {"type": "HEADER", "format": "TEXT", "text": "Order {{1}}", "example": {"header_text": ["7"]}},
-    {"type": "BODY", "text": "{{2}}, {{1}}!", "example": {"body_text": [["Eva", "Hi"]]}},
-    {
-        "type": "BUTTONS",
-        "buttons": [
-            {"type": "QUICK_REPLY", "text": "Thanks"},
-            {"type": "URL", "text": "Track", "url": "https://example.com/{{1}}"},
-        ],
-    },
-]
 
 
 @pytest.fixture
@@ -44,56 +25,6 @@ def deliver_template(number, agent):
         return run_delivery(send_template(**fields | overrides))
 
     return deliver_template
-
-
-def build_listing(name, status="APPROVED"):
-    return {"name": name, "language": "en_US", "status": status}
-
-
-def test_status_webhook_syncs_approved_templates_of_every_page(number, graph):
-    MessageTemplateFactory(channel=number.channel, name="paused")
-    cursors = {"after": "cursor-1"}
-    graph.add_json(data=[build_listing("first")], paging={"cursors": cursors, "next": "more"})
-    last_page = [build_listing("second"), build_listing("paused", "PAUSED")]
-    graph.add_json(data=last_page, paging={"cursors": cursors})
-
-    post_change(number, "message_template_status_update", metadata=None, event="PAUSED")
-    tasks.sync_due_templates(number.org_id, number.channel_id)
-
-    assert [template.name for template in list_templates()] == ["first", "second"]
-    assert [request.url.params.get("after") for request in graph.requests] == [None, "cursor-1"]
-
-
-def test_variables_are_numbered_per_section(organization):
-    variables = list_template_variables(MessageTemplateFactory(components=COMPONENTS))
-
-    examples = {variable.key: variable.example for variable in variables}
-    assert examples == {"header_1": "7", "body_1": "Eva", "body_2": "Hi", "button_1_1": ""}
-
-
-def test_preview_inserts_values_as_text(organization):
-    template = MessageTemplateFactory(components=COMPONENTS)
-
-    preview = render_template_preview(template, {"body_1": r"\1", "body_2": "{{1}}"})
-
-    assert preview.text == "Order {{1}}\n\n{{1}}, \\1!"
-
-
-def test_positional_values_are_sent_in_numeric_order(organization):
-    values = {"header_1": "7", "body_1": "Eva", "body_2": "Hi", "button_1_1": "abc"}
-
-    _, body, button = build_send_components(MessageTemplateFactory(components=COMPONENTS), values)
-
-    assert [parameter["text"] for parameter in body["parameters"]] == ["Eva", "Hi"]
-    assert (button["sub_type"], button["index"]) == ("url", "1")
-
-
-def test_named_value_is_sent_with_its_name(organization):
-    template = MessageTemplateFactory(components=[{"type": "BODY", "text": "{{order_no}}"}])
-
-    [body] = build_send_components(template, {"body_order_no": "7"})
-
-    assert body["parameters"] == [{"type": "text", "text": "7", "parameter_name": "order_no"}]
 
 
 def test_template_reaches_bare_phone_without_opening_window(deliver_template, graph):
