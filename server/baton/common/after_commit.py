@@ -1,6 +1,6 @@
 """Side effects that follow a commit. A failure is logged, and never fails the committed write."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from functools import partial
 from typing import Any
 
@@ -9,6 +9,9 @@ from django.db import transaction
 from django.dispatch import Signal
 
 from baton.common.circuit_breaker import redis_breaker
+
+# Celery's timer can fire slightly before a task's eta.
+TIMER_TOLERANCE = timedelta(milliseconds=50)
 
 
 def enqueue_task(

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.db import connection
 from django.utils import timezone
+from psycopg.sql import SQL
 
 from baton.common.after_commit import send_signal
 from baton.events.models import Event
@@ -11,6 +12,8 @@ from baton.events.signals import event_recorded
 from baton.organizations.context import get_current_context, get_current_org_id
 
 EVENT_RETENTION = timedelta(days=7)
+# Takes literals, because a statement with bound parameters cannot share its round trip.
+APPEND_EVENTS_SQL = SQL("SELECT append_events({}, {}, {}, {})")
 
 
 class EventBuffer:
@@ -24,14 +27,13 @@ class EventBuffer:
         distinct_events = dict.fromkeys(self.events)
         types = [event_type for event_type, _ in distinct_events]
         row_ids = [row_id for _, row_id in distinct_events]
-        parameters = [self.org_id, types, row_ids, timezone.now()]
-        sql = "SELECT append_events(%s, %s, %s, %s)"
+        sql = APPEND_EVENTS_SQL.format(self.org_id, types, row_ids, timezone.now()).as_string()
         if not get_current_context().is_nested:
             # Every writer of the organization waits for this lock. With a separate COMMIT, it would
             # also be held while this thread waits for the GIL.
             sql += "; COMMIT"
         with connection.cursor() as cursor:
-            cursor.execute(connection.ops.compose_sql(sql, parameters))
+            cursor.execute(sql)
         send_signal(event_recorded, org_id=self.org_id)
 
 

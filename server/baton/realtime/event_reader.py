@@ -15,7 +15,7 @@ from baton.realtime.payloads import EventPayload, build_event_payloads
 
 logger = logging.getLogger(__name__)
 
-# One read costs about as much as one write, so under load each read must serve several writes.
+# A read has a fixed cost of several round trips, so under load each must serve several writes.
 READ_INTERVAL_SECONDS = 0.03
 
 EventHandler = Callable[[str, list[EventPayload]], Awaitable[None]]

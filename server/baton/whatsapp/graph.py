@@ -13,6 +13,7 @@ from pydantic import AliasPath, BaseModel, Field, ValidationError
 
 from baton.conversations.choices import FailureReason
 from baton.whatsapp.credentials import decrypt_secret
+from baton.whatsapp.failures import TRANSIENT_REASONS
 from baton.whatsapp.models import BusinessNumber
 from baton.whatsapp.payloads import ErrorPayload, MessageId, Text, declare_nested_field
 
@@ -35,6 +36,11 @@ class GraphError(Exception):
     def __init__(self, reason: FailureReason, detail: str) -> None:
         super().__init__(detail)
         self.reason = reason
+
+    @property
+    def is_outage(self) -> bool:
+        """Whether the same call may succeed later. Only an idempotent one is safe to repeat."""
+        return self.reason in {*TRANSIENT_REASONS, FailureReason.OUTCOME_UNKNOWN}
 
 
 class Refusal(BaseModel):

@@ -55,14 +55,14 @@ def _measure_image(path: Path, mime: str) -> MediaFile:
 def _transcode_audio(path: Path) -> Path:
     """Voice notes are Ogg Opus, which iOS cannot play. AAC in MP4 plays everywhere."""
     output_path = path.with_name("audio.m4a")
-    _run_tool("ffmpeg", path, "-vn", "-c:a", "aac", "-movflags", "+faststart", str(output_path))
+    _run_program("ffmpeg", path, "-vn", "-c:a", "aac", "-movflags", "+faststart", str(output_path))
     return output_path
 
 
 def _measure_recording(path: Path, mime: str) -> MediaFile:
     entries = "format=duration:stream=width,height:stream_side_data=rotation"
     options = ["-select_streams", "v:0", "-show_entries", entries, "-of", "json"]
-    report = json.loads(_run_tool("ffprobe", path, *options))
+    report = json.loads(_run_program("ffprobe", path, *options))
     video = report["streams"][0] if report["streams"] else {}
     width, height = video.get("width"), video.get("height")
     if any(item.get("rotation", 0) % 180 for item in video.get("side_data_list", [])):
@@ -71,7 +71,7 @@ def _measure_recording(path: Path, mime: str) -> MediaFile:
     return MediaFile(path, mime, width, height, duration_ms)
 
 
-def _run_tool(program: str, input_path: Path, *options: str) -> bytes:
+def _run_program(program: str, input_path: Path, *options: str) -> bytes:
     return subprocess.run(
         [program, *FFMPEG_INPUT_OPTIONS, "-i", str(input_path), *options],
         stdin=subprocess.DEVNULL,

@@ -47,8 +47,8 @@ def find_numbers(*, phone_number_id: str = "", waba_id: str = "") -> list[Busine
     return [_load_number(*row) for row in rows]
 
 
-def check_message_id(*, channel_id: UUID, external_id: str) -> MessageIdState:
-    """Plain SQL, because every webhook runs it and the ORM costs more than the query."""
+def get_message_id_state(*, channel_id: UUID, external_id: str) -> MessageIdState:
+    """Plain SQL, so that every webhook checks both tables in one round trip."""
     with connection.cursor() as cursor:
         cursor.execute(
             MESSAGE_ID_STATE_SQL, [channel_id, external_id, channel_id, hash_token(external_id)]

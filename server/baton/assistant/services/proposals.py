@@ -14,7 +14,7 @@ from baton.conversations.models import AiDraft
 from baton.organizations.models import Membership
 from baton.organizations.permissions import Permission, require_permission
 
-DEFAULT_TITLE_LENGTH = 60
+MAX_DEFAULT_TITLE_LENGTH = 60
 
 
 @transaction.atomic
@@ -28,7 +28,7 @@ def propose_answer(
     draft = lock_corrected_draft(draft_id=draft_id, member=member)
     answer = answer or _get_sent_text(draft)
     # Titles reach model prompts, so the default is not the customer's question.
-    title = title or textwrap.wrap(answer, DEFAULT_TITLE_LENGTH)[0]
+    title = title or textwrap.wrap(answer, MAX_DEFAULT_TITLE_LENGTH)[0]
     proposal, _ = KnowledgeProposal.objects.get_or_create(
         org_id=draft.org_id,
         draft=draft,

@@ -17,7 +17,7 @@ from baton.assistant.selectors.handoffs import (
 from baton.assistant.services.automation import acknowledge_and_hand_off, send_safe_reply
 from baton.assistant.services.settings import record_model_result
 from baton.assistant.services.unanswered_questions import record_unanswered_question
-from baton.common.after_commit import enqueue_task
+from baton.common.after_commit import TIMER_TOLERANCE, enqueue_task
 from baton.conversations.choices import HandoffReason, Mode
 from baton.conversations.models import AiDraft, Conversation
 from baton.conversations.selectors import list_unanswered_messages, lock_conversation
@@ -27,8 +27,6 @@ from baton.organizations.context import open_system_context
 
 # If a worker dies while it generates, the reply is due again this long after the model's timeout.
 LEASE_MARGIN = timedelta(seconds=30)
-# Celery's timer can fire slightly before a task's eta.
-TIMER_TOLERANCE = timedelta(milliseconds=50)
 
 
 @dataclass(frozen=True, kw_only=True)

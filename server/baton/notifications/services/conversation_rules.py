@@ -94,7 +94,7 @@ def _build_notifications(conversation_ids: set[UUID]) -> list[Notification]:
         if kind is None or not recipient_ids or (*message_key, kind) in previous_keys:
             continue
         notification = _build_notification(conversation, kind, recipient_ids)
-        # A draft follows its message within seconds, and the phone has already sounded for that.
+        # A draft follows its message within seconds, whose notification was audible.
         notification.is_silent = kind == NotificationKind.DRAFT and any(
             (*message_key, previous_kind) in previous_keys
             for previous_kind in (NotificationKind.MESSAGE, NotificationKind.HANDOFF)

@@ -4,13 +4,11 @@ from uuid import UUID
 
 from django.utils import timezone
 
+from baton.common.after_commit import TIMER_TOLERANCE
 from baton.organizations.context import open_system_context
 from baton.whatsapp.graph import GraphClient, create_graph_client
 from baton.whatsapp.models import MessageJob
 from baton.whatsapp.selectors import get_number
-
-# Celery's timer can fire slightly before a task's eta.
-TIMER_TOLERANCE = timedelta(milliseconds=50)
 
 JobT = TypeVar("JobT", bound=MessageJob)
 

@@ -11,7 +11,7 @@ from django.utils import timezone
 from django.utils.translation import gettext
 from django.views.decorators.debug import sensitive_variables
 
-from baton.conversations.choices import ChannelKind, FailureReason
+from baton.conversations.choices import ChannelKind
 from baton.conversations.models import Channel
 from baton.organizations.context import get_current_org_id, open_system_context
 from baton.organizations.models import Membership
@@ -23,7 +23,6 @@ from baton.whatsapp.errors import (
     NumberInUseError,
     WhatsAppUnavailableError,
 )
-from baton.whatsapp.failures import TRANSIENT_REASONS
 from baton.whatsapp.graph import GraphClient, GraphError, NumberProfile, create_graph_client
 from baton.whatsapp.models import BusinessNumber, MediaDownload
 from baton.whatsapp.selectors import find_numbers, get_number, lock_number
@@ -155,6 +154,6 @@ def _translate_graph_errors() -> Iterator[None]:
     try:
         yield
     except GraphError as error:
-        if error.reason in {*TRANSIENT_REASONS, FailureReason.OUTCOME_UNKNOWN}:
+        if error.is_outage:
             raise WhatsAppUnavailableError(str(error)) from error
         raise CredentialsRefusedError(str(error)) from error

@@ -4,10 +4,9 @@ from uuid import UUID
 from django.utils import timezone
 
 from baton.common.after_commit import enqueue_task
-from baton.conversations.choices import Direction, FailureReason, MessageKind
+from baton.conversations.choices import Direction, MessageKind
 from baton.conversations.models import Conversation
 from baton.organizations.context import open_system_context
-from baton.whatsapp.failures import TRANSIENT_REASONS
 from baton.whatsapp.graph import GraphError
 from baton.whatsapp.models import ReadReceipt
 from baton.whatsapp.services.jobs import claim_job
@@ -40,8 +39,7 @@ def send_read_receipt(*, org_id: UUID, receipt_id: UUID) -> None:
     try:
         client.send_read_receipt(str(receipt.message.external_id))
     except GraphError as error:
-        is_retryable = error.reason in {*TRANSIENT_REASONS, FailureReason.OUTCOME_UNKNOWN}
-        if is_retryable and receipt.attempt_count < MAX_ATTEMPT_COUNT:
+        if error.is_outage and receipt.attempt_count < MAX_ATTEMPT_COUNT:
             return
     with open_system_context(org_id):
         receipt.delete()

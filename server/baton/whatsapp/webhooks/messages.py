@@ -11,7 +11,7 @@ from baton.conversations.models import Channel, Message
 from baton.conversations.services.inbound import InboundMessage, store_customer_message, store_echo
 from baton.customers.locks import lock_identifiers
 from baton.customers.models import Customer
-from baton.whatsapp.selectors import check_message_id
+from baton.whatsapp.selectors import get_message_id_state
 from baton.whatsapp.services.identities import Identity, change_identity, resolve_customer
 from baton.whatsapp.services.media import MEDIA_KINDS, schedule_download
 from baton.whatsapp.webhooks import updates
@@ -34,7 +34,7 @@ def ingest_message(
     new_identity = Identity(item.system.wa_id, item.system.user_id) if item.system else None
     new_keys = new_identity.lock_keys if new_identity else []
     lock_identifiers(item.id, _get_quoted_id(item), *identity.lock_keys, *new_keys)
-    id_state = check_message_id(channel_id=channel.id, external_id=item.id)
+    id_state = get_message_id_state(channel_id=channel.id, external_id=item.id)
     held_updates = updates.list_held_updates(channel, item.id) if id_state.has_held_updates else []
     if id_state.is_stored or updates.ErasureMarker() in held_updates:
         return
