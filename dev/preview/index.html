@@ -8,7 +8,7 @@
     <style>
       @font-face {
         font-family: MaterialDesignIcons;
-        src: url(/icons.ttf);
+        src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
       }
       html,
       body {
@@ -116,8 +116,8 @@
     </style>
   </head>
   <body>
-    <div id="app" data-server-url="%SERVER_URL%"></div>
+    <div id="app" data-server-url="%PUBLIC_URL%"></div>
     <div id="device"></div>
-    <script src="/dev/preview/main.bundle?platform=web&dev=%IS_DEVELOPMENT%&minify=false"></script>
+    <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -24,27 +24,11 @@ const workletsPlugin: Plugin = {
   },
 };
 
-/** index.html still has the addresses that Metro served. */
-const pagePlugin: Plugin = {
-  name: 'page',
-  transformIndexHtml: {
-    order: 'pre',
-    handler: page =>
-      page
-        .replace(
-          '/icons.ttf',
-          '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'
-        )
-        .replace('%SERVER_URL%', process.env.PUBLIC_URL ?? '')
-        .replace(/<script src=".*">/, '<script type="module" src="./main.tsx">'),
-  },
-};
-
 const isDevelopment = process.env.NODE_ENV === 'development';
 
 export default defineConfig({
   logLevel: 'warn',
-  plugins: [workletsPlugin, pagePlugin],
+  plugins: [workletsPlugin],
   // index.html reads PUBLIC_URL.
   envPrefix: 'PUBLIC_',
   define: { __DEV__: isDevelopment, global: 'globalThis' },
