@@ -1,13 +1,17 @@
 import type { ColorName } from '@baton/design';
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import { createIconSet } from '@react-native-vector-icons/common';
 import type { ReactNode } from 'react';
 
+import { ICON_GLYPHS } from './iconGlyphs';
 import { useColors } from './theme';
 
-export type IconName = MaterialDesignIconsIconName;
+// The material-design-icons package links this font into both native projects.
+const MaterialDesignIcons = createIconSet(ICON_GLYPHS, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
+
+export type IconName = keyof typeof ICON_GLYPHS;
 
 interface IconProps {
   name: IconName;
