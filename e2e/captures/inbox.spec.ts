@@ -66,3 +66,18 @@ test('inbox with a refused message', async ({
   await app.openThread('1 message has not been sent');
   await captureScreen(page, 'thread-refused-message');
 });
+
+test('swipe actions', async ({ app, page, organization, visitor }) => {
+  await visitor.sendMessage('Hello');
+  await app.signIn(organization.emails.agent);
+  await app.getRow(visitor.name).hover();
+  const { y, height } = await app.getRow(visitor.name).boundingBox();
+  await page.mouse.move(160, y + height / 2);
+  await page.mouse.down();
+
+  await page.mouse.move(300, y + height / 2, { steps: 10 });
+  await captureScreen(page, 'inbox-swipe-claim');
+
+  await page.mouse.move(20, y + height / 2, { steps: 10 });
+  await captureScreen(page, 'inbox-swipe-close');
+});

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { listAnnouncements } from './support/announcements';
 import { buildColleague, buildDraft } from './support/builders';
@@ -46,6 +47,17 @@ describe('with two drafts', () => {
     for (const text of ['1 of 2', 'Waiting 2 h', 'Question from Marta', 'Delivery zones']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+  });
+
+  it.each([
+    [844, 'Last 100 drafts'],
+    [640, 'Answer for Marta'],
+  ])('in a window %i points high, starts with "%s"', async (height, expectedText) => {
+    const window = { width: 320, height, scale: 2, fontScale: 1 };
+
+    await applyChange(() => Dimensions.set({ window, screen: window }));
+
+    expect(screen.getAllByText(/Last 100 drafts|Answer for/)[0]).toHaveTextContent(expectedText);
   });
 
   it('empties the queue with one tap a draft', async () => {

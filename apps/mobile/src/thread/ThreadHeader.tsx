@@ -70,5 +70,5 @@ function useAssignmentText(assigneeId: string | null): string {
 
 const styles = StyleSheet.create({
   customer: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, minHeight: 48 },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.xs },
 });
