@@ -1,5 +1,6 @@
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
+import { openSampleOrganization } from '../support/sampleData';
 
 test('sign-in', async ({ app, page }) => {
   await app.openApp();
@@ -51,3 +52,29 @@ test('organizations and settings', async ({ app, page }) => {
   await app.getRow('Switch').click();
   await captureScreen(page, 'switch-organization');
 });
+
+for (const { name, status, code, notice } of [
+  {
+    name: 'sign-in-session-ended',
+    status: 401,
+    code: 'not_authenticated',
+    notice: /session ended/,
+  },
+  {
+    name: 'organization-picker-denied',
+    status: 403,
+    code: 'membership_required',
+    notice: /access .* has ended/,
+  },
+]) {
+  test(name, async ({ app, page }) => {
+    await openSampleOrganization(app);
+    await page.route(
+      url => url.pathname === '/leads',
+      route => route.fulfill({ status, json: { code } })
+    );
+    await app.openTab('Leads');
+    await app.getText(notice).waitFor();
+    await captureScreen(page, name);
+  });
+}

@@ -69,50 +69,73 @@ const STATES: Record<string, LoadState> = {
   },
   unreachable: {
     respond: route => route.abort(),
-    getIndicator: app => app.getText(/offline/i).first(),
+    getIndicator: app => app.getText(/You are offline|Reconnect to search/),
   },
 };
 
-for (const [stateName, { respond, getIndicator }] of Object.entries(STATES)) {
-  function interceptRequests(app: AppPage, requestPath: RegExp) {
-    return app.page.route(url => requestPath.test(url.pathname), respond);
-  }
+function interceptRequests(app: AppPage, requestPath: RegExp, respond: LoadState['respond']) {
+  return app.page.route(url => requestPath.test(url.pathname), respond);
+}
 
-  async function captureState(app: AppPage, screenName: string) {
+function defineCapture(
+  name: string,
+  getIndicator: LoadState['getIndicator'],
+  open: (app: AppPage) => Promise<void>
+) {
+  test(name, async ({ app, page }) => {
+    await open(app);
     await getIndicator(app).waitFor();
-    await captureScreen(app.page, `${screenName}-${stateName}`);
-  }
+    await captureScreen(page, name);
+  });
+}
 
-  for (const [screenName, { requestPath, open, excludedState }] of Object.entries(SCREENS)) {
-    if (stateName !== excludedState) {
-      test(`${screenName} ${stateName}`, async ({ app }) => {
-        await interceptRequests(app, requestPath);
-        await openSampleOrganization(app);
-        await open(app);
-        await captureState(app, screenName);
-      });
-    }
-  }
-
-  test(`proposals ${stateName}`, async ({ app }) => {
+function defineProposalsCapture(stateName: string, { respond, getIndicator }: LoadState) {
+  defineCapture(`proposals-${stateName}`, getIndicator, async app => {
     await openSampleOrganization(app);
     await app.openTab('Review');
     // The button appears only after the same request has succeeded.
     await app.getButton(/Proposals/).waitFor();
-    await interceptRequests(app, /^\/knowledge-proposals$/);
+    await interceptRequests(app, /^\/knowledge-proposals$/, respond);
     await app.getButton(/Proposals/).click();
-    await captureState(app, 'proposals');
   });
+}
 
-  test(`entry-picker ${stateName}`, async ({ app, organization, startConversation }) => {
+function defineEntryPickerCapture(stateName: string, { respond, getIndicator }: LoadState) {
+  const name = `entry-picker-${stateName}`;
+  test(name, async ({ app, page, organization, startConversation }) => {
     await startConversation('training');
-    await interceptRequests(app, /^\/knowledge-entries$/);
+    await interceptRequests(app, /^\/knowledge-entries$/, respond);
     await app.signIn(organization.emails.agent);
     await app.openTab('Review');
     await app.getButton('Edit then send').click();
     await app.getField('Edited reply').fill('Yes, until noon.');
     await app.getButton('Send').click();
     await app.getButton('Pick an entry').click();
-    await captureState(app, 'entry-picker');
+    await getIndicator(app).waitFor();
+    await captureScreen(page, name);
   });
 }
+
+function buildEmptyState(title: string): LoadState {
+  return {
+    respond: route => route.fulfill({ json: { results: [], next: null } }),
+    getIndicator: app => app.getText(title),
+  };
+}
+
+for (const [stateName, state] of Object.entries(STATES)) {
+  for (const [screenName, { requestPath, open, excludedState }] of Object.entries(SCREENS)) {
+    if (stateName !== excludedState) {
+      defineCapture(`${screenName}-${stateName}`, state.getIndicator, async app => {
+        await interceptRequests(app, requestPath, state.respond);
+        await openSampleOrganization(app);
+        await open(app);
+      });
+    }
+  }
+  defineProposalsCapture(stateName, state);
+  defineEntryPickerCapture(stateName, state);
+}
+
+defineProposalsCapture('empty', buildEmptyState('Nothing to check'));
+defineEntryPickerCapture('empty', buildEmptyState('No entries found'));
