@@ -187,12 +187,11 @@ it('shows the count on the tab', async () => {
   expect(screen.getByLabelText('Review, 3 drafts')).toBeOnTheScreen();
 });
 
-it('starts with the longest wait after the thread of another draft was open', async () => {
-  saveReviewItem(server, 'Tom', 3);
-  saveReviewItem(server, 'Marta', 125);
+it('starts with the longest wait when only a newer draft is cached', async () => {
+  const results = [buildReviewItem('Marta', 125)];
+  server.setRoute('GET /review-queue', () => ({ results, next: null }));
   await renderApp(environment);
-  await pressElement(screen.getByText('Tom'));
-  await pressButton('Back');
+  await applyChange(() => results.push(saveReviewItem(server, 'Tom', 3)));
 
   await pressElement(screen.getByText('Review'));
 
