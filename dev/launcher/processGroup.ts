@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { execa } from 'execa';
+import { execa, type Subprocess } from 'execa';
 
 import { ROOT_DIRECTORY } from './configuration';
 
@@ -29,11 +29,15 @@ export function startProcessGroup(
   const requestStop = (): void => controller.abort();
   STOP_SIGNALS.forEach(signal => process.on(signal, requestStop));
 
+  // execa does not end a detached process when this one exits on an uncaught error.
+  const subprocesses: Pick<Subprocess, 'kill'>[] = [];
+  process.once('exit', () => subprocesses.forEach(subprocess => subprocess.kill()));
+
   const results = Object.entries(commandByName).map(async ([name, { args, directory = '.' }]) => {
     function* addPrefix(line: unknown): Generator<string> {
       yield `[${name}] ${String(line)}`;
     }
-    const { isCanceled, shortMessage } = await execa({
+    const subprocess = execa({
       cwd: path.join(ROOT_DIRECTORY, directory),
       env,
       // Otherwise Ctrl-C also signals each process directly, which interrupts its shutdown.
@@ -44,6 +48,8 @@ export function startProcessGroup(
       buffer: false,
       stdio: ['ignore', [addPrefix, 'inherit'], [addPrefix, 'inherit']],
     })`${args}`;
+    subprocesses.push(subprocess);
+    const { isCanceled, shortMessage } = await subprocess;
     if (!isCanceled) {
       console.error(`[${name}] ${shortMessage ?? 'Exited with code 0'}`);
       requestStop();

@@ -3,10 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 const PANEL_VIEWPORT = { width: 900, height: 844 };
 
 /** Widens the window while `operate` runs, because the panel is hidden at phone widths. */
-async function operateDevicePanel(
-  page: Page,
-  operate: (panel: Locator) => Promise<unknown>
-) {
+async function operateDevicePanel(page: Page, operate: (panel: Locator) => Promise<unknown>) {
   const viewport = page.viewportSize() ?? PANEL_VIEWPORT;
   await page.setViewportSize(PANEL_VIEWPORT);
   await operate(page.getByRole('complementary', { name: 'Simulated device' }));
