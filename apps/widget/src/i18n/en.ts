@@ -29,7 +29,6 @@ export const chat = {
   photo: 'Photo',
   photoFailed: 'The photo could not be loaded.',
   message: 'Message',
-  placeholder: 'Write a message…',
   send: 'Send',
   formatTooLong: (length: string, limit: string): string =>
     `This message is too long: ${length} of ${limit} characters.`,

@@ -30,7 +30,6 @@ export const chat: ChatText = {
   photo: 'Foto',
   photoFailed: 'No se pudo cargar la foto.',
   message: 'Mensaje',
-  placeholder: 'Escribe un mensaje…',
   send: 'Enviar',
   formatTooLong: (length, limit) =>
     `El mensaje es demasiado largo: ${length} de ${limit} caracteres.`,

@@ -31,7 +31,6 @@ export const chat: ChatText = {
   photo: 'Foto',
   photoFailed: 'Não foi possível carregar a foto.',
   message: 'Mensagem',
-  placeholder: 'Escreva uma mensagem…',
   send: 'Enviar',
   formatTooLong: (length, limit) => `A mensagem é longa demais: ${length} de ${limit} caracteres.`,
   profileTitle: 'Seus dados',

@@ -59,7 +59,7 @@ export function Composer({ value, shouldFocus, onChange, onSend }: ComposerProps
           enterkeyhint="send"
           aria-label={text.message}
           aria-invalid={isTooLong}
-          placeholder={text.placeholder}
+          placeholder={text.message}
           value={value}
           onInput={event => onChange(event.currentTarget.value)}
           onKeyDown={handleKeyDown}

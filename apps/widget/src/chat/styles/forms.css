@@ -70,8 +70,6 @@ textarea,
 }
 ::placeholder {
   color: var(--color-text-subtle);
-  overflow: hidden;
-  text-overflow: ellipsis;
   white-space: nowrap;
 }
 .error {
