@@ -1,7 +1,10 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../support/consoleFixtures';
+import { visitAccessStates } from '../support/consoleTours/access';
+import { visitImportSteps } from '../support/consoleTours/imports';
 import { visitSamplePages } from '../support/consoleTours/samplePages';
+import { visitTemplateLink } from '../support/consoleTours/templateLink';
 import { runTour } from '../support/consoleTours/tour';
 import { doubleTextSize } from '../support/textSize';
 import { DESKTOP_VIEWPORT } from '../support/widgetFixtures';
@@ -11,21 +14,29 @@ const DISPLAYS = [
   { colorScheme: 'dark', viewport: PHONE_VIEWPORT },
   { colorScheme: 'light', viewport: DESKTOP_VIEWPORT },
 ] as const;
+const TOURS = {
+  sample: visitSamplePages,
+  access: visitAccessStates,
+  import: visitImportSteps,
+  'template link': visitTemplateLink,
+};
 
-test('pages pass axe and fit the viewport', async ({ page, webConsole }) => {
-  test.slow();
-  await runTour(visitSamplePages, webConsole, async name => {
-    for (const { colorScheme, viewport } of DISPLAYS) {
-      await page.setViewportSize(viewport);
-      await page.emulateMedia({ colorScheme });
+for (const [title, tour] of Object.entries(TOURS)) {
+  test(`${title} pages pass axe and fit the viewport`, async ({ page, webConsole }) => {
+    test.slow();
+    await runTour(tour, webConsole, async name => {
+      for (const { colorScheme, viewport } of DISPLAYS) {
+        await page.setViewportSize(viewport);
+        await page.emulateMedia({ colorScheme });
 
-      expect.soft(await webConsole.listAccessibilityViolations(), name).toEqual([]);
-      expect
-        .soft(await page.evaluate('document.documentElement.scrollWidth'), name)
-        .toBe(viewport.width);
-    }
+        expect.soft(await webConsole.listAccessibilityViolations(), name).toEqual([]);
+        expect
+          .soft(await page.evaluate('document.documentElement.scrollWidth'), name)
+          .toBe(viewport.width);
+      }
+    });
   });
-});
+}
 
 test("text follows the browser's font size", async ({ page, webConsole }) => {
   await webConsole.signIn('dan@example.com');

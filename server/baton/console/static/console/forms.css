@@ -240,7 +240,6 @@ textarea {
 .switch {
   background: none;
   border: 0;
-  border-radius: var(--radius-control);
   cursor: pointer;
   flex: none;
   height: 44px;
@@ -263,6 +262,13 @@ textarea {
   &::after {
     background: var(--color-text-subtle);
     inset: 13px 25px 13px 5px;
+  }
+  &:focus-visible {
+    outline-style: none;
+  }
+  &:focus-visible::before {
+    outline: 2px solid var(--color-accent);
+    outline-offset: 2px;
   }
   &[aria-checked='true']::before {
     background: var(--color-accent);

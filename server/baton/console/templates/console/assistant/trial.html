@@ -10,8 +10,9 @@
 <section class="card" role="status" tabindex="-1">
   <header class="card-header cluster">
     <h2 class="grow">Draft</h2>
-    {% if trial.draft.is_fallback %}<span class="badge warning">No answer found</span>{% endif %}
-    <span class="badge ai">{% if trial.draft.generator == "model" %}Language model{% else %}Built-in generator{% endif %}</span>
+    {% if trial.draft.is_fallback %}<span class="badge warning">No answer found</span>
+    {% elif trial.draft.generator == "model" %}<span class="badge ai">Language model</span>
+    {% else %}<span class="badge ai">Built-in generator</span>{% endif %}
   </header>
   <div class="card-body stack">
     <p class="bubble ai">{{ trial.draft.body }}</p>

@@ -14,11 +14,9 @@
   {% else %}
   <div class="card-body stack">
     {% include "console/parts/form_errors.html" %}
-    <div class="cluster spread">
-      <p class="muted">To set a new password, first confirm that it’s you.</p>
-      <button class="button">E-mail me a code</button>
-    </div>
+    <p class="muted">To set a new password, first confirm that it’s you.</p>
   </div>
+  <footer class="card-footer"><button class="button">E-mail me a code</button></footer>
   {% endif %}
 </form>
 {% include "console/members/devices.html" with target=member %}

@@ -8,7 +8,7 @@
     <dl class="stats compact">
       <div><dt>Ready</dt><dd>{{ preview.new_rows|length|floatformat:"g" }}</dd></div>
       <div><dt>Duplicates</dt><dd>{{ preview.duplicates|length|floatformat:"g" }}</dd></div>
-      <div><dt>Errors</dt><dd>{{ preview.invalid_row_count|floatformat:"g" }}</dd></div>
+      <div><dt>With errors</dt><dd>{{ preview.invalid_row_count|floatformat:"g" }}</dd></div>
     </dl>
     {% if preview.errors %}<p class="notice warning">{% icon "alert-circle-outline" %}Rows with errors are left out. Correct them and import the file again: rows that are already in Baton are skipped.</p>{% endif %}
     {% if preview.ignored_headings %}<p class="notice">Columns that are not imported: {{ preview.ignored_headings|slice:":30"|join:", " }}</p>{% endif %}
