@@ -36,7 +36,7 @@ export function ListRow({
     <>
       {avatar ?? (icon && <Icon name={icon} color={color ?? 'textSubtle'} />)}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, !!subtitle && styles.textWithSubtitle]}>
           <Text variant={avatar ? 'rowTitle' : 'body'} color={color}>
             {title}
           </Text>
@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
   },
   // An accessory that would leave the text less than this wraps below it.
   text: { flex: 1, minWidth: '45%' },
+  textWithSubtitle: { minWidth: '60%' },
   accessory: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, maxWidth: '100%' },
 });

@@ -58,14 +58,14 @@ function ToastCard({
 
   return (
     <View style={styles.card}>
-      <Icon
-        name={isError ? 'alert-circle' : 'check-circle'}
-        color={isError ? 'danger' : 'success'}
-      />
-      <View style={styles.content}>
+      <View style={styles.message}>
+        <Icon
+          name={isError ? 'alert-circle' : 'check-circle'}
+          color={isError ? 'danger' : 'success'}
+        />
         <Text style={styles.text}>{text1}</Text>
-        {action && <Button variant="link" label={action.label} onPress={runAction} />}
       </View>
+      {action && <Button variant="link" label={action.label} onPress={runAction} />}
     </View>
   );
 }
@@ -78,17 +78,18 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.card,
     borderWidth: 1,
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     paddingHorizontal: spacing.md,
     width: '92%',
   },
-  content: {
+  message: {
     alignItems: 'center',
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    // An action that would leave the message less than this wraps below it.
+    minWidth: '62%',
   },
-  // An action that would leave the text less than this wraps below it.
-  text: { flex: 1, minWidth: '60%', paddingVertical: spacing.md },
+  text: { flex: 1, paddingVertical: spacing.md },
 }));
