@@ -6,6 +6,7 @@ from uuid import UUID
 from django.conf import settings
 from django.db import models
 from django.db.models.base import ModelState
+from django.db.models.sql import Query
 from django.utils import timezone
 
 from baton.accounts.models import MAX_LANGUAGE_LENGTH, User
@@ -38,7 +39,7 @@ class OrganizationManager(models.Manager[ModelT]):
         org_id = get_current_context().org_id
         if org_id is None:
             return super().get_queryset().none()
-        return _filter_by_organization(self.model, org_id).all()
+        return models.QuerySet(self.model, _build_organization_query(self.model, org_id).chain())
 
     def lock_rows(self) -> models.QuerySet[ModelT]:
         """Lock the selected rows until commit, without blocking rows that reference them."""
@@ -46,9 +47,9 @@ class OrganizationManager(models.Manager[ModelT]):
 
 
 @lru_cache(maxsize=1024)
-def _filter_by_organization(model: type[ModelT], org_id: UUID) -> models.QuerySet[ModelT]:
-    """Copying a queryset is faster than filtering one. Never evaluate the shared result itself."""
-    return models.QuerySet(model).filter(org_id=org_id)
+def _build_organization_query(model: type[models.Model], org_id: UUID) -> Query:
+    """Copying a query is faster than filtering. Copies of a queryset would share related rows."""
+    return models.QuerySet(model).filter(org_id=org_id).query
 
 
 class OrganizationModel(models.Model):

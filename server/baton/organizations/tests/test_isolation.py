@@ -140,3 +140,13 @@ def test_every_definer_function_is_private_with_fixed_search_path(db):
 def test_startup_check_rejects_role_that_bypasses_policies():
     with assume_login_role(), pytest.raises(ImproperlyConfigured):
         verify_row_level_security()
+
+
+def test_prepared_statement_follows_current_organization(own_customer, foreign_customer):
+    # PostgreSQL caches a generic plan after five executions.
+    sql = "SELECT id FROM customers_customer WHERE revision = %s"
+    for _ in range(10):
+        execute_sql(sql, 1)
+
+    with open_system_context(foreign_customer.org_id):
+        assert execute_sql(sql, 1) == [foreign_customer.id]
