@@ -39,6 +39,14 @@ it("lists the replies on a tap of the empty composer's button", async () => {
   expect(screen.getByText('/thanks')).toBeVisible();
 });
 
+it('does not send the slash that the button types', async () => {
+  await renderThread(environment, { mode: 'human' });
+
+  await pressButton('Saved replies');
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
 it('offers nothing for a slash inside a word', async () => {
   await typeInComposer('We open 24/');
 

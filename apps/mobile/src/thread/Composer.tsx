@@ -15,6 +15,8 @@ import { clearComposer, selectComposer, updateComposer } from '../state/composer
 import { IconButton } from '../ui/IconButton';
 import { ComposerInput } from './ComposerInput';
 
+const SAVED_REPLIES_COMMAND = '/';
+
 export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const { store, outbox } = useSession();
@@ -23,13 +25,14 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   const { text, photo } = useOrganizationState(state => selectComposer(state, conversationId));
   const isWindowClosed = useIsWindowClosed(conversation);
   const isWhatsAppCaption = photo !== undefined && conversation.channel_kind === 'whatsapp';
+  const hasContent = text.trim() !== '' || photo !== undefined;
 
   function removePhoto(): void {
     updateComposer(store, conversationId, { photo: undefined });
   }
 
   function openSavedReplies(): void {
-    updateComposer(store, conversationId, { text: '/' });
+    updateComposer(store, conversationId, { text: SAVED_REPLIES_COMMAND });
     inputRef.current?.focus();
   }
 
@@ -49,7 +52,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
         label={t('thread.composer.label')}
         text={text}
         onChangeText={newText => updateComposer(store, conversationId, { text: newText })}
-        canSend={!isWindowClosed && (text.trim() !== '' || photo !== undefined)}
+        canSend={!isWindowClosed && hasContent && text !== SAVED_REPLIES_COMMAND}
         onSend={send.run}
         maxLength={isWhatsAppCaption ? MAX_WHATSAPP_CAPTION_LENGTH : undefined}
         leading={<AttachPhotoButton conversationId={conversationId} isDisabled={isWindowClosed} />}
