@@ -48,32 +48,34 @@ export const TaskRow = memo(function TaskRow({
         onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
         style={[styles.content, !isLast && styles.divided]}
       >
-        <View style={styles.texts}>
-          <Text
-            variant="bodyStrong"
-            color={task.done ? 'textSubtle' : 'text'}
-            style={task.done && styles.completed}
-          >
-            {task.title}
-          </Text>
-          <Text variant="detail" color="textSubtle" numberOfLines={2}>
-            {names[detail]}
-          </Text>
-        </View>
-        <View style={styles.dueTime}>
-          {task.due_at && (
-            <Text variant="detailStrong" color={isOverdue ? 'danger' : 'textSubtle'}>
-              {formatDueTime(task.due_at, now, t)}
+        <View style={styles.line}>
+          <View style={styles.texts}>
+            <Text
+              variant="bodyStrong"
+              color={task.done ? 'textSubtle' : 'text'}
+              style={task.done && styles.completed}
+            >
+              {task.title}
             </Text>
-          )}
-          {isOverdue && (
-            <Icon
-              name="alert-circle-outline"
-              size={16}
-              color="danger"
-              label={t('tasks.groups.overdue')}
-            />
-          )}
+            <Text variant="detail" color="textSubtle" numberOfLines={2}>
+              {names[detail]}
+            </Text>
+          </View>
+          <View style={styles.dueTime}>
+            {task.due_at && (
+              <Text variant="detailStrong" color={isOverdue ? 'danger' : 'textSubtle'}>
+                {formatDueTime(task.due_at, now, t)}
+              </Text>
+            )}
+            {isOverdue && (
+              <Icon
+                name="alert-circle-outline"
+                size={16}
+                color="danger"
+                label={t('tasks.groups.overdue')}
+              />
+            )}
+          </View>
         </View>
       </Touchable>
     </View>
@@ -130,13 +132,13 @@ const useStyles = createStyles(colors => ({
     borderBottomWidth: 1,
   },
   checkbox: { alignItems: 'center', justifyContent: 'center', width: 50 },
-  content: {
+  // Yoga resolves a percentage minWidth in `line` against the width of `content`.
+  content: { flex: 1, paddingVertical: spacing.md },
+  line: {
     alignItems: 'center',
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
-    paddingVertical: spacing.md,
     rowGap: spacing.xs,
   },
   divided: { borderBottomColor: colors.border, borderBottomWidth: 1 },

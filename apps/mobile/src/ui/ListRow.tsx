@@ -36,17 +36,19 @@ export function ListRow({
     <>
       {avatar ?? (icon && <Icon name={icon} color={color ?? 'textSubtle'} />)}
       <View style={styles.content}>
-        <View style={[styles.text, !!subtitle && styles.textWithSubtitle]}>
-          <Text variant={avatar ? 'rowTitle' : 'body'} color={color}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="detail" color="textSubtle">
-              {subtitle}
+        <View style={styles.line}>
+          <View style={[styles.text, !!subtitle && styles.textWithSubtitle]}>
+            <Text variant={avatar ? 'rowTitle' : 'body'} color={color}>
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="detail" color="textSubtle">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {accessory && <View style={styles.accessory}>{accessory}</View>}
         </View>
-        {accessory && <View style={styles.accessory}>{accessory}</View>}
       </View>
     </>
   );
@@ -75,10 +77,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  content: {
+  // Yoga resolves a percentage minWidth in `line` against the width of `content`.
+  content: { flex: 1 },
+  line: {
     alignItems: 'center',
     columnGap: spacing.md,
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: spacing.xs,
