@@ -1,5 +1,11 @@
 // A .test.ts file outside src/native loads no React Native, so it runs once and without a preset.
 const LOGIC_TEST_PATTERN = '(?<!/src/native)/[^/]+\\.test\\.ts$';
+// Android repeats the tests of device features and of the Back button. No other code branches on
+// the platform, and each file that renders the app takes several seconds to load it.
+const ANDROID_TEST_PATTERNS = [
+  '/src/(native|ui)/[^/]+\\.test\\.tsx?$',
+  '/tests/(lock|offline|organizationSwitch|phoneGestures|photos|push\\w+)\\.test\\.tsx$',
+];
 
 const sharedOptions = {
   // Projects with the same id share one transform cache.
@@ -39,7 +45,11 @@ function buildPlatformProject(platform) {
 }
 
 module.exports = {
-  projects: [logicProject, ...['ios', 'android'].map(buildPlatformProject)],
+  projects: [
+    logicProject,
+    buildPlatformProject('ios'),
+    { ...buildPlatformProject('android'), testRegex: ANDROID_TEST_PATTERNS },
+  ],
   // With an empty cache, the first test that renders also transforms about a thousand modules.
   testTimeout: 300_000,
   // With an empty cache, parallel workers transform the same modules at the same time.
