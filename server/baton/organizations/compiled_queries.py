@@ -2,6 +2,7 @@
 
 A decorated function runs once per organization, with a placeholder for each keyword argument. It
 may pass those only to lookups, and must read nothing else that changes, such as the time.
+It cannot load relations, with either select_related or prefetch_related.
 An argument that is None matches no row, and a list must hold ids.
 """
 
