@@ -4,8 +4,8 @@ import type { OrganizationState } from '../state/store';
 import { selectTable } from '../state/tables';
 
 /**
- * Returns the ids of conversations whose notification lost its reason between `previous` and
- * `state`. One state alone cannot tell, because a notification can arrive before its event.
+ * Returns the ids of notified conversations that require action in `previous` but not in `state`.
+ * One state alone cannot tell, because a notification can arrive before its event.
  */
 export function listObsoleteSubjectIds(
   kindBySubjectId: ReadonlyMap<string, Notification['kind']>,
@@ -16,12 +16,12 @@ export function listObsoleteSubjectIds(
     .filter(([id, kind]) => {
       const previousRow = selectTable(previous, 'conversations').get(id);
       const row = selectTable(state, 'conversations').get(id);
-      return previousRow && row && hasReason(previousRow, kind) && !hasReason(row, kind);
+      return previousRow && row && requiresAction(previousRow, kind) && !requiresAction(row, kind);
     })
     .map(([id]) => id);
 }
 
-function hasReason(conversation: Conversation, kind: Notification['kind']): boolean {
+function requiresAction(conversation: Conversation, kind: Notification['kind']): boolean {
   if (conversation.status === 'closed') {
     return false;
   }

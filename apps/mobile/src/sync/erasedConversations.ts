@@ -22,8 +22,8 @@ export function trackErasedConversations({ api, store, outbox, signal }: Tracker
 
   store.subscribe((state, previous) => {
     // Without a cache, as after a 401, the store starts at the latest event and skips all others.
-    const isFirstContact = previous.sequence === null && state.sequence !== null;
-    if (isFirstContact || state.generation !== previous.generation) {
+    const isInitialSync = previous.sequence === null && state.sequence !== null;
+    if (isInitialSync || state.generation !== previous.generation) {
       void findMissedDeletions();
     } else if (state.deletedIds !== previous.deletedIds) {
       discardInput(state);

@@ -35,8 +35,8 @@ export function Chip({
   accessibilityLabel,
 }: ChipProps): ReactNode {
   const styles = useStyles();
-  const restingAppearance = isTinted ? 'tinted' : 'plain';
-  const appearance = isSelected ? 'selected' : restingAppearance;
+  const unselectedAppearance = isTinted ? 'tinted' : 'plain';
+  const appearance = isSelected ? 'selected' : unselectedAppearance;
   const { labelColor, detailColor } = TEXT_COLORS[appearance];
   return (
     <Touchable
