@@ -1,6 +1,6 @@
 {% load console %}
 <section class="card">
-  <header class="card-header"><h2>Devices</h2><small>Sign out a lost device. It loses access at once, and clears its conversations when it next connects.</small></header>
+  <header class="card-header"><h2>Devices</h2><small>Sign out a lost device. It loses access at once, and clears its conversations when it next connects. Unsent messages and typed text stay on it until the next sign-in.</small></header>
   {% for session in sessions %}
   <form class="row" method="post" action="{% console_url 'session-revoke' target.id session.id %}">
     {% csrf_token %}
