@@ -27,6 +27,21 @@ test('a won lead converts to a customer and stays read-only', async ({
   ]);
 });
 
+test('a toast does not cover the floating button', async ({ app, organization }) => {
+  await app.signIn(organization.emails.agent);
+  await app.openTab('Tasks');
+  await app.getButton('New task').click();
+  await app.getField('Title').fill('Call the nursery');
+
+  await app.getButton('Save').click();
+
+  await expect(async () => {
+    const toastBox = (await app.getText('Task saved').boundingBox())!;
+    const buttonBox = (await app.getButton('New task').boundingBox())!;
+    expect(toastBox.y + toastBox.height).toBeLessThan(buttonBox.y);
+  }).toPass({ timeout: 30_000 });
+});
+
 test.describe('in a thread', () => {
   test.beforeEach(async ({ app, organization, visitor, startConversation }) => {
     await startConversation('human');

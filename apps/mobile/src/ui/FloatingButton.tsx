@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 
 import { Button } from './Button';
 import { createStyles } from './theme';
+import { useToastOffset } from './toast';
+
+const MIN_HEIGHT = 52;
 
 /** The content style of a list under the button, so that its last row scrolls clear. */
 export const FLOATING_BUTTON_CLEARANCE = { paddingBottom: 96 };
@@ -14,6 +17,7 @@ interface FloatingButtonProps {
 
 export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactNode {
   const styles = useStyles();
+  useToastOffset(MIN_HEIGHT);
   return <Button icon="plus" label={label} onPress={onPress} style={styles.button} />;
 }
 
@@ -22,7 +26,7 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.bubble,
     bottom: spacing.lg,
     boxShadow: `0 6px 16px ${colors.shadow}`,
-    minHeight: 52,
+    minHeight: MIN_HEIGHT,
     paddingHorizontal: 20,
     position: 'absolute',
     right: spacing.lg,

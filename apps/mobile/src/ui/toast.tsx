@@ -1,9 +1,11 @@
 import { duration, radius, spacing } from '@baton/design';
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { createStore, useStore } from 'zustand';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -23,6 +25,19 @@ const TOAST_CONFIG = {
   notice: (params: ToastConfigParams<ToastOptions>) =>
     params.isVisible && <ToastCard {...params} />,
 };
+
+const extraOffsetStore = createStore(() => 0);
+
+/** Raises toasts by `offset` points while the calling screen has focus. */
+export function useToastOffset(offset: number): void {
+  useFocusEffect(
+    useCallback(() => {
+      // A sum, because the next screen can gain focus before the previous one loses it.
+      extraOffsetStore.setState(total => total + offset);
+      return () => extraOffsetStore.setState(total => total - offset);
+    }, [offset])
+  );
+}
 
 export function showToast(text: string, options: ToastOptions = {}): void {
   Toast.show({ type: 'notice', text1: text, props: options });
@@ -50,6 +65,8 @@ function ToastCard({
   props: { isError, action },
 }: ToastConfigParams<ToastOptions>): ReactNode {
   const styles = useStyles();
+  // The library reads `bottomOffset` only in `show`, and a toast can outlast its screen.
+  const marginBottom = useStore(extraOffsetStore);
 
   function runAction(): void {
     hide();
@@ -57,7 +74,7 @@ function ToastCard({
   }
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { marginBottom }]}>
       <View style={styles.message}>
         <Icon
           name={isError ? 'alert-circle' : 'check-circle'}
