@@ -75,7 +75,7 @@ describe('in a thread in human mode', () => {
 
     await pressButton('Back');
 
-    expect(screen.getByText('Queued')).toBeOnTheScreen();
+    expect(screen.getByText('Reply queued')).toBeOnTheScreen();
   });
 
   it('sends queued messages in order after a restart', async () => {

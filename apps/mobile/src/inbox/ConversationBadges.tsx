@@ -33,9 +33,7 @@ export function ConversationBadges({ conversation }: { conversation: Conversatio
         {(hasFailedMessage || conversation.last_message_failed) && (
           <Badge tone="danger" icon="alert-circle" label={t('thread.message.statuses.failed')} />
         )}
-        {hasQueuedMessage && (
-          <Badge icon="clock-outline" label={t('thread.message.statuses.queued')} />
-        )}
+        {hasQueuedMessage && <Badge icon="clock-outline" label={t('inbox.row.replyQueued')} />}
         {conversation.reply_window_expires_at !== null && !isClosed && (
           <WindowBadge conversation={conversation} />
         )}
