@@ -1,4 +1,4 @@
-import { clearComposer, selectComposer, updateComposer } from './composers';
+import { clearComposer, countUnsentMessages, selectComposer, updateComposer } from './composers';
 import { createOrganizationStore } from './store';
 
 it('refers to its photo in every update while its text is cleared', () => {
@@ -20,4 +20,15 @@ it('keeps text that was typed after the submitted text', () => {
   clearComposer(store, 'id', 'Hola');
 
   expect(selectComposer(store.getState(), 'id').text).toBe('Next');
+});
+
+it.each([
+  ['/', 0],
+  ['/hours', 1],
+])('counts the composer text %j as %i unsent messages', (text, expected) => {
+  const store = createOrganizationStore();
+
+  updateComposer(store, 'id', { text });
+
+  expect(countUnsentMessages(store.getState())).toBe(expected);
 });

@@ -2,6 +2,9 @@ import type { Draft } from '@baton/contracts';
 
 import type { ComposerState, OrganizationState, OrganizationStore } from './store';
 
+/** The composer text that lists every saved reply. It is not a message. */
+export const SAVED_REPLIES_COMMAND = '/';
+
 const EMPTY_COMPOSER: ComposerState = { text: '', editedDraftId: null };
 const NOTE_KEY_PREFIX = 'note/';
 
@@ -50,10 +53,13 @@ export function clearComposer(
 
 export function selectNonEmptyComposers(state: OrganizationState): OrganizationState['composers'] {
   return Object.fromEntries(
-    Object.entries(state.composers).filter(
-      ([, { text, textBeforeEdit = '', photo }]) => (textBeforeEdit + text).trim() !== '' || photo
-    )
+    Object.entries(state.composers).filter(([, composer]) => hasUnsentInput(composer))
   );
+}
+
+function hasUnsentInput({ text, textBeforeEdit = '', photo }: ComposerState): boolean {
+  const typedText = (textBeforeEdit + text).trim();
+  return (typedText !== '' && typedText !== SAVED_REPLIES_COMMAND) || photo !== undefined;
 }
 
 export function countUnsentMessages(state: OrganizationState): number {

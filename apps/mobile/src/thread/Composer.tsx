@@ -11,11 +11,14 @@ import { MAX_WHATSAPP_CAPTION_LENGTH } from '../rules/limits';
 import { SavedReplyPicker } from '../savedReplies/SavedReplyPicker';
 import { useOrganizationState, useSession } from '../session/sessionContext';
 import { useAction } from '../session/useAction';
-import { clearComposer, selectComposer, updateComposer } from '../state/composers';
+import {
+  clearComposer,
+  SAVED_REPLIES_COMMAND,
+  selectComposer,
+  updateComposer,
+} from '../state/composers';
 import { IconButton } from '../ui/IconButton';
 import { ComposerInput } from './ComposerInput';
-
-const SAVED_REPLIES_COMMAND = '/';
 
 export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
