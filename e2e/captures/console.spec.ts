@@ -1,32 +1,34 @@
 import { captureScreen, PHONE_VIEWPORTS } from '../support/capture';
 import { test } from '../support/consoleFixtures';
-import { visitAccessStates } from '../support/consoleTours/access';
-import { visitFirstRun } from '../support/consoleTours/firstRun';
-import { visitImportSteps } from '../support/consoleTours/imports';
-import { visitLongText } from '../support/consoleTours/longText';
-import { visitProblemStates } from '../support/consoleTours/problems';
-import { visitSamplePages } from '../support/consoleTours/samplePages';
-import { visitTemplateLink } from '../support/consoleTours/templateLink';
-import { runTour } from '../support/consoleTours/tour';
+import { visitAccessStates } from '../support/consoleScenarios/access';
+import { visitFirstRun } from '../support/consoleScenarios/firstRun';
+import { visitImportSteps } from '../support/consoleScenarios/imports';
+import { visitLongText } from '../support/consoleScenarios/longText';
+import { visitProblemStates } from '../support/consoleScenarios/problems';
+import { visitSamplePages } from '../support/consoleScenarios/samplePages';
+import { runScenario } from '../support/consoleScenarios/scenario';
+import { visitServerFailures } from '../support/consoleScenarios/serverFailures';
+import { visitTemplateLink } from '../support/consoleScenarios/templateLink';
 import { doubleTextSize } from '../support/textSize';
 import { DESKTOP_VIEWPORT } from '../support/widgetFixtures';
 
-const TOURS = {
+const SCENARIOS = {
   'sample pages': visitSamplePages,
   access: visitAccessStates,
   'first run': visitFirstRun,
   problems: visitProblemStates,
+  'server failures': visitServerFailures,
   'long text': visitLongText,
   import: visitImportSteps,
   'template link': visitTemplateLink,
 };
-// A tour continues at the last width, where the navigation is visible.
+// A scenario continues at the last width, where the navigation is visible.
 const VIEWPORTS = [...PHONE_VIEWPORTS, DESKTOP_VIEWPORT];
 
-for (const [title, tour] of Object.entries(TOURS)) {
+for (const [title, scenario] of Object.entries(SCENARIOS)) {
   test(`console: ${title}`, async ({ page, webConsole }) => {
     test.slow();
-    await runTour(tour, webConsole, async name => {
+    await runScenario(scenario, webConsole, async name => {
       const hasDialog = await page.getByRole('alertdialog').isVisible();
       await captureScreen(page, `console-${name}`, VIEWPORTS, { fullPage: !hasDialog });
     });

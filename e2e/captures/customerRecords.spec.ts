@@ -152,3 +152,13 @@ test('empty lists', async ({ app, page, organization }) => {
   await app.getButton('New lead').click();
   await captureScreen(page, 'lead-editor-empty');
 });
+
+test('a toast above the floating button', async ({ app, page, organization }) => {
+  await app.signIn(organization.emails.agent);
+  await app.openTab('Tasks');
+  await app.getButton('New task').click();
+  await app.getField('Title').fill('Call the nursery');
+  await app.getButton('Save').click();
+  await app.getText('Task saved').waitFor();
+  await captureScreen(page, 'tasks-toast');
+});

@@ -17,8 +17,8 @@ test('a flagged draft, and an edit that goes stale', async ({
   // Only a model's draft can have unsupported facts, and this stack has no model.
   await page.route(/\/(drafts|review-queue)(\?|$)/, async route => {
     const response = await route.fetch();
-    const facts = '"unsupported_facts":["10:00","14:00"]';
-    const body = (await response.text()).replace('"unsupported_facts":[]', facts);
+    const unsupportedFactsJson = '"unsupported_facts":["10:00","14:00"]';
+    const body = (await response.text()).replace('"unsupported_facts":[]', unsupportedFactsJson);
     await route.fulfill({ response, body });
   });
   await app.signIn(organization.emails.agent);

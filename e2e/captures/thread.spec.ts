@@ -61,3 +61,39 @@ test('the composer, and closing', async ({
   await app.getText('Nothing here').waitFor();
   await captureScreen(page, 'inbox-no-matches');
 });
+
+test('unsent messages', async ({
+  app,
+  page,
+  context,
+  organization,
+  visitor,
+  startConversation,
+}) => {
+  await startConversation('human');
+  await app.signIn(organization.emails.agent);
+  await app.openThread(visitor.name);
+  await page.route(
+    url => url.pathname.endsWith('/messages'),
+    route =>
+      route.request().method() === 'POST'
+        ? route.fulfill({ status: 409, json: { code: 'conversation_closed' } })
+        : route.continue()
+  );
+  await app.sendMessage('Yes, until 14:00.');
+  await app.getButton('Discard').click();
+  await app.getText('Discard this message?').waitFor();
+  await captureScreen(page, 'discard-message-confirmation');
+  await app.getButton('Cancel').click();
+
+  await context.setOffline(true);
+  await app.sendMessage('Which address is it for?');
+  await app.getButton('Back').click();
+  await app.getText('Reply queued').waitFor();
+  await captureScreen(page, 'inbox-reply-queued');
+
+  await app.openTab('Settings');
+  await app.getButton('Sign out').click();
+  await app.getButton('Discard and sign out').waitFor();
+  await captureScreen(page, 'sign-out-confirmation');
+});

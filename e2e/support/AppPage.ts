@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getUrl, TEST_PASSWORD } from './stack';
+import { TEST_PASSWORD } from './organizations';
+import { getUrl } from './stack';
 
 /** The phone app in its browser preview. */
 export class AppPage {

@@ -2,7 +2,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { readSignInCode } from './mailbox';
-import { getUrl, TEST_PASSWORD } from './stack';
+import { TEST_PASSWORD } from './organizations';
+import { getUrl } from './stack';
 
 /** The web console, at a width where its navigation is visible. */
 export class ConsolePage {

@@ -2,7 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { AppPage } from './AppPage';
 import { createMemberApi, type MemberApi } from './memberApi';
-import { allocateOrganization, type TestOrganization } from './stack';
+import { allocateOrganization, type TestOrganization } from './organizations';
 import { createVisitor, type Visitor } from './visitor';
 
 export const DELIVERY_ENTRY = {

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { getUrl, requestJson } from './stack';
+import { requestJson } from './requestJson';
+import { getUrl } from './stack';
 
 /** Waits for an e-mail to `address` whose text matches `pattern`, and returns the first group. */
 export async function readEmailValue(address: string, pattern: RegExp): Promise<string> {

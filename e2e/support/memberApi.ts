@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { getUrl, requestJson, type Role, type TestOrganization } from './stack';
+import type { Role, TestOrganization } from './organizations';
+import { requestJson } from './requestJson';
+import { getUrl } from './stack';
 
 /** Signs in over HTTP, as a colleague on another phone would. */
 export async function createMemberApi(organization: TestOrganization, role: Role) {

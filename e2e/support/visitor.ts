@@ -1,6 +1,7 @@
 import type { VisitorMessage } from '@baton/contracts';
 
-import { getUrl, requestJson } from './stack';
+import { requestJson } from './requestJson';
+import { getUrl } from './stack';
 
 /** A web visitor that the stand-in plays. */
 export function createVisitor(widgetKey: string, name: string) {

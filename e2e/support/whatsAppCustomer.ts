@@ -1,4 +1,6 @@
-import { getUrl, requestJson, type TestOrganization } from './stack';
+import type { TestOrganization } from './organizations';
+import { requestJson } from './requestJson';
+import { getUrl } from './stack';
 
 interface MessageFields {
   type?: string;

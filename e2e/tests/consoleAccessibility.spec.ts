@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../support/consoleFixtures';
-import { visitAccessStates } from '../support/consoleTours/access';
-import { visitImportSteps } from '../support/consoleTours/imports';
-import { visitSamplePages } from '../support/consoleTours/samplePages';
-import { visitTemplateLink } from '../support/consoleTours/templateLink';
-import { runTour } from '../support/consoleTours/tour';
+import { visitAccessStates } from '../support/consoleScenarios/access';
+import { visitImportSteps } from '../support/consoleScenarios/imports';
+import { visitSamplePages } from '../support/consoleScenarios/samplePages';
+import { runScenario } from '../support/consoleScenarios/scenario';
+import { visitTemplateLink } from '../support/consoleScenarios/templateLink';
 import { doubleTextSize } from '../support/textSize';
 import { DESKTOP_VIEWPORT } from '../support/widgetFixtures';
 
@@ -14,17 +14,17 @@ const DISPLAYS = [
   { colorScheme: 'dark', viewport: PHONE_VIEWPORT },
   { colorScheme: 'light', viewport: DESKTOP_VIEWPORT },
 ] as const;
-const TOURS = {
+const SCENARIOS = {
   sample: visitSamplePages,
   access: visitAccessStates,
   import: visitImportSteps,
   'template link': visitTemplateLink,
 };
 
-for (const [title, tour] of Object.entries(TOURS)) {
+for (const [title, scenario] of Object.entries(SCENARIOS)) {
   test(`${title} pages pass axe and fit the viewport`, async ({ page, webConsole }) => {
     test.slow();
-    await runTour(tour, webConsole, async name => {
+    await runScenario(scenario, webConsole, async name => {
       for (const { colorScheme, viewport } of DISPLAYS) {
         await page.setViewportSize(viewport);
         await page.emulateMedia({ colorScheme });

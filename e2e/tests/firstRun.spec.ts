@@ -1,17 +1,12 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { createIsolatedConfiguration } from '../../dev/launcher/configuration';
 import { runManagementCommand } from '../../dev/launcher/python';
 import { AppPage } from '../support/AppPage';
 import { ConsolePage } from '../support/ConsolePage';
-import { startIsolatedStack } from '../support/isolatedStack';
+import { createSecondaryConfiguration, withIsolatedStack } from '../support/isolatedStack';
 import { readEmailValue, readSignInCode } from '../support/mailbox';
-import {
-  getStackConfiguration,
-  getUrl,
-  requestJson,
-  setStackConfiguration,
-} from '../support/stack';
+import { requestJson } from '../support/requestJson';
+import { getStackConfiguration, getUrl } from '../support/stack';
 import { DESKTOP_VIEWPORT } from '../support/widgetFixtures';
 import { WidgetPage } from '../support/WidgetPage';
 
@@ -20,18 +15,11 @@ const AGENT_EMAIL = 'teo@example.com';
 const PHONE_NUMBER_ID = '424242';
 
 const test = baseTest.extend<{ emptyStack: void }>({
-  // A second server on the production settings. The app still comes from the shared preview.
+  // A second server on the production settings.
   emptyStack: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, use) => {
-      const sharedConfiguration = getStackConfiguration();
-      const configuration = await createIsolatedConfiguration(`baton_e2e_${process.pid}`);
-      configuration.ports.preview = sharedConfiguration.ports.preview;
-      const removeStack = await startIsolatedStack(configuration);
-      setStackConfiguration(configuration);
-      await use();
-      setStackConfiguration(sharedConfiguration);
-      await removeStack();
+      await withIsolatedStack(await createSecondaryConfiguration(), use);
     },
     { auto: true, timeout: 360_000 },
   ],

@@ -4,7 +4,9 @@ import { AppPage } from '../support/AppPage';
 import { moveAppToBackground, pressDeviceButton, setDeviceCheckbox } from '../support/devicePanel';
 import { test } from '../support/fixtures';
 import { enableLock } from '../support/lock';
-import { createOrganizations, getUrl, requestJson } from '../support/stack';
+import { createOrganizations } from '../support/organizations';
+import { requestJson } from '../support/requestJson';
+import { getUrl } from '../support/stack';
 import { createVisitor } from '../support/visitor';
 
 /** Resolves once the server delivers notifications to the page's socket. */

@@ -53,7 +53,7 @@ test('after a reload, the launcher counts replies and the history returns', asyn
   await expect(widget.bubbles).toContainText([FIRST_QUESTION, 'Yes, in two sizes.']);
 });
 
-test('a tab that sleeps through two replies shows both in order on wake', async ({
+test('a tab suspended during two replies shows both in order when it resumes', async ({
   page,
   widget,
   thread,

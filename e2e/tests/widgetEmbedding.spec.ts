@@ -42,7 +42,9 @@ seededTest('a site that is not allowed gets a reason and no launcher', async ({ 
 
 seededTest('a site that is not allowed cannot frame the chat', async ({ page, widget }) => {
   await widget.visitShop('unlisted.localhost');
-  const failedRequest = page.waitForEvent('requestfailed', item => item.isNavigationRequest());
+  const failedRequest = page.waitForEvent('requestfailed', request =>
+    request.isNavigationRequest()
+  );
 
   await page.setContent(`<iframe src="${getUrl('server', '/webchat/widgets/casa-verde/chat')}">`);
 

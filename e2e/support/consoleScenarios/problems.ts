@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
 import type { ConsolePage } from '../ConsolePage';
-import { allocateOrganization } from '../stack';
+import { allocateOrganization } from '../organizations';
 import { createWhatsAppCustomer } from '../whatsAppCustomer';
-import type { InspectPage } from './tour';
+import type { InspectPage } from './scenario';
 
 const INVALID_TOKEN_ERROR_CODE = '190';
 

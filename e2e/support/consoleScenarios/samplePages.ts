@@ -1,5 +1,5 @@
 import type { ConsolePage } from '../ConsolePage';
-import { type InspectPage, type RouteByPageName, visitRoutes } from './tour';
+import { type InspectPage, type RouteByPageName, visitRoutes } from './scenario';
 
 const ROUTES: RouteByPageName = {
   home: ['Home'],

@@ -1,6 +1,6 @@
 import type { ConsolePage } from '../ConsolePage';
-import { allocateOrganization } from '../stack';
-import type { InspectPage } from './tour';
+import { allocateOrganization } from '../organizations';
+import type { InspectPage } from './scenario';
 
 const LEADS_CSV = [
   'name,phone,email,value,notes',
@@ -25,6 +25,8 @@ export async function visitImportSteps(webConsole: ConsolePage, inspectPage: Ins
   await inspectPage('import-refused');
   await webConsole.previewImport(LEADS_CSV);
   await inspectPage('import-errors');
+  await webConsole.followLink('Duplicates');
+  await inspectPage('import-duplicates');
   await webConsole.followLink('Ready');
   await inspectPage('import-leads');
   await webConsole.submitForm('Import 2 rows');

@@ -1,8 +1,8 @@
 import type { ConsolePage } from '../ConsolePage';
 import { createMemberApi } from '../memberApi';
-import { allocateOrganization } from '../stack';
+import { allocateOrganization } from '../organizations';
 import { createVisitor } from '../visitor';
-import { type InspectPage, type RouteByPageName, visitRoutes } from './tour';
+import { type InspectPage, type RouteByPageName, visitRoutes } from './scenario';
 
 const ORGANIZATION_NAME = 'Cooperativa de Viveros y Jardines del Valle de Xochimilco SA';
 const PERSON_NAME = 'María de los Ángeles Wolfeschlegelsteinhausenbergerdorff Paz';

@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import { runManagementCommand } from '../../../dev/launcher/python';
 import type { ConsolePage } from '../ConsolePage';
 import { getStackConfiguration } from '../stack';
-import { type InspectPage, type RouteByPageName, visitRoutes } from './tour';
+import { type InspectPage, type RouteByPageName, visitRoutes } from './scenario';
 
 const ROUTES: RouteByPageName = {
   'home-empty': ['Home'],

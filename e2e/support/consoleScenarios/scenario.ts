@@ -3,16 +3,20 @@ import type { ConsolePage } from '../ConsolePage';
 /** Called with the name of each state, once the browser shows it. */
 export type InspectPage = (name: string) => Promise<void>;
 
-/** Leads the browser through a group of the console's pages and states. */
-export type Tour = (webConsole: ConsolePage, inspectPage: InspectPage) => Promise<void>;
+/** Navigates through a group of the console's pages and states. */
+export type Scenario = (webConsole: ConsolePage, inspectPage: InspectPage) => Promise<void>;
 
 /** The navigation item that leads to each page, then the links to follow from there. */
 export type RouteByPageName = Record<string, Parameters<ConsolePage['openSection']>>;
 
-export async function runTour(tour: Tour, webConsole: ConsolePage, inspectPage: InspectPage) {
+export async function runScenario(
+  scenario: Scenario,
+  webConsole: ConsolePage,
+  inspectPage: InspectPage
+) {
   // A refused form asks before it is left.
   webConsole.page.on('dialog', dialog => dialog.accept());
-  await tour(webConsole, async name => {
+  await scenario(webConsole, async name => {
     await webConsole.page.waitForLoadState();
     await inspectPage(name);
   });

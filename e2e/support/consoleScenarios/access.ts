@@ -1,6 +1,6 @@
 import type { ConsolePage } from '../ConsolePage';
 import { getUrl } from '../stack';
-import type { InspectPage } from './tour';
+import type { InspectPage } from './scenario';
 
 /** Signing in, and each way in which the console refuses a request. */
 export async function visitAccessStates(webConsole: ConsolePage, inspectPage: InspectPage) {

@@ -1,7 +1,7 @@
 import type { ConsolePage } from '../ConsolePage';
 import { createMemberApi } from '../memberApi';
-import { allocateOrganization } from '../stack';
-import type { InspectPage } from './tour';
+import { allocateOrganization } from '../organizations';
+import type { InspectPage } from './scenario';
 
 /** The pages that the app opens to send a template without a sign-in. */
 export async function visitTemplateLink(webConsole: ConsolePage, inspectPage: InspectPage) {
