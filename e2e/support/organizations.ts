@@ -15,7 +15,7 @@ export interface TestOrganization {
 export const TEST_PASSWORD = 'baton-dev';
 
 // Starting Django costs more than creating this many organizations.
-const ORGANIZATION_BATCH_SIZE = 10;
+const ORGANIZATION_BATCH_SIZE = 25;
 const unusedOrganizations: TestOrganization[] = [];
 
 /** Returns an empty organization that no other test uses. */
