@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../src/routes/routes';
-import { buildColleague } from './support/builders';
-import { createSignedInEnvironment } from './support/environment';
+import { buildColleague, buildMessage } from './support/builders';
+import { createDeferred, createSignedInEnvironment } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
 import {
   applyChange,
@@ -165,5 +165,64 @@ describe('for a supervisor', () => {
     await selectOption(/Dan Kim/);
 
     expect(screen.getByText('Assigned to Dan')).toBeOnTheScreen();
+  });
+});
+
+describe('while the first page loads behind cached messages', () => {
+  let firstPage;
+
+  beforeEach(() => signIn('agent'));
+
+  function buildMessages(count) {
+    return Array.from({ length: count }, () => buildMessage({ conversation_id: 'thread' }));
+  }
+
+  async function openThread(cachedMessages) {
+    cachedMessages.forEach(message => server.saveRow('messages', message));
+    firstPage = createDeferred();
+    server.setRoute('GET /messages', ({ params }) =>
+      params.cursor ? { results: [], next: null } : firstPage.promise
+    );
+    await renderThread(environment, { id: 'thread' });
+  }
+
+  function receiveFirstPage(messages) {
+    return applyChange(() =>
+      firstPage.resolve({ results: messages.toReversed(), next: '?cursor=older' })
+    );
+  }
+
+  function scrollToOffset(y) {
+    const [bubble] = screen.getAllByText('Can you deliver on Saturday?');
+    const nativeEvent = {
+      contentOffset: { x: 0, y },
+      contentSize: { width: 400, height: 1500 },
+      layoutMeasurement: { width: 400, height: 900 },
+    };
+    return applyChange(() => fireEvent.scroll(bubble, { nativeEvent }), 500);
+  }
+
+  function listCursors() {
+    return server.listRequests('GET /messages').map(request => request.params.cursor);
+  }
+
+  it('loads older messages for a member who has scrolled to the top', async () => {
+    const messages = buildMessages(13);
+    await openThread(messages);
+    await scrollToOffset(600);
+    await scrollToOffset(0);
+
+    await receiveFirstPage(messages);
+
+    expect(listCursors()).toEqual([null, 'older']);
+  });
+
+  it('loads no second page when the cached messages fit on the screen', async () => {
+    const messages = buildMessages(13);
+    await openThread(messages.slice(-1));
+
+    await receiveFirstPage(messages);
+
+    expect(listCursors()).toEqual([null]);
   });
 });

@@ -1,6 +1,6 @@
 import { spacing } from '@baton/design';
 import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -26,7 +26,24 @@ export function Timeline(source: TimelineSource): ReactNode {
   const { messages, anchor } = source;
   const items = useTimelineItems(source);
   const unsentCount = items.filter(item => item.type === 'unsent').length;
-  const { scrollProps, isFarFromEnd, scrollToEnd } = useTimelineScroll(items, unsentCount, anchor);
+  const { scrollProps, isScrolledToStart, isFarFromEnd, scrollToEnd } = useTimelineScroll(
+    items,
+    unsentCount,
+    anchor
+  );
+
+  // FlashList calls onStartReached once per arrival at the start, and loadMore does nothing until
+  // the first page has loaded.
+  const loadMoreIfAtStart = useEffectEvent(() => {
+    if (isScrolledToStart) {
+      messages.loadMore();
+    }
+  });
+  useEffect(() => {
+    if (messages.isLoaded) {
+      loadMoreIfAtStart();
+    }
+  }, [messages.isLoaded]);
 
   function renderAnchoredItem({ item }: { item: TimelineItem }): ReactElement {
     const element = renderItem({ item });

@@ -5,6 +5,8 @@ import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { PagedList } from '../session/usePagedList';
 import type { TimelineItem } from './timelineItems';
 
+// A fraction of the visible height.
+const START_THRESHOLD = 0.2;
 const END_THRESHOLD = 48;
 const JUMP_BUTTON_DISTANCE = 120;
 // Leaves the messages just before the anchor in view.
@@ -21,6 +23,7 @@ interface ScrollProps extends Pick<
   FlashListProps<TimelineItem>,
   | 'onScroll'
   | 'onLayout'
+  | 'onStartReachedThreshold'
   | 'onContentSizeChange'
   | 'initialScrollIndex'
   | 'initialScrollIndexParams'
@@ -31,6 +34,8 @@ interface ScrollProps extends Pick<
 
 interface TimelineScroll {
   scrollProps: ScrollProps;
+  /** False while the list follows its end, even if its start is in view. */
+  isScrolledToStart: boolean;
   isFarFromEnd: boolean;
   scrollToEnd: () => void;
 }
@@ -48,6 +53,7 @@ export function useTimelineScroll(
   const ref = useRef<FlashListRef<TimelineItem>>(null);
   const isFollowingEnd = useRef(!hasAnchor);
   const previousScroll = useRef({ offset: 0, maxOffset: 0 });
+  const [isScrolledToStart, setIsScrolledToStart] = useState(false);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
   useEffect(() => {
@@ -75,6 +81,7 @@ export function useTimelineScroll(
       onViewableItemsChanged: ({ viewableItems }) =>
         anchor.onEndVisibilityChange(viewableItems.some(({ index }) => index === items.length - 1)),
     }),
+    onStartReachedThreshold: START_THRESHOLD,
     onLayout: scrollIfFollowingEnd,
     onContentSizeChange: scrollIfFollowingEnd,
     onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
@@ -89,8 +96,11 @@ export function useTimelineScroll(
         isFollowingEnd.current = false;
       }
       previousScroll.current = { offset, maxOffset };
+      setIsScrolledToStart(
+        !isFollowingEnd.current && offset <= START_THRESHOLD * layoutMeasurement.height
+      );
       setIsFarFromEnd(!isFollowingEnd.current && maxOffset - offset > JUMP_BUTTON_DISTANCE);
     },
   };
-  return { scrollProps, isFarFromEnd, scrollToEnd };
+  return { scrollProps, isScrolledToStart, isFarFromEnd, scrollToEnd };
 }
