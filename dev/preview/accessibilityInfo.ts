@@ -9,8 +9,11 @@ export function extendAccessibilityInfo(): void {
     // On a phone, the screen reader's focus does not take the keyboard from a field.
     const isTyping = document.activeElement?.matches('input, textarea');
     if (eventType === 'focus' && instance instanceof HTMLElement && !isTyping) {
-      instance.tabIndex = -1;
-      instance.style.outline = 'none';
+      // A control keeps its position in the tab order, and its focus ring.
+      if (instance.tabIndex < 0) {
+        instance.tabIndex = -1;
+        instance.style.outline = 'none';
+      }
       instance.focus({ preventScroll: true });
     }
   };

@@ -2,10 +2,13 @@ import { expect } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 
-test('dragging a sheet down by its title closes it', async ({ app, page, organization }) => {
+test.beforeEach(async ({ app, organization }) => {
   await app.signIn(organization.emails.agent);
   await app.openTab('Settings');
   await app.getRow('Appearance').click();
+});
+
+test('dragging a sheet down by its title closes it', async ({ page }) => {
   const title = page.getByRole('heading', { name: 'Appearance' });
   await title.hover();
   const { x, y } = await title.boundingBox();
@@ -15,4 +18,10 @@ test('dragging a sheet down by its title closes it', async ({ app, page, organiz
   await page.mouse.up();
 
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('closing a sheet returns the focus to the row that opened it', async ({ app }) => {
+  await app.selectOption('System');
+
+  await expect(app.getRow('Appearance')).toBeFocused();
 });

@@ -2,7 +2,6 @@ import { duration, radius, spacing } from '@baton/design';
 import { type ReactNode, useEffect, useId, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AccessibilityInfo,
   Keyboard,
   type Text as NativeText,
   Pressable,
@@ -15,6 +14,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { scheduleFocus } from './accessibilityFocus';
 import { SheetContext } from './SheetHost';
 import { Text } from './Text';
 import { createStyles } from './theme';
@@ -89,14 +89,7 @@ function SheetPanel({ title, onClose, isFullHeight, children }: SheetProps): Rea
 /** Takes the screen reader's focus, once the panel has slid onto the screen. */
 function SheetTitle({ title }: { title: string }): ReactNode {
   const ref = useRef<NativeText>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      if (ref.current) {
-        AccessibilityInfo.sendAccessibilityEvent(ref.current, 'focus');
-      }
-    }, duration.slow);
-    return () => clearTimeout(timer);
-  }, [title]);
+  useEffect(() => scheduleFocus(ref), [title]);
   return (
     <Text ref={ref} accessible role="heading" variant="heading">
       {title}

@@ -1,5 +1,7 @@
 import { createContext, type ReactNode, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+
+import { FocusScope } from './FocusScope';
 
 export const SheetContext = createContext<((id: string, panel: ReactNode) => void) | null>(null);
 
@@ -22,13 +24,13 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <SheetContext value={setPanel}>
-      <View aria-hidden={panels.size > 0} collapsable={false} style={styles.content}>
+      <FocusScope isCovered={panels.size > 0} style={styles.content}>
         {children}
-      </View>
+      </FocusScope>
       {Array.from(panels, ([id, panel], index) => (
-        <View key={id} aria-hidden={index < panels.size - 1} style={StyleSheet.absoluteFill}>
+        <FocusScope key={id} isCovered={index < panels.size - 1} style={StyleSheet.absoluteFill}>
           {panel}
-        </View>
+        </FocusScope>
       ))}
     </SheetContext>
   );
