@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildRecord, ORG_ID } from './support/builders';
 import { applyChange, pressElement, renderThread } from './support/renderApp';
@@ -40,9 +40,7 @@ it('lets a supervisor pause automation', async () => {
   const pausedSettings = { ...SETTINGS, revision: 2, is_automation_paused: true };
   server.setRoute('POST /assistant/pause', () => pausedSettings);
 
-  await applyChange(() =>
-    fireEvent(screen.getByLabelText('Pause automation'), 'valueChange', true)
-  );
+  await pressElement(screen.getByRole('switch', { name: /Pause automation/ }));
 
   expect(screen.getByText('Automation paused')).toBeOnTheScreen();
 });
@@ -50,7 +48,7 @@ it('lets a supervisor pause automation', async () => {
 it('hides the pause switch from an agent', async () => {
   await renderReadiness();
 
-  expect(screen.queryByLabelText('Pause automation')).toBeNull();
+  expect(screen.queryByText('Pause automation')).toBeNull();
 });
 
 it('updates the mode banner when a colleague pauses automation', async () => {

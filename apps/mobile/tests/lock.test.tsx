@@ -1,9 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { showToast } from '../src/ui/toast';
 import { createSignedInEnvironment, CREDENTIALS, restartProcess } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
-import { applyChange, fillField, pressButton, renderApp, renderThread } from './support/renderApp';
+import {
+  applyChange,
+  fillField,
+  pressButton,
+  pressElement,
+  renderApp,
+  renderThread,
+} from './support/renderApp';
 
 const CUSTOMER_TEXT = 'Can you deliver on Saturday?';
 
@@ -201,11 +208,11 @@ describe('with the lock on', () => {
 describe('the Settings toggle', () => {
   async function openSettings() {
     await renderApp(environment);
-    await applyChange(() => fireEvent.press(screen.getByText('Settings')));
+    await pressElement(screen.getByText('Settings'));
   }
 
   function getToggle() {
-    return screen.getByLabelText('Biometric lock');
+    return screen.getByRole('switch', { name: /Biometric lock/ });
   }
 
   it.each([
@@ -215,7 +222,7 @@ describe('the Settings toggle', () => {
   ])('after the prompt result %s has the value %s', async (result, expected) => {
     await openSettings();
 
-    await applyChange(() => fireEvent(getToggle(), 'valueChange', true));
+    await pressElement(getToggle());
     await submitPromptResult(result);
 
     expect(environment.account.preferences.store.getState().isLockEnabled).toBe(expected);

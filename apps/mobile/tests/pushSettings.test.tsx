@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createEnvironment, CREDENTIALS, restartProcess } from './support/environment';
 import { findNotificationSocket } from './support/notifications';
@@ -14,9 +14,9 @@ async function renderInbox({ isPermitted }) {
   return environment;
 }
 
-async function setSwitch(value) {
+async function toggleSwitch() {
   await pressElement(screen.getByText('Settings'));
-  await applyChange(() => fireEvent(screen.getByLabelText('Notifications'), 'valueChange', value));
+  await pressElement(screen.getByRole('switch', { name: /Notifications/ }));
 }
 
 describe('Inbox hint', () => {
@@ -62,7 +62,7 @@ describe('Settings switch', () => {
   it('stops delivery when it is turned off', async () => {
     const environment = await renderInbox({ isPermitted: true });
 
-    await setSwitch(false);
+    await toggleSwitch();
 
     expect(environment.server.listRequests('DELETE /device-tokens/device')).toHaveLength(1);
     expect(environment.device.push.registeredToken.getState()).toBeNull();
@@ -72,7 +72,7 @@ describe('Settings switch', () => {
   it('offers the system settings when the permission is denied', async () => {
     const { device } = await renderInbox({ isPermitted: false });
 
-    await setSwitch(true);
+    await toggleSwitch();
     await pressButton('Open settings');
 
     expect(device.push.isSettingsOpen.getState()).toBe(true);

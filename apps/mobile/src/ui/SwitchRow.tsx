@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { useColors } from './theme';
+import { DISABLED_OPACITY, PRESSED_OPACITY } from './Touchable';
 
 interface SwitchRowProps {
   icon: IconName;
@@ -14,29 +15,38 @@ interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
+/** The whole row is the control. When disabled, its subtitle stays legible to give the reason. */
 export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactNode {
   const colors = useColors();
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          // Unlike View, Switch does not convert aria-label for the native view.
-          accessibilityLabel={rowProps.title}
-          aria-disabled={isDisabled}
-          value={value}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          thumbColor={colors.onChannel}
-          trackColor={{ false: colors.textSubtle, true: colors.accent }}
-          style={isDisabled && styles.disabled}
-        />
-      }
-    />
+    <Pressable
+      role="switch"
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <ListRow
+        {...rowProps}
+        trailing={
+          <View aria-hidden style={styles.indicator}>
+            <Switch
+              value={value}
+              disabled={isDisabled}
+              thumbColor={colors.onChannel}
+              trackColor={{ false: colors.textSubtle, true: colors.accent }}
+              style={isDisabled && styles.disabled}
+            />
+          </View>
+        }
+      />
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
+  pressed: { opacity: PRESSED_OPACITY },
+  indicator: { pointerEvents: 'none' },
   // Custom colors replace the platform's disabled tint.
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });
