@@ -141,7 +141,7 @@ it.each([
   ['Voice message (0:24)', { last_message_kind: 'voice', last_message_duration_ms: 24_000 }],
   ['The large one', { last_message_preview: 'The *large* one' }],
   ['Business app: Photo', { last_message_kind: 'image', last_message_author_kind: 'member' }],
-  ['Not delivered', { last_message_failed: true }],
+  ['Reply not delivered', { last_message_failed: true }],
   ['2 h left', buildWindowFields({ hours: 2.9 })],
   ['Window closed', buildWindowFields({ hours: -1 })],
 ])('shows "%s" in the inbox', async (text, fields) => {

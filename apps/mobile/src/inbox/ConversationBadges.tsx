@@ -31,7 +31,7 @@ export function ConversationBadges({ conversation }: { conversation: Conversatio
           <Badge tone="danger" icon="alert-circle-outline" label={t('inbox.row.needsPerson')} />
         )}
         {(hasFailedMessage || conversation.last_message_failed) && (
-          <Badge tone="danger" icon="alert-circle" label={t('thread.message.statuses.failed')} />
+          <Badge tone="danger" icon="alert-circle" label={t('inbox.row.replyFailed')} />
         )}
         {hasQueuedMessage && <Badge icon="clock-outline" label={t('inbox.row.replyQueued')} />}
         {conversation.reply_window_expires_at !== null && !isClosed && (
