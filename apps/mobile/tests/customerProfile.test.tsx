@@ -152,13 +152,19 @@ describe('editing', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it('keeps the edit when the save fails', async () => {
-    await fillField('Name', 'Lucía F.');
-    server.failure = new HttpFailure(null);
+  describe('when the save fails', () => {
+    beforeEach(async () => {
+      await fillField('Name', 'Lucía F.');
+      server.failure = new HttpFailure(null);
+      await pressButton('Save');
+    });
 
-    await pressButton('Save');
+    it('states the reason', () => {
+      expect(screen.getByText(/cannot reach the server/)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(/cannot reach the server/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lucía F.');
+    it('keeps the edit', () => {
+      expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lucía F.');
+    });
   });
 });

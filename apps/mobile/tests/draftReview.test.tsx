@@ -79,14 +79,20 @@ it('moves an edit to the composer when the mode becomes human', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('My own words');
 });
 
-it('names the colleague who reviewed first, and keeps the edit', async () => {
-  await typeEdit();
-  server.failure = new HttpFailure(409, { code: 'draft_conflict', member_name: 'Dan Kim' });
+describe('an edit sent after a colleague has reviewed the draft', () => {
+  beforeEach(async () => {
+    await typeEdit();
+    server.failure = new HttpFailure(409, { code: 'draft_conflict', member_name: 'Dan Kim' });
+    await pressButton('Send');
+  });
 
-  await pressButton('Send');
+  it('names the colleague', () => {
+    expect(screen.getByText('Dan Kim already reviewed this draft.')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Dan Kim already reviewed this draft.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Edited reply')).toHaveDisplayValue('My own words');
+  it('stays in the field', () => {
+    expect(screen.getByLabelText('Edited reply')).toHaveDisplayValue('My own words');
+  });
 });
 
 it('restores unsent text when an edit ends', async () => {

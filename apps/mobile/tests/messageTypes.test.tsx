@@ -110,9 +110,14 @@ describe('in the thread', () => {
     expect(screen.queryByText('Wrong chat')).toBeNull();
   });
 
-  it('downloads a document only on a tap, and opens it', async () => {
+  it('does not download a document before a tap', async () => {
     await saveMessage(DOCUMENT);
+
     expect(server.fetchFile).not.toHaveBeenCalled();
+  });
+
+  it('opens a document on a tap', async () => {
+    await saveMessage(DOCUMENT);
 
     await pressButton(/Invoice.pdf/);
 

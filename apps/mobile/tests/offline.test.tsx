@@ -58,24 +58,28 @@ describe('in a thread in human mode', () => {
     return pressElement(screen.getByText(conversation.customer_name));
   }
 
-  it('queues a message in airplane mode, and sends it when the network returns', async () => {
-    await setHasNetwork(false);
-    await sendMessage('Hola');
-    expect(screen.getByText('Queued')).toBeOnTheScreen();
+  describe('a message written in airplane mode', () => {
+    beforeEach(async () => {
+      await setHasNetwork(false);
+      await sendMessage('Hola');
+    });
 
-    await setHasNetwork(true);
+    it('is queued', () => {
+      expect(screen.getByText('Queued')).toBeOnTheScreen();
+    });
 
-    expect(screen.getByLabelText('Sent')).toBeOnTheScreen();
-    expect(listSentBodies()).toEqual(['Hola']);
-  });
+    it('is sent when the network returns', async () => {
+      await setHasNetwork(true);
 
-  it('marks the Inbox row of a queued message', async () => {
-    await setHasNetwork(false);
-    await sendMessage('Hola');
+      expect(screen.getByLabelText('Sent')).toBeOnTheScreen();
+      expect(listSentBodies()).toEqual(['Hola']);
+    });
 
-    await pressButton('Back');
+    it('marks its Inbox row', async () => {
+      await pressButton('Back');
 
-    expect(screen.getByText('Reply queued')).toBeOnTheScreen();
+      expect(screen.getByText('Reply queued')).toBeOnTheScreen();
+    });
   });
 
   it('sends queued messages in order after a restart', async () => {
@@ -105,13 +109,19 @@ describe('in a thread in human mode', () => {
     expect(screen.getByText('Offline')).toBeOnTheScreen();
   });
 
-  it('shows the banner and keeps the message queued after a 5xx', async () => {
-    server.failure = new HttpFailure(503);
+  describe('after a 5xx', () => {
+    beforeEach(async () => {
+      server.failure = new HttpFailure(503);
+      await sendMessage('Hola');
+    });
 
-    await sendMessage('Hola');
+    it('shows the banner', () => {
+      expect(screen.getByText('Offline')).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText('Offline')).toBeOnTheScreen();
-    expect(screen.getByText('Queued')).toBeOnTheScreen();
+    it('keeps the message queued', () => {
+      expect(screen.getByText('Queued')).toBeOnTheScreen();
+    });
   });
 
   it('shows the banner when a request has had no response for 15 seconds', async () => {

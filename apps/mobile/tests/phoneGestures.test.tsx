@@ -35,13 +35,19 @@ describe('pull to refresh in the Inbox', () => {
     expect(screen.getByText('Tom Becker')).toBeOnTheScreen();
   });
 
-  it('stops the spinner and keeps the rows when offline', async () => {
-    await applyChange(() => environment.device.network.setHasNetwork(false));
+  describe('offline', () => {
+    beforeEach(async () => {
+      await applyChange(() => environment.device.network.setHasNetwork(false));
+      await applyChange(getRefreshProps().onRefresh);
+    });
 
-    await applyChange(getRefreshProps().onRefresh);
+    it('stops the spinner', () => {
+      expect(getRefreshProps().refreshing).toBe(false);
+    });
 
-    expect(getRefreshProps().refreshing).toBe(false);
-    expect(screen.getByText('Lucía Fernández')).toBeOnTheScreen();
+    it('keeps the rows', () => {
+      expect(screen.getByText('Lucía Fernández')).toBeOnTheScreen();
+    });
   });
 });
 

@@ -101,13 +101,20 @@ describe('with the camera denied', () => {
 describe('attaching', () => {
   beforeEach(() => openThread());
 
-  it('sends a photo with its caption', async () => {
-    await attachPhoto();
-    await fillField('Message', 'This one?');
-    await pressButton('Send');
+  describe('on Send', () => {
+    beforeEach(async () => {
+      await attachPhoto();
+      await fillField('Message', 'This one?');
+      await pressButton('Send');
+    });
 
-    expect(listSentPhotos()).toMatchObject([{ body: 'This one?' }]);
-    expect(screen.queryByRole('button', { name: 'Remove photo' })).toBeNull();
+    it('sends the photo with its caption', () => {
+      expect(listSentPhotos()).toMatchObject([{ body: 'This one?' }]);
+    });
+
+    it('removes the photo from the composer', () => {
+      expect(screen.queryByRole('button', { name: 'Remove photo' })).toBeNull();
+    });
   });
 
   it('crops to the selected shape, at most 1,600 px a side', async () => {
@@ -223,13 +230,19 @@ describe('a received photo', () => {
     return message;
   }
 
-  it("opens in the viewer, under its sender's name", async () => {
-    await receivePhoto();
+  describe('on a tap', () => {
+    beforeEach(async () => {
+      await receivePhoto();
+      await pressButton('View photo');
+    });
 
-    await pressButton('View photo');
+    it('opens in the viewer', () => {
+      expect(screen.getByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+    });
 
-    expect(screen.getByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
-    expect(screen.getByRole('heading', { name: conversation.customer_name })).toBeOnTheScreen();
+    it("has its sender's name as the title", () => {
+      expect(screen.getByRole('heading', { name: conversation.customer_name })).toBeOnTheScreen();
+    });
   });
 
   it('loads on a tap after a failed download', async () => {

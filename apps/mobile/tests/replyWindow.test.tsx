@@ -28,13 +28,18 @@ describe('in Human mode', () => {
     expect(screen.getByText('Window closes in 21 h')).toBeOnTheScreen();
   });
 
-  it('disables sending when the window closes, and keeps the text', async () => {
-    await closeWindow();
+  describe('when the window closes', () => {
+    beforeEach(closeWindow);
 
-    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
-    expect(getButton('Send')).toBeDisabled();
-    expect(getButton('Attach photo')).toBeDisabled();
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('It is back in stock');
+    it('disables sending', () => {
+      expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+      expect(getButton('Send')).toBeDisabled();
+      expect(getButton('Attach photo')).toBeDisabled();
+    });
+
+    it('keeps the text', () => {
+      expect(screen.getByLabelText('Message')).toHaveDisplayValue('It is back in stock');
+    });
   });
 
   it('enables Send again when the customer writes', async () => {
@@ -80,22 +85,33 @@ describe('with a pending draft', () => {
     await waitForTapGuard();
   });
 
-  it('disables Approve when the window closes, and keeps the draft', async () => {
-    await closeWindow();
+  describe('when the window closes', () => {
+    beforeEach(closeWindow);
 
-    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
-    expect(getButton('Approve')).toBeDisabled();
-    expect(screen.getByText(draft.body)).toBeOnTheScreen();
+    it('disables Approve', () => {
+      expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+      expect(getButton('Approve')).toBeDisabled();
+    });
+
+    it('keeps the draft', () => {
+      expect(screen.getByText(draft.body)).toBeOnTheScreen();
+    });
   });
 
-  it('gives the reason and keeps an edit when the server finds the window closed', async () => {
-    await pressButton('Edit then send');
-    await fillField('Edited reply', 'My own words');
-    server.failure = new HttpFailure(409, { code: 'window_closed' });
+  describe('when the server refuses an edit because the window has closed', () => {
+    beforeEach(async () => {
+      await pressButton('Edit then send');
+      await fillField('Edited reply', 'My own words');
+      server.failure = new HttpFailure(409, { code: 'window_closed' });
+      await pressButton('Send');
+    });
 
-    await pressButton('Send');
+    it('states the reason', () => {
+      expect(screen.getByText(/Over 24 hours have passed/)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(/Over 24 hours have passed/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Edited reply')).toHaveDisplayValue('My own words');
+    it('keeps the edit', () => {
+      expect(screen.getByLabelText('Edited reply')).toHaveDisplayValue('My own words');
+    });
   });
 });

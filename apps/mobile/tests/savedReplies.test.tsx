@@ -20,14 +20,20 @@ beforeEach(async () => {
   server = environment.server;
 });
 
-it('inserts the chosen reply with the name filled in, and does not send it', async () => {
-  server.saveRow('saved_replies', buildReply('thanks'));
-  await typeInComposer('Done. /th');
+describe('a chosen reply', () => {
+  beforeEach(async () => {
+    server.saveRow('saved_replies', buildReply('thanks'));
+    await typeInComposer('Done. /th');
+    await pressButton(/\/thanks/);
+  });
 
-  await pressButton(/\/thanks/);
+  it('is inserted with the name filled in', () => {
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Done. Thanks, Lucía!');
+  });
 
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Done. Thanks, Lucía!');
-  expect(server.listRequests('POST /messages')).toEqual([]);
+  it('is not sent', () => {
+    expect(server.listRequests('POST /messages')).toEqual([]);
+  });
 });
 
 it("lists the replies on a tap of the empty composer's button", async () => {

@@ -151,10 +151,15 @@ describe('offline', () => {
     ['ARAUJO', 'Araújo'],
     ['95550-0188', /^95550.0188$/],
     ['ORCAMENTO', 'orçamento'],
-  ])('finds %s in the cached rows, and says so', async (query, expected) => {
+  ])('finds %s in the cached rows', async (query, expected) => {
     await typeQuery(query);
 
     expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  it('says that it searches only the cached rows', async () => {
+    await typeQuery('ARAUJO');
+
     expect(screen.getByText('Searching only what is on this phone')).toBeVisible();
   });
 

@@ -76,12 +76,15 @@ it('clears a directory that does not exist', async () => {
   await expect(downloads.clear()).resolves.toBeUndefined();
 });
 
-it('downloads with the credentials and without the system HTTP cache', async () => {
+it.each([
+  ['with the credentials', { headers }],
+  ['without the system HTTP cache', { cacheable: false }],
+])('downloads %s', async (_name, expectedOptions) => {
   mockDownloadStatus(200);
 
   await downloadPhoto();
 
-  expect(library.downloadFile.mock.lastCall?.[0]).toMatchObject({ headers, cacheable: false });
+  expect(library.downloadFile.mock.lastCall?.[0]).toMatchObject(expectedOptions);
 });
 
 it('gives a download its name only once it is complete', async () => {

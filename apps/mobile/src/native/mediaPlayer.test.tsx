@@ -20,17 +20,28 @@ function renderPlayer(seekRequest = null) {
   return { seek, ...handlers };
 }
 
-it('plays once the file has loaded, also with the silent switch on', () => {
+it('plays once the file has loaded', () => {
   renderPlayer();
 
   fireEvent(screen.root, 'load');
 
-  expect(screen.root.props).toMatchObject({ paused: false, ignoreSilentSwitch: 'ignore' });
+  expect(screen.root.props.paused).toBe(false);
 });
 
-it('seeks in seconds, and only after the file has loaded', () => {
+it('ignores the silent switch', () => {
+  renderPlayer();
+
+  expect(screen.root.props.ignoreSilentSwitch).toBe('ignore');
+});
+
+it('does not seek before the file has loaded', () => {
   const { seek } = renderPlayer({ positionMs: 4500 });
+
   expect(seek).not.toHaveBeenCalled();
+});
+
+it('seeks in seconds', () => {
+  const { seek } = renderPlayer({ positionMs: 4500 });
 
   fireEvent(screen.root, 'load');
 

@@ -53,21 +53,24 @@ it('ends Today after 25 hours when daylight saving ends', () => {
   expect(getTaskGroupName(now.plus({ hours: 24.5 }).toISO(), now)).toBe('today');
 });
 
-it('orders groups by urgency and tasks by due time, and omits empty groups', () => {
+describe('groupTasks', () => {
   const tasks = [
     { id: 'undated', due_at: null, created_at: formatUtc('2027-01-01T09:00') },
     { id: 'later', due_at: formatUtc('2027-01-10T17:00') },
-    { id: 'sooner', due_at: formatUtc('2027-01-10T12:00') },
-    { id: 'late', due_at: formatUtc('2027-01-09T12:00') },
+    { id: 'earlier', due_at: formatUtc('2027-01-10T12:00') },
+    { id: 'overdue', due_at: formatUtc('2027-01-09T12:00') },
   ];
-
   const groups = groupTasks(tasks, parseTime('2027-01-10T10:45'));
 
-  expect(groups.map(group => [group.name, group.tasks.map(task => task.id)])).toEqual([
-    ['overdue', ['late']],
-    ['today', ['sooner', 'later']],
-    ['noDate', ['undated']],
-  ]);
+  it('orders the non-empty groups by urgency', () => {
+    expect(groups.map(group => group.name)).toEqual(['overdue', 'today', 'noDate']);
+  });
+
+  it('orders the tasks of each group by due time', () => {
+    const taskIds = groups.map(group => group.tasks.map(task => task.id));
+
+    expect(taskIds).toEqual([['overdue'], ['earlier', 'later'], ['undated']]);
+  });
 });
 
 it('keeps the Tomorrow choice at 09:00 across a daylight-saving change', () => {
