@@ -14,7 +14,7 @@ beforeEach(async () => {
   account.lock.recordVerification();
 });
 
-function getStatus() {
+function getLockStatus() {
   return account.lock.store.getState().status;
 }
 
@@ -24,41 +24,41 @@ it.each([
 ])('after %i seconds in the background is %s', (seconds, expected) => {
   device.simulateBackground({ seconds });
 
-  expect(getStatus()).toBe(expected);
+  expect(getLockStatus()).toBe(expected);
 });
 
 it('locks when the clock was set backwards', () => {
   device.simulateBackground({ seconds: -1 });
 
-  expect(getStatus()).toBe('locked');
+  expect(getLockStatus()).toBe('locked');
 });
 
 it('locks at a cold start', async () => {
   ({ account } = await restartProcess(environment));
 
-  expect(getStatus()).toBe('locked');
+  expect(getLockStatus()).toBe('locked');
 });
 
 it('stays locked after a second, short period in the background', () => {
   device.simulateBackground({ minutes: 2 });
   device.simulateBackground({ seconds: 1 });
 
-  expect(getStatus()).toBe('locked');
+  expect(getLockStatus()).toBe('locked');
 });
 
-it('does not add up short periods in the background', () => {
+it('does not accumulate short periods in the background', () => {
   device.simulateBackground({ seconds: 40 });
   device.simulateBackground({ seconds: 40 });
 
-  expect(getStatus()).toBe('unlocked');
+  expect(getLockStatus()).toBe('unlocked');
 });
 
-it('does not count time below a system prompt', () => {
+it('does not count time during a system prompt', () => {
   device.lifecycle.setState('inactive');
   device.clock.shiftTime({ minutes: 2 });
   device.lifecycle.setState('active');
 
-  expect(getStatus()).toBe('unlocked');
+  expect(getLockStatus()).toBe('unlocked');
 });
 
 it('counts the time after a verification that ends in the background', () => {
@@ -67,7 +67,7 @@ it('counts the time after a verification that ends in the background', () => {
   device.clock.shiftTime({ minutes: 2 });
   device.lifecycle.setState('active');
 
-  expect(getStatus()).toBe('locked');
+  expect(getLockStatus()).toBe('locked');
 });
 
 it('never locks while the setting is off', async () => {
@@ -75,7 +75,7 @@ it('never locks while the setting is off', async () => {
 
   device.simulateBackground({ hours: 1 });
 
-  expect(getStatus()).toBe('unlocked');
+  expect(getLockStatus()).toBe('unlocked');
 });
 
 describe('after a sign-out while locked', () => {
@@ -85,13 +85,13 @@ describe('after a sign-out while locked', () => {
   });
 
   it('does not cover the sign-in screen', () => {
-    expect(getStatus()).toBe('unlocked');
+    expect(getLockStatus()).toBe('unlocked');
   });
 
   it('does not accept a new sign-in as verification', async () => {
     await account.signIn(CREDENTIALS);
 
-    expect(getStatus()).toBe('locked');
+    expect(getLockStatus()).toBe('locked');
   });
 });
 

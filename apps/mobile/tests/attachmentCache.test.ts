@@ -87,17 +87,17 @@ it.each([
 });
 
 it('evicts the least recently used file', async () => {
-  const [first, second, third] = Array.from({ length: 3 }, () =>
+  const [firstMessage, secondMessage, thirdMessage] = Array.from({ length: 3 }, () =>
     buildMediaMessage({ size_bytes: MAX_CACHE_BYTES / 2 })
   );
 
-  for (const message of [first, second, first, third]) {
+  for (const message of [firstMessage, secondMessage, firstMessage, thirdMessage]) {
     await loadFile(message);
   }
 
   expect(await listFileNames()).toEqual([
-    expect.stringContaining(first.id),
-    expect.stringContaining(third.id),
+    expect.stringContaining(firstMessage.id),
+    expect.stringContaining(thirdMessage.id),
   ]);
 });
 
@@ -130,13 +130,13 @@ it.each([
 it('keeps no download that completes during sign-out', async () => {
   const response = createDeferred();
   environment.server.fetchFile.mockReturnValue(response.promise);
-  const load = loadFile(buildMediaMessage());
+  const loadPromise = loadFile(buildMediaMessage());
   await advanceTime(0);
 
-  const signOut = environment.account.signOut(confirmDiscard);
+  const signOutPromise = environment.account.signOut(confirmDiscard);
   await advanceTime(0);
   response.resolve(new Response('file'));
-  await Promise.all([load, signOut]);
+  await Promise.all([loadPromise, signOutPromise]);
 
   expect(await listFileNames()).toEqual([]);
 });

@@ -6,15 +6,18 @@ import { buildMessage } from './support/builders';
 
 it('omits messages that are not adjacent to the latest loaded ones', () => {
   const store = createOrganizationStore();
-  const [matched, latest] = [buildMessage(), buildMessage()];
-  const conversationId = latest.conversation_id;
-  mergePage(store, defineMessageList(conversationId), { rows: [latest], nextCursor: 'older' });
-  mergePage(store, defineMessageListUntil(conversationId, matched.id), {
-    rows: [matched],
+  const [matchedMessage, latestMessage] = [buildMessage(), buildMessage()];
+  const conversationId = latestMessage.conversation_id;
+  mergePage(store, defineMessageList(conversationId), {
+    rows: [latestMessage],
+    nextCursor: 'older',
+  });
+  mergePage(store, defineMessageListUntil(conversationId, matchedMessage.id), {
+    rows: [matchedMessage],
     nextCursor: null,
   });
 
-  const thread = selectCacheContents(store.getState()).get(`thread/${conversationId}`);
+  const threadChanges = selectCacheContents(store.getState()).get(`thread/${conversationId}`);
 
-  expect(thread?.map(change => change.row)).toEqual([latest]);
+  expect(threadChanges?.map(change => change.row)).toEqual([latestMessage]);
 });

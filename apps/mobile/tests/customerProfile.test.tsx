@@ -35,7 +35,7 @@ it('dials the phone on a tap', async () => {
   expect(launcher.lastTarget.getState()).toBe('tel:+525555500142');
 });
 
-it('keeps an e-mail address from adding mail headers', async () => {
+it('escapes mail headers in an e-mail address', async () => {
   await openProfile({ email: 'a?bcc=b@example.com' });
 
   await pressButton(/b@example.com/);
@@ -79,7 +79,7 @@ it("shows a colleague's new note without a refresh", async () => {
   expect(screen.getByText('floor price 740')).toBeOnTheScreen();
 });
 
-it('shows the linked lead in place of Create lead', async () => {
+it('shows the linked lead instead of Create lead', async () => {
   await openProfile({}, 'supervisor');
   expect(screen.getByText('Create lead')).toBeOnTheScreen();
 
@@ -120,7 +120,7 @@ describe('editing', () => {
     expect(listSentChanges()).toEqual([{ added_tags: ['wholesale', 'VIP'], removed_tags: [] }]);
   });
 
-  it('leaves alone a tag that a colleague adds meanwhile', async () => {
+  it('does not remove a tag that a colleague adds concurrently', async () => {
     await applyChange(() => server.saveRow('customers', { ...customer, tags: ['indoor', 'VIP'] }));
 
     await pressButton('Remove the tag indoor');

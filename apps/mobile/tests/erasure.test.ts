@@ -6,7 +6,7 @@ import { advanceTime, createSignedInEnvironment, getSession } from './support/en
 import { HttpFailure } from './support/FakeServer';
 import { emitNotification, listDisplayedNotifications } from './support/notifications';
 
-const TEXT = 'Zelmira';
+const PERSONAL_DATA = 'Zelmira';
 
 let environment, session, customer, conversation, task;
 
@@ -14,19 +14,22 @@ beforeEach(async () => {
   environment = await createSignedInEnvironment();
   session = getSession(environment);
   const { server } = environment;
-  customer = server.saveRow('customers', buildCustomer({ name: TEXT }));
-  const byCustomer = { customer_id: customer.id, customer_name: TEXT };
-  conversation = server.saveRow('conversations', buildConversation(byCustomer));
-  task = server.saveRow('tasks', buildTask(byCustomer));
-  server.saveRow('leads', buildLead(byCustomer));
-  server.saveRow('notes', buildNote({ customer_id: customer.id, body: TEXT }));
-  server.saveRow('messages', buildMessage({ conversation_id: conversation.id, body: TEXT }));
-  server.saveRow('drafts', buildDraft({ conversation_id: conversation.id, body: TEXT }));
+  customer = server.saveRow('customers', buildCustomer({ name: PERSONAL_DATA }));
+  const customerFields = { customer_id: customer.id, customer_name: PERSONAL_DATA };
+  conversation = server.saveRow('conversations', buildConversation(customerFields));
+  task = server.saveRow('tasks', buildTask(customerFields));
+  server.saveRow('leads', buildLead(customerFields));
+  server.saveRow('notes', buildNote({ customer_id: customer.id, body: PERSONAL_DATA }));
+  server.saveRow(
+    'messages',
+    buildMessage({ conversation_id: conversation.id, body: PERSONAL_DATA })
+  );
+  server.saveRow('drafts', buildDraft({ conversation_id: conversation.id, body: PERSONAL_DATA }));
 
   server.setRoute('POST /messages', () => Promise.reject(new HttpFailure(429)));
-  await session.outbox.enqueueMessage({ conversationId: conversation.id, body: TEXT });
-  updateComposer(session.store, conversation.id, { text: TEXT });
-  updateComposer(session.store, buildNoteKey(conversation.id), { text: TEXT });
+  await session.outbox.enqueueMessage({ conversationId: conversation.id, body: PERSONAL_DATA });
+  updateComposer(session.store, conversation.id, { text: PERSONAL_DATA });
+  updateComposer(session.store, buildNoteKey(conversation.id), { text: PERSONAL_DATA });
   await emitNotification(environment, { conversation_id: conversation.id });
   await emitNotification(environment, { subject_id: task.id, conversation_id: null });
   await advanceTime(1000);
@@ -65,15 +68,15 @@ describe.each([
   it('leaves nothing in the store', async () => {
     await runErasure();
 
-    expect(serializeState()).not.toContain(TEXT);
+    expect(serializeState()).not.toContain(PERSONAL_DATA);
   });
 
   it('leaves nothing on disk', async () => {
-    expect(JSON.stringify(environment.device.disk)).toContain(TEXT);
+    expect(JSON.stringify(environment.device.disk)).toContain(PERSONAL_DATA);
 
     await runErasure();
 
-    expect(JSON.stringify(environment.device.disk)).not.toContain(TEXT);
+    expect(JSON.stringify(environment.device.disk)).not.toContain(PERSONAL_DATA);
   });
 
   it('removes notifications', async () => {
@@ -112,8 +115,8 @@ it('ignores a late response that holds an erased message', async () => {
   await eraseCustomer();
 
   mergeRows(session.store, 'messages', [
-    buildMessage({ conversation_id: conversation.id, body: TEXT }),
+    buildMessage({ conversation_id: conversation.id, body: PERSONAL_DATA }),
   ]);
 
-  expect(serializeState()).not.toContain(TEXT);
+  expect(serializeState()).not.toContain(PERSONAL_DATA);
 });

@@ -57,7 +57,7 @@ it('catches up on return to the foreground', async () => {
   expect(listStoredRows('messages')).toHaveLength(1);
 });
 
-it('drops its rows when the event log cannot continue', async () => {
+it('discards its rows when its events have expired', async () => {
   server.saveRow('conversations', buildConversation());
   server.setRoute('GET /events', ({ params }) => {
     if (params.after !== null) {
@@ -83,8 +83,8 @@ it('is offline from a 5xx until the server recovers', async () => {
   expect(selectIsOffline(store.getState())).toBe(false);
 });
 
-it('forgets only the ranges of lead lists after an import', async () => {
-  const { store, events } = getSession(await createSignedInEnvironment());
+it('invalidates only the ranges of lead lists after an import', async () => {
+  const { store, events } = getSession(environment);
   const range = { nextCursor: null, boundaryKey: null };
   store.setState({ listRanges: { 'leads/new': range, 'tasks/open': range } });
   const row = buildLead();

@@ -63,20 +63,22 @@ describe('with 5,000 conversations', () => {
 
   it('renders only the row that receives a message', async () => {
     // Each row formats its time once per render.
-    const renderRow = jest.spyOn(timeFormat, 'formatTimeOrDay');
-    const updated = { ...conversations[3], last_message_at: new Date().toISOString() };
+    const rowRenderSpy = jest.spyOn(timeFormat, 'formatTimeOrDay');
+    const updatedConversation = { ...conversations[3], last_message_at: new Date().toISOString() };
     server.saveRow('conversations', conversations[3]);
 
-    await applyChange(() => server.saveRow('conversations', updated));
+    await applyChange(() => server.saveRow('conversations', updatedConversation));
 
-    expect(renderRow.mock.calls.map(([timestamp]) => timestamp)).toEqual([updated.last_message_at]);
+    expect(rowRenderSpy.mock.calls.map(([timestamp]) => timestamp)).toEqual([
+      updatedConversation.last_message_at,
+    ]);
   });
 
   it('keeps under 500 kB on disk', () => {
     expect(JSON.stringify(environment.device.disk).length).toBeLessThan(500_000);
   });
 
-  it('draws the cached inbox before any response', async () => {
+  it('renders the cached inbox before any response', async () => {
     screen.unmount();
     server.sendRequest = () => createDeferred().promise;
 
@@ -87,14 +89,14 @@ describe('with 5,000 conversations', () => {
 });
 
 describe('in a thread of 10,000 messages', () => {
-  let conversation, renderBubble;
+  let conversation, bubbleRenderSpy;
 
   beforeEach(async () => {
     serveRows('GET /messages', 10_000, () => buildMessage({ conversation_id: 'long' }));
     conversation = await renderThread(environment, { id: 'long', mode: 'human' });
     await applyChange(reportScrollToEnd, 2000);
     // Each bubble formats its time once per render.
-    renderBubble = jest.spyOn(timeFormat, 'formatTime');
+    bubbleRenderSpy = jest.spyOn(timeFormat, 'formatTime');
   });
 
   it('renders only the bubble of an incoming message', async () => {
@@ -102,16 +104,16 @@ describe('in a thread of 10,000 messages', () => {
 
     await applyChange(() => server.saveRow('messages', message));
 
-    expect(renderBubble.mock.calls).toEqual([[message.created_at]]);
+    expect(bubbleRenderSpy.mock.calls).toEqual([[message.created_at]]);
   });
 
   it('renders nothing outside the composer while the member types', async () => {
-    const renderThreadView = jest.spyOn(viewers, 'useReportViewing');
+    const threadViewRenderSpy = jest.spyOn(viewers, 'useReportViewing');
 
     await fillField('Message', 'Hola');
 
-    expect(renderThreadView).not.toHaveBeenCalled();
-    expect(renderBubble).not.toHaveBeenCalled();
+    expect(threadViewRenderSpy).not.toHaveBeenCalled();
+    expect(bubbleRenderSpy).not.toHaveBeenCalled();
   });
 });
 
@@ -138,7 +140,7 @@ describe('after 3,000 messages in other threads', () => {
     expect(screen.getByText('Can you deliver on Saturday?')).toBeOnTheScreen();
   });
 
-  it('loads a thread again whose messages it dropped', async () => {
+  it('reloads a thread whose messages it evicted', async () => {
     const conversation = await renderThread(environment);
     await pressButton('Back');
     await receiveOtherMessages();

@@ -142,7 +142,7 @@ it('explains that a colleague closed the lead during an edit', async () => {
   expect(screen.getByText('This lead is won or lost. Reopen it first.')).toBeOnTheScreen();
 });
 
-it('invites the first lead after the only one is deleted', async () => {
+it('shows the empty state after the only lead is deleted', async () => {
   await openLead();
   server.setRoute(`DELETE /leads/${lead.id}`, () => server.deleteRow('leads', lead));
 

@@ -180,8 +180,8 @@ describe('with the lock on', () => {
       expect(screen.getByText(CUSTOMER_TEXT)).toBeOnTheScreen();
     });
 
-    it('stays locked after a wrong password', async () => {
-      await submitPassword('wrong');
+    it('stays locked after an incorrect password', async () => {
+      await submitPassword('incorrect');
 
       expect(screen.getByText('That password is not right.')).toBeVisible();
       expectHidden(CUSTOMER_TEXT);
@@ -205,13 +205,13 @@ describe('with the lock on', () => {
   });
 });
 
-describe('the Settings toggle', () => {
+describe('the Settings switch', () => {
   async function openSettings() {
     await renderApp(environment);
     await pressElement(screen.getByText('Settings'));
   }
 
-  function getToggle() {
+  function getSwitch() {
     return screen.getByRole('switch', { name: /Biometric lock/ });
   }
 
@@ -222,7 +222,7 @@ describe('the Settings toggle', () => {
   ])('after the prompt result %s has the value %s', async (result, expected) => {
     await openSettings();
 
-    await pressElement(getToggle());
+    await pressElement(getSwitch());
     await submitPromptResult(result);
 
     expect(environment.account.preferences.store.getState().isLockEnabled).toBe(expected);
@@ -236,11 +236,11 @@ describe('the Settings toggle', () => {
     });
 
     it('is disabled and shows a hint', () => {
-      expect(getToggle()).toBeDisabled();
+      expect(getSwitch()).toBeDisabled();
       expect(screen.getByText(/Set up a fingerprint or face/)).toBeOnTheScreen();
     });
 
-    it('drops the hint when the member returns from enrolling', async () => {
+    it('removes the hint when the member returns from enrolling', async () => {
       await applyChange(() => device.lifecycle.setState('background'));
       device.biometrics.availability.biometrics.setState(true);
 

@@ -20,7 +20,7 @@ function receiveMessage(body, fields = {}) {
   );
 }
 
-it('draws the divider above the messages that were unread', async () => {
+it('renders the divider above the messages that were unread', async () => {
   receiveMessage('Text that was read');
   receiveMessage('Text that is new');
 
@@ -32,7 +32,7 @@ it('draws the divider above the messages that were unread', async () => {
   expect(third).toHaveTextContent('Text that is new');
 });
 
-it('draws no divider for a message that arrives in the open thread', async () => {
+it('renders no divider for a message that arrives in the open thread', async () => {
   await renderThread(environment, { id: 'thread' });
 
   await applyChange(() => receiveMessage('Hello'));

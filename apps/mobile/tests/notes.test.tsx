@@ -117,7 +117,7 @@ it('continues a half-written note after a colleague closes the conversation', as
   expect(screen.getByLabelText('Internal note')).toHaveDisplayValue(NOTE_BODY);
 });
 
-it("empties the thread's note field once the form saves its text", async () => {
+it("clears the thread's note field once the form saves its text", async () => {
   await typeNote();
   await openNoteForm();
 
@@ -132,7 +132,7 @@ it('refuses a note of 2,001 characters', async () => {
   expect(screen.getByRole('button', { name: 'Save note' })).toBeDisabled();
 });
 
-it('draws a note between the messages around it', async () => {
+it('renders a note between the messages around it', async () => {
   await openThread();
 
   await receiveNote();

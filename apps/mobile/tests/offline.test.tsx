@@ -136,11 +136,11 @@ describe('in a thread in human mode', () => {
     expect(screen.getByText('Offline')).toBeOnTheScreen();
   });
 
-  it("keeps each thread's unsent text apart", async () => {
+  it("stores each thread's unsent text separately", async () => {
     await fillField('Message', 'Hola');
     await pressButton('Back');
-    const other = buildConversation({ mode: 'human', customer_name: 'Tom Becker' });
-    await applyChange(() => server.saveRow('conversations', other));
+    const otherConversation = buildConversation({ mode: 'human', customer_name: 'Tom Becker' });
+    await applyChange(() => server.saveRow('conversations', otherConversation));
 
     await pressElement(screen.getByText('Tom Becker'));
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
@@ -265,7 +265,7 @@ it('shows a spinner below cached rows while their list is slow to load', async (
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
 
-it('leads from the Inbox to a message that failed because its conversation was closed', async () => {
+it('navigates from the Inbox to a message that failed because its conversation was closed', async () => {
   const conversation = await renderThread(environment, { mode: 'human' });
   await setHasNetwork(false);
   await sendMessage('Hola');

@@ -44,7 +44,7 @@ function waitForTimer(durationMs: number) {
   return new Promise(resolve => setTimeout(resolve, durationMs));
 }
 
-function scriptAttempts(server, attempts) {
+function mockSendAttempts(server, attempts) {
   const remainingAttempts = [...attempts];
   server.setRoute('POST /messages', async request => {
     const { requestDelayMs = 0, responseDelayMs = 0, fault } = remainingAttempts.shift() ?? {};
@@ -64,7 +64,7 @@ async function checkScenario(steps, attempts) {
   for (const id of CONVERSATION_IDS) {
     environment.server.saveRow('conversations', buildConversation({ id }));
   }
-  scriptAttempts(environment.server, attempts);
+  mockSendAttempts(environment.server, attempts);
   const expectedMessages = [];
 
   for (const { type, conversationId, durationMs, hasNetwork } of steps) {

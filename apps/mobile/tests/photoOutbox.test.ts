@@ -79,7 +79,7 @@ it('sends a photo that was queued before a restart', async () => {
   expect(environment.server.listRows('messages')).toMatchObject([{ kind: 'image' }]);
 });
 
-it('holds later text until the photo before it is sent', async () => {
+it('delays later text until the photo before it is sent', async () => {
   const finishUploads = suspendUploads();
   await enqueuePhoto('photo');
   await enqueueMessage('text');
@@ -185,11 +185,11 @@ it('sends every photo and text once and in order, whatever fails between them', 
     () => failNextMessage(new HttpFailure(null), { isStored: true }),
     async () => (environment = await restartProcess(environment)),
   ];
-  const step = fc.record({
+  const stepArbitrary = fc.record({
     faultIndex: fc.nat(faults.length - 1),
     kind: fc.constantFrom('image', 'text'),
   });
-  const property = fc.asyncProperty(fc.array(step, { minLength: 1 }), async steps => {
+  const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 1 }), async steps => {
     jest.clearAllTimers();
     await createThreadEnvironment();
     for (const [index, { faultIndex, kind }] of steps.entries()) {

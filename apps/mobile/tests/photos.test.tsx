@@ -154,8 +154,8 @@ describe('attaching', () => {
   });
 
   it('keeps the text and the photo in their own thread', async () => {
-    const other = buildConversation({ customer_name: 'Tom Becker', mode: 'human' });
-    await applyChange(() => environment.server.saveRow('conversations', other));
+    const otherConversation = buildConversation({ customer_name: 'Tom Becker', mode: 'human' });
+    await applyChange(() => environment.server.saveRow('conversations', otherConversation));
     await fillField('Message', 'This one?');
     await attachPhoto();
 
@@ -169,7 +169,7 @@ describe('attaching', () => {
     expectComposerToHoldPhotoAndText('This one?');
   });
 
-  it('keeps the text and the photo when the system ends the process', async () => {
+  it('keeps the text and the photo when the system terminates the process', async () => {
     await attachPhoto();
     await fillField('Message', 'This one?');
 
@@ -254,7 +254,7 @@ describe('a received photo', () => {
     expect(screen.getByRole('button', { name: 'View photo' })).toBeOnTheScreen();
   });
 
-  it('says so when the server could not fetch it', async () => {
+  it('shows an error when the server could not fetch it', async () => {
     const message = buildMessage({
       conversation_id: conversation.id,
       kind: 'image',

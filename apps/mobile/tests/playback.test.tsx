@@ -87,7 +87,7 @@ it('plays again after an error', async () => {
   expect(countActivePlayers()).toBe(1);
 });
 
-it('plays a video in place of the voice note', async () => {
+it('plays a video instead of the voice note', async () => {
   await saveMessage({ kind: 'video', attachment: buildAttachment({ mime: 'video/mp4' }) });
 
   await pressButton('Play video');

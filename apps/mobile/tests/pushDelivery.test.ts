@@ -14,7 +14,9 @@ import {
   listDisplayedNotifications,
 } from './support/notifications';
 
-const confirmDiscard = () => Promise.resolve(true);
+function confirmDiscard() {
+  return Promise.resolve(true);
+}
 
 async function switchToNewOrganization({ account, server }) {
   const membership = server.saveRow('members', buildMembership({ org_id: 'org-b' }));
@@ -22,7 +24,7 @@ async function switchToNewOrganization({ account, server }) {
   await advanceTime(0);
 }
 
-async function failNextRequest(environment, failure) {
+async function failRequests(environment, failure) {
   environment.server.failure = failure;
   await getSession(environment).events.catchUp();
 }
@@ -36,7 +38,7 @@ describe('registration', () => {
     ]);
   });
 
-  it('repeats after a server failure', async () => {
+  it('retries after a server failure', async () => {
     const { account, server } = createEnvironment();
     server.setRoute('POST /device-tokens', () => Promise.reject(new HttpFailure(503)));
     await account.signIn(CREDENTIALS);
@@ -96,7 +98,7 @@ describe('content', () => {
       'Casa Verde Plants',
       'Task due: Call',
     ],
-  ])('words the notification %j', async (fields, title, body) => {
+  ])('formats the notification %j', async (fields, title, body) => {
     const environment = await createSignedInEnvironment();
 
     await emitNotification(environment, fields);
@@ -167,11 +169,10 @@ describe.each([
       return account.signOut(confirmDiscard);
     },
   ],
-  ['a 401', environment => failNextRequest(environment, new HttpFailure(401))],
+  ['a 401', environment => failRequests(environment, new HttpFailure(401))],
   [
     'a lost membership',
-    environment =>
-      failNextRequest(environment, new HttpFailure(403, { code: 'membership_required' })),
+    environment => failRequests(environment, new HttpFailure(403, { code: 'membership_required' })),
   ],
 ])('after %s', (_name, endAccess) => {
   let environment;
@@ -197,8 +198,13 @@ describe.each([
 
   it('leaves nothing of the first user for a user of another organization', async () => {
     const { account, device, server } = environment;
-    const user = { user_id: 'user-bo', display_name: 'Bo', org_id: 'org-b', org_name: 'Norte' };
-    server.setRoute('GET /me/memberships', () => ({ results: [buildMembership(user)] }));
+    const memberFields = {
+      user_id: 'user-bo',
+      display_name: 'Bo',
+      org_id: 'org-b',
+      org_name: 'Norte',
+    };
+    server.setRoute('GET /me/memberships', () => ({ results: [buildMembership(memberFields)] }));
 
     await account.signIn({ token: 'other-token', user_id: 'user-bo', email: 'bo@example.com' });
     await advanceTime(10_000);

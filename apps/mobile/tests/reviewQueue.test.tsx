@@ -26,18 +26,18 @@ function listReviews({ draft }, action: string) {
 }
 
 describe('with two drafts', () => {
-  let first, second;
+  let firstItem, secondItem;
 
   beforeEach(async () => {
-    second = saveReviewItem(server, 'Tom', 3);
-    first = saveReviewItem(server, 'Marta', 125);
+    secondItem = saveReviewItem(server, 'Tom', 3);
+    firstItem = saveReviewItem(server, 'Marta', 125);
     await renderReview(environment);
   });
 
   async function replaceFirstDraft() {
-    const draft = buildDraft({ conversation_id: first.conversation.id, body: 'Newer answer' });
+    const draft = buildDraft({ conversation_id: firstItem.conversation.id, body: 'Newer answer' });
     await applyChange(() => {
-      server.saveRow('drafts', { ...first.draft, state: 'expired' });
+      server.saveRow('drafts', { ...firstItem.draft, state: 'expired' });
       saveDraft(server, draft);
     });
     return { draft };
@@ -79,7 +79,7 @@ describe('with two drafts', () => {
     await pressButton('Approve');
 
     expect(screen.getByText('Answer for Tom')).toBeOnTheScreen();
-    expect(listReviews(second, 'approve')).toEqual([]);
+    expect(listReviews(secondItem, 'approve')).toEqual([]);
   });
 
   it('keeps the draft on screen when a longer wait joins the queue', async () => {
@@ -91,7 +91,7 @@ describe('with two drafts', () => {
   it('waits for a tap after a colleague reviews the draft on screen', async () => {
     await applyChange(() => {
       const { id } = server.saveRow('members', buildColleague());
-      server.saveRow('drafts', { ...first.draft, state: 'approved', reviewed_by: id });
+      server.saveRow('drafts', { ...firstItem.draft, state: 'approved', reviewed_by: id });
     });
     expect(screen.getByText('Dan Kim already reviewed this draft.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
@@ -125,7 +125,7 @@ describe('with two drafts', () => {
     await pressButton('Edit then send');
     await fillField('Edited reply', 'My own words');
 
-    await applyChange(() => server.saveRow('drafts', { ...first.draft, state: 'expired' }));
+    await applyChange(() => server.saveRow('drafts', { ...firstItem.draft, state: 'expired' }));
 
     expect(screen.getByLabelText('Edited reply')).toHaveDisplayValue('My own words');
   });
@@ -142,14 +142,14 @@ describe('with two drafts', () => {
   it('rejects with one tap', async () => {
     await pressButton('Reject');
 
-    expect(listReviews(first, 'reject')).toEqual([{}]);
+    expect(listReviews(firstItem, 'reject')).toEqual([{}]);
   });
 
   it('rejects with a reason', async () => {
     await pressButton('Reject with a reason');
     await pressButton('Out of date');
 
-    expect(listReviews(first, 'reject')).toEqual([{ reason: 'outdated' }]);
+    expect(listReviews(firstItem, 'reject')).toEqual([{ reason: 'outdated' }]);
     expect(screen.getByText('Answer for Tom')).toBeOnTheScreen();
   });
 
@@ -226,7 +226,7 @@ it('fetches the draft of a conversation that a colleague releases', async () => 
   expect(screen.getByText('Answer for Marta')).toBeOnTheScreen();
 });
 
-it('loads the next page before the loaded drafts run out', async () => {
+it('loads the next page before the last loaded draft', async () => {
   const items = [buildReviewItem('Marta', 5), buildReviewItem('Tom', 3)];
   server.setRoute('GET /review-queue', ({ params }) =>
     params.cursor ? { results: [items[1]], next: null } : { results: [items[0]], next: '?cursor=2' }

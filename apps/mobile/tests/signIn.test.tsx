@@ -48,7 +48,7 @@ it('keeps the token only in the keychain', async () => {
   expect(keys).toEqual(['keychain:token']);
 });
 
-it('shows an inline error for a wrong password', async () => {
+it('shows an inline error for an incorrect password', async () => {
   server.failure = new HttpFailure(401, { code: 'invalid_credentials' });
 
   await submitPassword();
@@ -89,7 +89,7 @@ it('refuses an address where no Baton server answers', async () => {
   expect(screen.getByText('No Baton server answered at this address.')).toBeOnTheScreen();
 });
 
-it('wipes the device at sign-out although the server is unreachable', async () => {
+it('deletes the account data at sign-out although the server is unreachable', async () => {
   await submitPassword();
   server.failure = new HttpFailure(null);
 

@@ -48,7 +48,7 @@ it("lists neither a colleague's tasks nor completed ones", async () => {
   expect(screen.getByText('No open tasks')).toBeOnTheScreen();
 });
 
-it('counts a task on the tab once it falls due', async () => {
+it('counts a task on the tab once it is overdue', async () => {
   saveOwnTask({ due_at: DateTime.utc().plus({ minutes: 5 }).toISO() });
   await renderApp(environment);
   expect(screen.queryByLabelText(/overdue/)).toBeNull();

@@ -51,7 +51,7 @@ describe('for an agent', () => {
     expect(server.listRequests(`POST /conversations/${conversation.id}/read`)).toEqual([]);
   });
 
-  it('repeats a message with the same client_id after a lost response', async () => {
+  it('retries a message with the same client_id after a lost response', async () => {
     await renderThread(environment, { mode: 'human' });
     server.setRoute('POST /messages', request => {
       server.setRoute('POST /messages', repeat => server.storeMessage(repeat));

@@ -4,7 +4,7 @@ function buildItem(currency: string) {
   return { product_id: 'pot', quantity: 3, unit_price: 19.99, currency };
 }
 
-it('adds up quantities and prices', () => {
+it('sums quantity times unit price', () => {
   expect(formatItemsTotal([buildItem('USD'), buildItem('USD')])).toBe('$119.94');
 });
 

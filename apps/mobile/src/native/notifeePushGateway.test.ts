@@ -99,11 +99,11 @@ it('cancels only the notifications that match', async () => {
 
   await gateway.cancelNotifications(({ orgId }) => orgId === 'org');
 
-  const cancel =
+  const cancelMock =
     Platform.OS === 'android'
       ? notifeeModule.cancelAllNotificationsWithIds
       : notifeeModule.cancelDisplayedNotification;
-  expect(cancel.mock.calls.flatMap(([ids]) => ids)).toEqual(['thread']);
+  expect(cancelMock.mock.calls.flatMap(([ids]) => ids)).toEqual(['thread']);
 });
 
 it('removes every notification when it unregisters', async () => {
@@ -150,10 +150,10 @@ if (Platform.OS === 'android') {
   });
 
   it('reports the launching tap once, although Android repeats its intent', async () => {
-    const launch = { notification: { data: { ...DATA, display_id: 'first' } } };
+    const initialNotification = { notification: { data: { ...DATA, display_id: 'first' } } };
     notifeeModule.getInitialNotification
-      .mockResolvedValueOnce(launch)
-      .mockResolvedValueOnce(launch);
+      .mockResolvedValueOnce(initialNotification)
+      .mockResolvedValueOnce(initialNotification);
 
     expect([await collectTaps(), await collectTaps()]).toEqual([[TARGET], []]);
   });

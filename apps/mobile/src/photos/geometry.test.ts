@@ -16,7 +16,7 @@ const squareLayout = {
   content: { width: 400, height: 300 },
   viewport: { width: 300, height: 300 },
 };
-const centre = { x: 0, y: 0 };
+const center = { x: 0, y: 0 };
 
 it('crops the centre square of an untouched image', () => {
   const region = computeCropRegion(image, squareLayout, IDENTITY_TRANSFORM);
@@ -42,15 +42,15 @@ it.each([
   [0.1, 1],
   [100, MAX_SCALE],
 ])('limits a zoom factor of %d to scale %d', (factor, expectedScale) => {
-  expect(zoomTransform(IDENTITY_TRANSFORM, factor, centre, squareLayout).scale).toBe(expectedScale);
+  expect(zoomTransform(IDENTITY_TRANSFORM, factor, center, squareLayout).scale).toBe(expectedScale);
 });
 
 it('returns a non-empty region inside any image', () => {
-  const side = fc.integer({ min: 1, max: 2560 });
+  const sideLength = fc.integer({ min: 1, max: 2560 });
   const offset = fc.integer({ min: -5000, max: 5000 });
   const scale = fc.double({ min: 1, max: MAX_SCALE, noNaN: true });
   const property = fc.property(
-    fc.record({ width: side, height: side }),
+    fc.record({ width: sideLength, height: sideLength }),
     fc.constantFrom(1, 3 / 4, 16 / 9),
     fc.record({ x: offset, y: offset, scale }),
     (size, aspectRatio, transform) => {

@@ -17,7 +17,7 @@ function listItemTypes(messageSeconds: number[], contents = {}) {
   return buildTimelineItems({ ...EMPTY_CONTENTS, messages, ...contents }).map(item => item.type);
 }
 
-it('places notes and mode changes between the messages around them', () => {
+it('sorts notes and mode changes between the messages around them', () => {
   const notes = [{ id: 'note', created_at: buildTimestamp(2) }];
   const modeChanges = [{ id: 'change', created_at: buildTimestamp(4) }];
 
