@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/capture';
-import { test } from '../support/fixtures';
 import { createWhatsAppCustomer } from '../support/whatsAppCustomer';
+import { test } from './fixtures';
 
 test('a flagged draft, and an edit that goes stale', async ({
   app,
@@ -67,14 +67,11 @@ test('a draft that a colleague reviews first', async ({
 test('automation and its pause', async ({
   app,
   page,
-  organization,
   supervisorApi,
   visitor,
-  startConversation,
+  openVisitorThread,
 }) => {
-  await startConversation('automation');
-  await app.signIn(organization.emails.supervisor);
-  await app.openThread(visitor.name);
+  await openVisitorThread('automation', 'supervisor');
   await app.getText('AI-sent').waitFor();
   await captureScreen(page, 'thread-automation');
 

@@ -1,6 +1,6 @@
 import { captureScreen } from '../support/capture';
-import { test } from '../support/fixtures';
 import { openSampleOrganization } from '../support/sampleData';
+import { test } from './fixtures';
 
 test('inbox and threads', async ({ app, page }) => {
   await openSampleOrganization(app);
@@ -47,14 +47,10 @@ test('inbox with a refused message', async ({
   app,
   page,
   context,
-  organization,
   supervisorApi,
-  visitor,
-  startConversation,
+  openVisitorThread,
 }) => {
-  const id = await startConversation('human');
-  await app.signIn(organization.emails.agent);
-  await app.openThread(visitor.name);
+  const id = await openVisitorThread('human');
   await context.setOffline(true);
   await app.sendMessage('Hola');
   await app.getButton('Back').click();

@@ -1,13 +1,11 @@
 import { captureScreen } from '../support/capture';
 import { setDeviceCheckbox } from '../support/devicePanel';
-import { test } from '../support/fixtures';
 import { attachCameraPhoto } from '../support/photos';
+import { test } from './fixtures';
 
-test('photos', async ({ app, page, organization, visitor, startConversation }) => {
+test('photos', async ({ app, page, visitor, openVisitorThread }) => {
   test.slow();
-  await startConversation('human');
-  await app.signIn(organization.emails.supervisor);
-  await app.openThread(visitor.name);
+  await openVisitorThread('human', 'supervisor');
 
   await app.getButton('Attach photo').click();
   await captureScreen(page, 'photo-sources');

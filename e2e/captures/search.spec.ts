@@ -3,8 +3,9 @@ import { test } from '../support/fixtures';
 import { openSampleOrganization } from '../support/sampleData';
 import { SEARCH_LABEL, searchInbox } from '../support/search';
 
+test.beforeEach(({ app }) => openSampleOrganization(app));
+
 test('search', async ({ app, page, context }) => {
-  await openSampleOrganization(app);
   await searchInbox(app, '');
   await captureScreen(page, 'search-hint');
 
@@ -29,7 +30,6 @@ test('search', async ({ app, page, context }) => {
 });
 
 test('saved replies', async ({ app, page }) => {
-  await openSampleOrganization(app);
   await app.openThread('Tom Becker');
   await app.getField('Message').fill('/');
   await app.getText('/checking').waitFor();

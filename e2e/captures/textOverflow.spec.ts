@@ -36,16 +36,17 @@ function captureLargeText(page: Page, name: string) {
   return captureScreen(page, `${name}-large-text`);
 }
 
-test.describe('text at 200%', () => {
-  test('main screens', async ({ app, page }) => {
+test.describe('text at 200% with sample data', () => {
+  test.beforeEach(async ({ app, page }) => {
     await openSampleOrganization(app);
     await emulateLargeText(page);
+  });
+
+  test('main screens', async ({ app, page }) => {
     await visitMainScreens(app, 'Hotel Alameda', name => captureLargeText(page, name));
   });
 
   test('editors and sheets', async ({ app, page }) => {
-    await openSampleOrganization(app);
-    await emulateLargeText(page);
     await app.openThread('Hotel Alameda');
     await app.selectMenuItem('Add note');
     await captureLargeText(page, 'note-editor');
@@ -68,8 +69,6 @@ test.describe('text at 200%', () => {
   });
 
   test('readiness, proposals and search', async ({ app, page }) => {
-    await openSampleOrganization(app);
-    await emulateLargeText(page);
     await app.openTab('Review');
     await app.getButton(/Last \d+ drafts/).click();
     await app.getText('By entry').waitFor();
@@ -86,7 +85,9 @@ test.describe('text at 200%', () => {
     await app.getRow('Saturday').first().waitFor();
     await captureLargeText(page, 'search');
   });
+});
 
+test.describe('text at 200%', () => {
   test('sign-in and the organization picker', async ({ app, page }) => {
     await app.openApp();
     await app.getField('Work e-mail').waitFor();

@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/capture';
-import { test } from '../support/fixtures';
+import { test } from './fixtures';
 
 test("a colleague's conversation", async ({
   app,
@@ -28,16 +28,8 @@ test("a colleague's conversation", async ({
   await captureScreen(page, 'thread-offline');
 });
 
-test('the composer, and closing', async ({
-  app,
-  page,
-  organization,
-  visitor,
-  startConversation,
-}) => {
-  await startConversation('human');
-  await app.signIn(organization.emails.agent);
-  await app.openThread(visitor.name);
+test('the composer, and closing', async ({ app, page, visitor, openVisitorThread }) => {
+  await openVisitorThread('human');
   await app.getField('Message').fill('Our delivery terms are long. '.repeat(150));
   await captureScreen(page, 'thread-too-long');
 
@@ -62,17 +54,8 @@ test('the composer, and closing', async ({
   await captureScreen(page, 'inbox-no-matches');
 });
 
-test('unsent messages', async ({
-  app,
-  page,
-  context,
-  organization,
-  visitor,
-  startConversation,
-}) => {
-  await startConversation('human');
-  await app.signIn(organization.emails.agent);
-  await app.openThread(visitor.name);
+test('unsent messages', async ({ app, page, context, openVisitorThread }) => {
+  await openVisitorThread('human');
   await page.route(
     url => url.pathname.endsWith('/messages'),
     route =>
