@@ -11,6 +11,7 @@ from baton.customers.events import CustomerEvent
 from baton.customers.models import Customer
 from baton.events.services import record_event
 from baton.leads.events import LeadEvent
+from baton.notifications.models import Notification
 from baton.organizations.models import Membership
 from baton.organizations.permissions import Permission, require_permission
 from baton.privacy.selectors import list_customer_records
@@ -44,6 +45,8 @@ def erase_customer(*, member: Membership, customer_id: UUID) -> None:
     attachment_ids = list(records["files"].values_list("id", flat=True))
     block_webhook_replays(customer_id=customer_id)
     erase_held_edits(customer)
+    # A notification has no `customer_id` if its task was linked after it was due.
+    Notification.objects.filter(subject_id__in=records["tasks"].values("id")).delete()
     records["leads"].delete()
     customer.delete()
     unreferenced = Attachment.objects.filter(id__in=attachment_ids, messages=None)

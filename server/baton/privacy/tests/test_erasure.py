@@ -1,10 +1,12 @@
 import pytest
 from django.core.files.storage import default_storage
 from django.db import connection
+from django.utils import timezone
 
 from baton.assistant.tasks import reply_to_conversation
 from baton.attachments.models import Attachment
 from baton.conversations.tasks import deliver_queued_messages
+from baton.customer_tasks.services import create_task, notify_task_due, update_task
 from baton.customers.models import Customer
 from baton.events.selectors import get_latest_sequence
 from baton.leads.models import Lead
@@ -82,6 +84,17 @@ def test_late_message_of_erased_edit_restores_nothing(subject, admin):
     post_items(subject.number, build_text("Zelmira writes", id="wamid.late"))
 
     assert not Customer.objects.exists()
+
+
+def test_notification_from_before_task_was_linked_is_erased(admin):
+    customer = CustomerFactory()
+    task = create_task(member=admin, title="Call Zelmira", due_at=timezone.now())
+    notify_task_due(task_id=task.id)
+    update_task(task_id=task.id, member=admin, customer_id=customer.id)
+
+    erase_as_member(admin, customer)
+
+    assert find_tables_matching("zelmira") == set()
 
 
 def test_lead_import_preview_is_deleted(subject, admin, supervisor):
