@@ -1,17 +1,17 @@
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Expression, F, QuerySet
 from django.utils import timezone
 
 from baton.accounts.models import TOKEN_IDLE_TIMEOUT, SessionToken
-
-# Every request runs this query, and compiling a queryset would take longer than executing it.
-VALID_SESSION_SQL = """
-    SELECT id, user_id, last_used_at, used_org_ids,
-        (SELECT language FROM accounts_user WHERE id = user_id) AS user_language
-    FROM accounts_sessiontoken WHERE token_hash = %s AND last_used_at > %s
-"""
+from baton.common.database.statements import (
+    Placeholder,
+    Statement,
+    build_statement,
+    select_all_columns,
+)
 
 
 def get_idle_cutoff() -> datetime:
@@ -20,13 +20,29 @@ def get_idle_cutoff() -> datetime:
 
 
 def find_valid_session(*, token_hash: str) -> SessionToken | None:
-    sessions = SessionToken.objects.raw(VALID_SESSION_SQL, [token_hash, get_idle_cutoff()])
-    return next(iter(sessions), None)
+    arguments = {"token_hash": token_hash, "idle_cutoff": get_idle_cutoff()}
+    sessions = _build_session_statement().fetch_rows(arguments)
+    return sessions[0] if sessions else None
 
 
 def list_valid_session_tokens() -> QuerySet[SessionToken]:
-    return SessionToken.objects.filter(last_used_at__gt=get_idle_cutoff())
+    return _filter_valid_sessions(get_idle_cutoff())
 
 
 def list_user_sessions(*, user_id: UUID) -> QuerySet[SessionToken]:
     return list_valid_session_tokens().filter(user_id=user_id).order_by("-last_used_at")
+
+
+def _filter_valid_sessions(idle_cutoff: datetime | Expression) -> QuerySet[SessionToken]:
+    return SessionToken.objects.filter(last_used_at__gt=idle_cutoff)
+
+
+@cache
+def _build_session_statement() -> Statement:
+    """Every request runs this query before it has the organization that `compile_query` needs."""
+    sessions = (
+        _filter_valid_sessions(Placeholder("idle_cutoff").build_expression())
+        .filter(token_hash=Placeholder("token_hash").build_expression())
+        .annotate(user_language=F("user__language"))  # type: ignore[no-redef]  # The model declares it.
+    )
+    return build_statement(select_all_columns(sessions))

@@ -30,9 +30,9 @@ def test_each_organization_reads_its_own_rows(agent, other_organization):
     find_members(name=agent.display_name)
 
     with open_system_context(other_organization.id):
-        namesake = MembershipFactory(org=other_organization, display_name=agent.display_name)
+        other_member = MembershipFactory(org=other_organization, display_name=agent.display_name)
 
-        assert find_members(name=agent.display_name) == [namesake]
+        assert find_members(name=agent.display_name) == [other_member]
 
 
 def test_row_equals_that_of_queryset(organization):
