@@ -15,8 +15,8 @@ from baton.conversations.services.updates import (
     NO_DRAFT_SCHEDULE,
     build_draft_schedule,
     build_preview,
-    expire_pending_draft,
     update_conversation,
+    update_conversation_and_expire_draft,
 )
 from baton.conversations.signals import message_revoked
 from baton.events.services import record_event
@@ -82,4 +82,4 @@ def _replace_content(message: Message, **changes: Any) -> None:
     if was_unanswered and is_open and conversation.mode != Mode.HUMAN:
         has_question = bool(list_unanswered_messages(conversation_id=conversation.id))
         schedule = build_draft_schedule(conversation) if has_question else NO_DRAFT_SCHEDULE
-        update_conversation(conversation, **expire_pending_draft(conversation), **schedule)
+        update_conversation_and_expire_draft(conversation, **schedule)

@@ -13,8 +13,8 @@ from baton.conversations.services.lifecycle import clear_unread_count
 from baton.conversations.services.outbound import create_outbound_message
 from baton.conversations.services.updates import (
     NO_DRAFT_SCHEDULE,
-    expire_pending_draft,
     update_conversation,
+    update_conversation_and_expire_draft,
 )
 from baton.conversations.signals import draft_reviewed
 from baton.events.services import record_event
@@ -24,7 +24,8 @@ from baton.organizations.permissions import Permission, require_permission
 
 def create_pending_draft(conversation: Conversation, **fields: Any) -> AiDraft:
     """Create the pending draft from `fields`. The caller has locked `conversation`."""
-    expire_pending_draft(conversation)
+    if conversation.has_pending_draft:
+        update_conversation_and_expire_draft(conversation)
     draft = AiDraft.objects.create(org_id=conversation.org_id, conversation=conversation, **fields)
     record_event(DraftEvent.PENDING, draft.id)
     update_conversation(conversation, has_pending_draft=True, **NO_DRAFT_SCHEDULE)

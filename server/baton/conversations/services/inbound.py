@@ -25,8 +25,8 @@ from baton.conversations.services.updates import (
     NO_DRAFT_SCHEDULE,
     build_draft_schedule,
     build_preview,
-    expire_pending_draft,
     update_conversation,
+    update_conversation_and_expire_draft,
 )
 from baton.conversations.signals import message_received
 from baton.customers.selectors import lock_customer
@@ -81,12 +81,13 @@ def store_customer_message(
     changes["last_customer_message_at"] = max(
         sent_at, conversation.last_customer_message_at or sent_at
     )
-    if not _is_answered_by_echo(message):
-        changes |= expire_pending_draft(conversation)
+    if _is_answered_by_echo(message):
+        update_conversation(conversation, **changes)
+    else:
         changes["waiting_since"] = min(sent_at, conversation.waiting_since or sent_at)
         if conversation.mode != Mode.HUMAN:
             changes |= build_draft_schedule(conversation)
-    update_conversation(conversation, **changes)
+        update_conversation_and_expire_draft(conversation, **changes)
     send_signal(message_received, message=message)
     return message
 
@@ -106,8 +107,9 @@ def store_echo(*, channel: Channel, customer_id: UUID, inbound: InboundMessage) 
             .aggregate(waiting_since=Min("created_at"))
         )
         if changes["waiting_since"] is None:
-            changes |= expire_pending_draft(conversation)
             changes |= {"handoff_reason": None, **NO_DRAFT_SCHEDULE}
+            update_conversation_and_expire_draft(conversation, **changes)
+            return message
     update_conversation(conversation, **changes)
     return message
 

@@ -11,8 +11,8 @@ from baton.conversations.selectors import lock_conversation
 from baton.conversations.services.modes import schedule_missing_draft
 from baton.conversations.services.updates import (
     NO_DRAFT_SCHEDULE,
-    expire_pending_draft,
     update_conversation,
+    update_conversation_and_expire_draft,
 )
 
 
@@ -33,8 +33,9 @@ def close_conversation(*, conversation_id: UUID) -> None:
     conversation = lock_conversation(conversation_id=conversation_id)
     if conversation.status == ConversationStatus.CLOSED:
         return
-    changes = expire_pending_draft(conversation) | NO_DRAFT_SCHEDULE
-    update_conversation(conversation, status=ConversationStatus.CLOSED, **changes)
+    update_conversation_and_expire_draft(
+        conversation, status=ConversationStatus.CLOSED, **NO_DRAFT_SCHEDULE
+    )
 
 
 @transaction.atomic

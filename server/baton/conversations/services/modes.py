@@ -11,9 +11,9 @@ from baton.conversations.selectors import lock_conversation
 from baton.conversations.services.updates import (
     NO_DRAFT_SCHEDULE,
     build_draft_schedule,
-    expire_pending_draft,
     require_open_status,
     update_conversation,
+    update_conversation_and_expire_draft,
 )
 from baton.conversations.signals import mode_changed
 from baton.events.services import record_event
@@ -86,12 +86,10 @@ def _apply_mode(
         reason=reason,
     )
     record_event(ModeEvent.CHANGED, mode_change.id)
-    draft_changes = expire_pending_draft(conversation) if mode == Mode.HUMAN else {}
-    update_conversation(
-        conversation,
-        mode=mode,
-        handoff_reason=reason if isinstance(reason, HandoffReason) else None,
-        **draft_changes,
-        **NO_DRAFT_SCHEDULE,
-    )
+    handoff_reason = reason if isinstance(reason, HandoffReason) else None
+    changes = {"mode": mode, "handoff_reason": handoff_reason, **NO_DRAFT_SCHEDULE}
+    if mode == Mode.HUMAN:
+        update_conversation_and_expire_draft(conversation, **changes)
+    else:
+        update_conversation(conversation, **changes)
     send_signal(mode_changed, mode_change=mode_change)

@@ -25,19 +25,19 @@ def update_conversation(conversation: Conversation, **changes: Any) -> None:
     record_event(ConversationEvent.UPDATED, conversation.id)
 
 
+def update_conversation_and_expire_draft(conversation: Conversation, **changes: Any) -> None:
+    """Expire the pending draft, if any. `changes` and `has_pending_draft` share one UPDATE."""
+    if conversation.has_pending_draft:
+        [draft] = _find_pending_draft(conversation_id=conversation.id)
+        draft.save_changes(state=DraftState.EXPIRED)
+        record_event(DraftEvent.EXPIRED, draft.id)
+        changes["has_pending_draft"] = False
+    update_conversation(conversation, **changes)
+
+
 def require_open_status(conversation: Conversation) -> None:
     if conversation.status != ConversationStatus.OPEN:
         raise ConversationClosedError(f"Conversation {conversation.id} is closed.")
-
-
-def expire_pending_draft(conversation: Conversation) -> dict[str, bool]:
-    """Return the changes that the caller must pass to `update_conversation`."""
-    if not conversation.has_pending_draft:
-        return {}
-    [draft] = _find_pending_draft(conversation_id=conversation.id)
-    draft.save_changes(state=DraftState.EXPIRED)
-    record_event(DraftEvent.EXPIRED, draft.id)
-    return {"has_pending_draft": False}
 
 
 def build_draft_schedule(conversation: Conversation) -> dict[str, datetime]:

@@ -10,7 +10,7 @@ from baton.conversations.models import Message
 from baton.conversations.services.attachments import lock_unsent_upload
 from baton.conversations.services.inbound import lock_or_create_open_conversation
 from baton.conversations.services.outbound import create_outbound_message
-from baton.conversations.services.updates import expire_pending_draft, update_conversation
+from baton.conversations.services.updates import update_conversation_and_expire_draft
 from baton.customers.fields import parse_phone_field
 from baton.customers.models import Customer
 from baton.customers.selectors import lock_customer
@@ -55,7 +55,7 @@ def send_template(
     conversation = lock_or_create_open_conversation(
         channel=template.channel, customer_id=customer.id
     )
-    update_conversation(conversation, **expire_pending_draft(conversation))
+    update_conversation_and_expire_draft(conversation)
     preview = template_rendering.render_template_preview(template, values)
     content = {
         "name": template.name,
