@@ -29,8 +29,9 @@ class EventBuffer:
         row_ids = [row_id for _, row_id in distinct_events]
         sql = APPEND_EVENTS_SQL.format(self.org_id, types, row_ids, timezone.now()).as_string()
         if not get_current_context().is_nested:
-            # Every writer of the organization waits for this lock. With a separate COMMIT, it would
-            # also be held while this thread waits for the GIL.
+            # append_events locks the organization's counter until commit. Committing in the same
+            # round trip keeps other writers from waiting on this thread, and on the GIL. Django's
+            # own commit then does nothing, but still runs the on_commit callbacks.
             sql += "; COMMIT"
         with connection.cursor() as cursor:
             cursor.execute(sql)

@@ -54,11 +54,11 @@ class DatabaseWrapper(base.DatabaseWrapper):
 def _inline_parameters_if_needed(
     execute: Callable[..., Any], sql: str, params: Any, many: bool, context: dict[str, Any]
 ) -> Any:
-    """Write `params` into `sql` where binding them is unsafe.
+    """Have psycopg quote `params` into `sql`, as it does without `server_side_binding`.
 
-    A bound statement reuses one plan for all values. For an ordered one, a plan that suits the
-    average organization can sort every row of the largest. A bulk insert or a cascading delete can
-    also exceed what the protocol binds.
+    - With ORDER BY: a bound statement reuses one plan for all values, and a plan that suits the
+      average organization can sort every row of the largest.
+    - Above the protocol's parameter limit, which a bulk insert or a cascading delete can exceed.
     """
     if params and not many and ("ORDER BY" in sql or len(params) > MAX_BOUND_PARAMETER_COUNT):
         sql, params = context["connection"].ops.compose_sql(sql, params), None
