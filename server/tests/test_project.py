@@ -6,6 +6,9 @@ import sys
 import pytest
 from django.conf import settings
 from django.core.management import call_command
+from django.db.migrations.loader import MigrationLoader
+
+from baton.organizations.isolation import IsolateModel
 
 PRODUCTION_ENVIRONMENT = {
     "DATABASE_URL": "postgresql:///baton",
@@ -54,3 +57,24 @@ def test_migrations_match_models(db):
     call_command("makemigrations", dry_run=True, stdout=output)
 
     assert output.getvalue() == "No changes detected\n"
+
+
+def test_isolating_migration_depends_on_policy_functions():
+    graph = MigrationLoader(connection=None).graph
+    prerequisite = ("organizations", "0002_isolation")
+
+    invalid_keys = [
+        key
+        for key, migration in graph.nodes.items()
+        if any(isinstance(operation, IsolateModel) for operation in migration.operations)
+        and prerequisite not in graph.forwards_plan(key)
+    ]
+
+    assert invalid_keys == []
+
+
+def test_web_process_does_not_import_numpy():
+    script = "import sys, baton.config.urls; sys.exit('numpy' in sys.modules)"
+    command = [sys.executable, "manage.py", "shell", "--no-imports", "--command", script]
+
+    assert subprocess.run(command, cwd=settings.BASE_DIR).returncode == 0

@@ -6,7 +6,7 @@ from django.db import migrations, models
 import baton.common.identifiers
 
 # A generated column needs an immutable function, and array_to_string is not declared as one.
-CREATE_FUNCTION = """
+ENTRY_SEARCH_TEXT_SQL = """
 CREATE FUNCTION build_entry_search_text(title text, answer text, questions text[]) RETURNS text
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
 RETURN normalize_search_text(array_to_string(ARRAY[title, answer] || questions, ' | '))
@@ -23,7 +23,7 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
-        migrations.RunSQL(CREATE_FUNCTION),
+        migrations.RunSQL(ENTRY_SEARCH_TEXT_SQL),
         migrations.CreateModel(
             name="KnowledgeEntry",
             fields=[

@@ -23,7 +23,7 @@ REVOKE ALL ON FUNCTION find_whatsapp_channels FROM PUBLIC;
 
 
 class Migration(migrations.Migration):
-    dependencies = [("whatsapp", "0001_initial")]
+    dependencies = [("whatsapp", "0001_initial"), ("organizations", "0002_isolation")]
 
     operations = [
         IsolateModel("BusinessNumber"),

@@ -25,7 +25,8 @@ LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE AS $$
         FROM string_to_array(value, NULL) AS characters,
             unnest(characters, characters[2:], characters[3:]) AS triple (first, second, third),
             LATERAL (
-                SELECT first || second || CASE WHEN ascii(first) < 11904 THEN third ELSE '' END
+                SELECT first || second
+                    || CASE WHEN ascii(first) < x'2E80'::integer THEN third ELSE '' END
             ) AS result (ngram)
         WHERE ngram IS NOT NULL
     )

@@ -80,6 +80,3 @@ CREATE INDEX customer_document_by_ngram ON search_customerdocument
     USING gin (hash_ngrams(list_ngrams(search_text), org_id, 0)) WITH (fastupdate = off);
 CREATE INDEX message_document_by_ngram ON search_messagedocument
     USING gin (hash_ngrams(list_ngrams(search_text), org_id, period)) WITH (fastupdate = off);
-
-SELECT count(save_customer_document(customer)) FROM customers_customer AS customer;
-SELECT count(save_message_document(message)) FROM conversations_message AS message;
