@@ -25,6 +25,10 @@ class BusinessNumber(Record):
     templates_synced_at = models.DateTimeField(null=True)
     template_sync_due_at = models.DateTimeField(null=True)
 
+    @property
+    def is_webhook_configured(self) -> bool:
+        return self.webhook_verified_at is not None or self.last_webhook_at is not None
+
 
 class MessageTemplate(Record):
     """A template that Meta approved."""

@@ -39,7 +39,7 @@ class HomeView(ConsoleView):
 
 
 def _list_checklist_steps() -> list[ChecklistStep]:
-    receiving_numbers = list_numbers().exclude(webhook_verified_at=None, last_webhook_at=None)
+    has_configured_number = any(number.is_webhook_configured for number in list_numbers())
     visible_widgets = WidgetSettings.objects.exclude(allowed_sites=[])
     has_team = list_members().filter(active=True).count() > 1
     has_knowledge = list_knowledge_entries().exists()
@@ -54,7 +54,7 @@ def _list_checklist_steps() -> list[ChecklistStep]:
             "Connect a channel",
             "Receive messages from WhatsApp or from a chat on your website.",
             "channels",
-            is_done=receiving_numbers.exists() or visible_widgets.exists(),
+            is_done=has_configured_number or visible_widgets.exists(),
         ),
         ChecklistStep(
             "Add knowledge",

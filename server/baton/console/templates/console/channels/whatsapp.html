@@ -8,7 +8,7 @@
 {% endblock %}
 {% block before_form %}
 {% if advice %}<p class="notice danger">{% icon "alert-circle-outline" %}{{ advice }}</p>{% endif %}
-{% if not number.webhook_verified_at and not number.last_webhook_at %}
+{% if not number.is_webhook_configured %}
 {% include "console/channels/webhook.html" with heading="Step 2 of 2: tell Meta where to deliver messages" %}
 {% endif %}
 <section class="card">
@@ -32,5 +32,5 @@
 {% endblock %}
 {% block form_header %}<header class="card-header"><h2>Settings</h2></header>{% endblock %}
 {% block after_form %}
-{% if number.webhook_verified_at or number.last_webhook_at %}{% include "console/channels/webhook.html" with heading="Webhook" %}{% endif %}
+{% if number.is_webhook_configured %}{% include "console/channels/webhook.html" with heading="Webhook" %}{% endif %}
 {% endblock %}
