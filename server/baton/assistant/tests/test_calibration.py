@@ -10,9 +10,9 @@ from baton.assistant.calibration import (
 
 
 def build_outcomes(confidence, *, approved_count=0, rejected_count=0):
-    return [ReviewOutcome(confidence, True)] * approved_count + [
-        ReviewOutcome(confidence, False)
-    ] * rejected_count
+    approvals = [ReviewOutcome(confidence, True)] * approved_count
+    rejections = [ReviewOutcome(confidence, False)] * rejected_count
+    return approvals + rejections
 
 
 @pytest.mark.parametrize(("success_count", "total_count"), [(0, 5), (82, 100), (25, 25)])
@@ -49,9 +49,9 @@ def test_many_exact_matches_do_not_admit_unreliable_drafts():
     assert calibrate_threshold(outcomes) == 1
 
 
-def test_refuted_exact_matches_are_not_sent():
+def test_often_rejected_exact_matches_are_not_sent():
     assert not is_confident(1, build_outcomes(1, approved_count=6, rejected_count=4))
 
 
-def test_one_edited_exact_match_does_not_stop_others():
+def test_one_rejected_exact_match_does_not_stop_others():
     assert is_confident(1, build_outcomes(1, rejected_count=1))

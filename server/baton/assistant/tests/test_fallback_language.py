@@ -22,7 +22,7 @@ def test_default_handoff_reply_uses_organization_language(automated_conversation
     assert list_ai_replies(automated_conversation)[0].startswith("Agradecemos sua mensagem.")
 
 
-def test_reworded_fallback_ignores_organization_language(organization, conversation, run_worker):
+def test_custom_fallback_ignores_organization_language(organization, conversation, run_worker):
     Organization.objects.update(language="es")
     AssistantSettings.objects.create(
         id=organization.id, org=organization, fallback_reply="One moment."

@@ -47,24 +47,26 @@ def test_training_mode_drafts_fallback_for_unknown_question(conversation, run_wo
     assert (draft.body, draft.is_fallback) == (DEFAULT_FALLBACK_REPLY, True)
 
 
-def test_automation_answers_known_question_once(entry, run_worker):
-    conversation = ConversationFactory(mode=Mode.AUTOMATION)
-    receive_text(conversation, KNOWN_QUESTION)
+def test_automation_answers_known_question_once(automated_conversation, entry, run_worker):
+    receive_text(automated_conversation, KNOWN_QUESTION)
 
-    run_worker(conversation)
-    run_worker(conversation, delay_seconds=120)
+    run_worker(automated_conversation)
+    run_worker(automated_conversation, delay_seconds=120)
 
-    assert list_ai_replies(conversation) == [entry.answer]
+    assert list_ai_replies(automated_conversation) == [entry.answer]
 
 
-def test_automation_hands_off_unknown_question(run_worker):
-    conversation = ConversationFactory(mode=Mode.AUTOMATION)
-    receive_text(conversation, UNKNOWN_QUESTION)
+def test_automation_sends_fallback_for_unknown_question(automated_conversation, send_burst):
+    send_burst(automated_conversation, UNKNOWN_QUESTION)
 
-    run_worker(conversation)
+    assert list_ai_replies(automated_conversation) == [DEFAULT_FALLBACK_REPLY]
 
-    assert list_ai_replies(conversation) == [DEFAULT_FALLBACK_REPLY]
-    assert (conversation.mode, conversation.handoff_reason) == (Mode.HUMAN, HandoffReason.NO_ANSWER)
+
+def test_automation_hands_off_unknown_question(automated_conversation, send_burst):
+    send_burst(automated_conversation, UNKNOWN_QUESTION)
+
+    assert automated_conversation.mode == Mode.HUMAN
+    assert automated_conversation.handoff_reason == HandoffReason.NO_ANSWER
 
 
 def test_human_mode_gets_no_draft(run_worker):

@@ -9,7 +9,7 @@ def read_cells(text):
     return [row.cells for row in read_bytes(text.encode()).rows]
 
 
-def get_refusal(content):
+def get_validation_error(content):
     with pytest.raises(ValidationError) as error:
         read_bytes(content)
     return error.value
@@ -39,12 +39,16 @@ def test_row_numbers_match_spreadsheet():
     assert [row.number for row in table.rows] == [3, 5]
 
 
-def test_unknown_and_repeated_columns_are_reported():
-    assert read_bytes(b"Name,Phone,Mobile,City\nAna").ignored_headings == ["Mobile", "City"]
+def test_unknown_column_is_reported():
+    assert read_bytes(b"Name,City\nAna").ignored_headings == ["City"]
+
+
+def test_second_column_for_same_field_is_reported():
+    assert read_bytes(b"Name,Phone,Mobile\nAna").ignored_headings == ["Mobile"]
 
 
 def test_unclosed_quote_names_its_row():
-    assert get_refusal(b'name\nAna\n"Bea\nCris').messages[0].startswith("Row 3 ")
+    assert get_validation_error(b'name\nAna\n"Bea\nCris').messages[0].startswith("Row 3 ")
 
 
 @pytest.mark.parametrize(
@@ -52,7 +56,7 @@ def test_unclosed_quote_names_its_row():
     [(b"", "no_header"), (b"Ana,1", "no_header"), (b"name,phone\n,", "no_rows")],
 )
 def test_file_without_table_is_refused(content, code):
-    assert get_refusal(content).code == code
+    assert get_validation_error(content).code == code
 
 
 def test_row_limit_is_inclusive():
@@ -61,7 +65,7 @@ def test_row_limit_is_inclusive():
 
 @pytest.mark.parametrize("row_count", [MAX_ROW_COUNT + 1, MAX_ROW_COUNT * 40])
 def test_too_many_rows_are_refused(row_count):
-    assert get_refusal(b"name\n" + b"Ana\n" * row_count).code == "too_many_rows"
+    assert get_validation_error(b"name\n" + b"Ana\n" * row_count).code == "too_many_rows"
 
 
 def test_size_limit_is_inclusive():
@@ -73,12 +77,12 @@ def test_size_limit_is_inclusive():
 
 @pytest.mark.parametrize("size_bytes", [MAX_FILE_BYTES + 1, MAX_FILE_BYTES * 10])
 def test_oversized_file_is_refused(size_bytes):
-    assert get_refusal(bytes(size_bytes)).code == "too_large"
+    assert get_validation_error(bytes(size_bytes)).code == "too_large"
 
 
 @pytest.mark.parametrize("name", ["José", "Peña", "López", "João", "Fernández", "María"])
 def test_mac_roman_file_that_reads_as_windows_1252_is_refused(name):
-    assert get_refusal(f"name\r{name}".encode("mac_roman")).code == "unknown_encoding"
+    assert get_validation_error(f"name\r{name}".encode("mac_roman")).code == "unknown_encoding"
 
 
 def test_mac_roman_file_that_is_not_windows_1252_is_read():
@@ -88,7 +92,9 @@ def test_mac_roman_file_that_is_not_windows_1252_is_read():
 
 
 def test_cyrillic_code_page_is_refused():
-    assert get_refusal("name\nНаталья Соловьева".encode("cp1251")).code == "unknown_encoding"
+    assert (
+        get_validation_error("name\nНаталья Соловьева".encode("cp1251")).code == "unknown_encoding"
+    )
 
 
 @pytest.mark.parametrize(

@@ -60,12 +60,14 @@ def test_refused_token_creates_no_channel(submit_credentials, graph):
     assert not Channel.objects.exists()
 
 
-@pytest.mark.parametrize("field", [{"phone_number_id": "../me"}, {"access_token": "two\nlines"}])
-def test_malformed_credential_is_refused_before_any_call(submit_credentials, graph, field):
+@pytest.mark.parametrize(
+    "overrides", [{"phone_number_id": "../me"}, {"access_token": "two\nlines"}]
+)
+def test_malformed_credential_is_refused_before_any_call(submit_credentials, graph, overrides):
     with pytest.raises(ValidationError) as error:
-        submit_credentials(**field)
+        submit_credentials(**overrides)
 
-    assert (set(error.value.message_dict), graph.requests) == (set(field), [])
+    assert (set(error.value.message_dict), graph.requests) == (set(overrides), [])
 
 
 def test_number_of_other_organization_is_refused(submit_credentials, other_organization):

@@ -16,6 +16,7 @@ COMPONENTS = [
         ],
     },
 ]
+VALUES = {"header_1": "7", "body_1": "Eva", "body_2": "Hi", "button_1_1": "abc"}
 
 
 def test_variables_are_numbered_per_section(organization):
@@ -34,11 +35,14 @@ def test_preview_inserts_values_as_text(organization):
 
 
 def test_positional_values_are_sent_in_numeric_order(organization):
-    values = {"header_1": "7", "body_1": "Eva", "body_2": "Hi", "button_1_1": "abc"}
-
-    _, body, button = build_send_components(MessageTemplateFactory(components=COMPONENTS), values)
+    _, body, _ = build_send_components(MessageTemplateFactory(components=COMPONENTS), VALUES)
 
     assert [parameter["text"] for parameter in body["parameters"]] == ["Eva", "Hi"]
+
+
+def test_url_value_is_sent_with_index_of_its_button(organization):
+    _, _, button = build_send_components(MessageTemplateFactory(components=COMPONENTS), VALUES)
+
     assert (button["sub_type"], button["index"]) == ("url", "1")
 
 

@@ -27,11 +27,14 @@ def deliver_template(number, agent):
     return deliver_template
 
 
-def test_template_reaches_bare_phone_without_opening_window(deliver_template, graph):
+def test_template_reaches_customer_without_wa_id(deliver_template, graph):
     message = deliver_template()
 
     assert (message.status, graph.message_bodies[0]["to"]) == ("sent", "+525555500142")
-    assert not is_reply_window_open(message.conversation)
+
+
+def test_template_does_not_open_reply_window(deliver_template):
+    assert not is_reply_window_open(deliver_template().conversation)
 
 
 def test_answer_to_template_joins_its_conversation(number, deliver_template):
