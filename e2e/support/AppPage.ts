@@ -55,10 +55,17 @@ export class AppPage {
     await this.getButton(name).click();
   }
 
-  /** Scrolls the list under the mouse by `distance` pixels at a time, while its pages load. */
+  /** Scrolls at the viewport's center, where no floating button can take the wheel event. */
+  async scrollList(distance: number) {
+    const { width, height } = this.page.viewportSize()!;
+    await this.page.mouse.move(width / 2, height / 2);
+    await this.page.mouse.wheel(0, distance);
+  }
+
+  /** Scrolls by `distance` pixels at a time, while the list's pages load. */
   async scrollUntilVisible(target: Locator, distance: number) {
     await expect(async () => {
-      await this.page.mouse.wheel(0, distance);
+      await this.scrollList(distance);
       await expect(target).toBeInViewport({ timeout: 500 });
     }).toPass();
   }

@@ -24,7 +24,7 @@ test('scrolling loads conversations beyond the first page', async ({ app, organi
     await createVisitor(organization.widget_key, `Visitor #${index}.`).sendMessage('Hello');
   }
   await app.signIn(organization.emails.agent);
-  await app.getRow('Visitor #34.').hover();
+  await app.getRow('Visitor #34.').waitFor();
 
   await app.scrollUntilVisible(app.getRow('Visitor #0.'), 2000);
 });

@@ -38,7 +38,7 @@ test.describe('in the sample organization', () => {
   test('scrolling from a match loads both ends of the thread', async ({ app }) => {
     await searchInbox(app, 'vaso 20 aprovado');
     await app.openThread('João Araújo');
-    await app.getText('Vaso 20 aprovado').hover();
+    await app.getText('Vaso 20 aprovado').waitFor();
 
     await app.scrollUntilVisible(app.getText(LATEST_MESSAGE), 2000);
     await app.scrollUntilVisible(app.getText(OLD_MESSAGE), -2000);

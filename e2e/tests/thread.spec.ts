@@ -20,8 +20,6 @@ test('a new message scrolls into view', async ({ app, visitor }) => {
 });
 
 test('scrolling up loads older history', async ({ app }) => {
-  await app.getText('Reply 70').hover();
-
   await app.scrollUntilVisible(app.getText(DELIVERY_ENTRY.questions[0]), -2000);
 });
 
@@ -31,9 +29,8 @@ test('a typed reply reaches the visitor', async ({ app, visitor }) => {
   await expect.poll(visitor.listReplies).toContain('Anything else?');
 });
 
-test('Jump to latest returns from older history', async ({ app, page }) => {
-  await app.getText('Reply 70').hover();
-  await page.mouse.wheel(0, -900);
+test('Jump to latest returns from older history', async ({ app }) => {
+  await app.scrollList(-900);
 
   await app.getButton('Jump to latest').click();
 
