@@ -18,7 +18,11 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/Mexico_City',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // No page uses WebGL, and emulating a GPU costs more than drawing in software.
+      args: ['--disable-gpu', '--disable-software-rasterizer'],
+    },
     screenshot: 'only-on-failure',
   },
   projects: [

@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { createAxeBuilder } from './axe';
 import { readSignInCode } from './mailbox';
 import { TEST_PASSWORD } from './organizations';
 import { getUrl } from './stack';
@@ -58,9 +58,7 @@ export class ConsolePage {
   }
 
   async listAccessibilityViolations() {
-    // Legacy mode runs in the page, instead of opening a second page for each analysis.
-    const axe = new AxeBuilder({ page: this.page }).setLegacyMode().exclude('iframe');
-    const { violations } = await axe.analyze();
+    const { violations } = await createAxeBuilder(this.page).exclude('iframe').analyze();
     return violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
   }
 

@@ -1,7 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { visitMainScreens } from '../support/appScreens';
+import { createAxeBuilder } from '../support/axe';
 import { test } from '../support/fixtures';
 import { openSampleOrganization } from '../support/sampleData';
 
@@ -42,11 +42,7 @@ test('every touch target is at least 44 points', async ({ app, page }) => {
 
 test('axe finds no missing label and no low contrast', async ({ app, page }) => {
   await visitMainScreens(app, 'Hotel Alameda', async screenName => {
-    // Legacy mode runs in the page, instead of opening a second page for each analysis.
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .withRules(AXE_RULES)
-      .analyze();
+    const { violations } = await createAxeBuilder(page).withRules(AXE_RULES).analyze();
     const failures = violations.flatMap(({ id, nodes }) =>
       nodes.map(node => `${id}: ${node.html}`)
     );
