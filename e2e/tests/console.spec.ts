@@ -12,6 +12,17 @@ test('the template preview shows typed values', async ({ page, webConsole }) => 
   await expect(page.getByText('<b>Nara</b>')).toBeVisible();
 });
 
+test('Copy selects the value if the browser denies the clipboard', async ({ page, webConsole }) => {
+  await webConsole.signIn('dan@example.com');
+  const button = page.getByRole('button', { name: 'Copy' });
+  const value = await button.getAttribute('data-copy');
+  await page.context().grantPermissions([]);
+
+  await button.click();
+
+  await expect.poll(() => page.evaluate('getSelection().toString()')).toBe(value);
+});
+
 test('leaving a refused form asks first', async ({ page, webConsole }) => {
   await webConsole.openSampleOrganization();
   await webConsole.openSection('Members', 'Invite a member');

@@ -3,8 +3,13 @@ const COPY_FEEDBACK_MS = 2000;
 for (const button of document.querySelectorAll('[data-copy]')) {
   const label = button.textContent;
   button.addEventListener('click', async () => {
-    await navigator.clipboard.writeText(button.dataset.copy);
-    button.textContent = 'Copied';
+    try {
+      await navigator.clipboard.writeText(button.dataset.copy);
+      button.textContent = 'Copied';
+    } catch {
+      getSelection().selectAllChildren(button.previousElementSibling);
+      button.textContent = 'Copy the selection';
+    }
     setTimeout(() => (button.textContent = label), COPY_FEEDBACK_MS);
   });
 }
