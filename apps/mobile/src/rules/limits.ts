@@ -1,4 +1,5 @@
 export const MAX_MESSAGE_LENGTH = 4096;
+export const MAX_PREVIEW_LENGTH = 160;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_TASK_TITLE_LENGTH = 140;
 export const MAX_ENTRY_TITLE_LENGTH = 140;

@@ -30,6 +30,12 @@ it.each([
   expect(stripMarkup(text)).toBe(text);
 });
 
+it('strips a marker whose partner was cut from a preview', () => {
+  const preview = `Sale: *${'ferns '.repeat(40)}half price*`.slice(0, 160);
+
+  expect(stripMarkup(preview)).toBe(preview.replace('*', ''));
+});
+
 it('keeps 4,096 characters of unpaired markers', () => {
   const text = '*a _b ~c `d '.repeat(342).slice(0, 4096);
 

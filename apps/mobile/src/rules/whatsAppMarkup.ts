@@ -1,3 +1,5 @@
+import { countCharacters, MAX_PREVIEW_LENGTH } from './limits';
+
 type SpanStyle = 'bold' | 'italic' | 'strikethrough' | 'code' | 'quote';
 
 export interface Span {
@@ -18,6 +20,7 @@ const STYLE_BY_MARKER = new Map<string, SpanStyle>([
 const INVALID_BEFORE_OPENING = /[\p{L}\p{N}/=&?#%@+*_~`-]/u;
 const INVALID_AFTER_CLOSING = /[\p{L}\p{N}/=&@]/u;
 const NON_WHITESPACE = /\S/;
+const UNCLOSED_MARKERS = /(^|\s)[*_~`]+(?=\S)/g;
 
 /** Parses WhatsApp's formatting in linear time. A marker without a partner stays text. */
 export function parseMarkup(text: string): Span[] {
@@ -32,10 +35,13 @@ export function parseMarkup(text: string): Span[] {
   return spans.filter(span => span.text !== '');
 }
 
+/** In a preview that the server truncated, a marker's partner may be past the end. */
 export function stripMarkup(text: string): string {
-  return parseMarkup(text)
+  const plainText = parseMarkup(text)
     .map(span => span.text)
     .join('');
+  const isTruncated = countCharacters(text) === MAX_PREVIEW_LENGTH;
+  return isTruncated ? plainText.replace(UNCLOSED_MARKERS, '$1') : plainText;
 }
 
 function parseLine(line: string): Span[] {
