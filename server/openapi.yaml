@@ -4737,6 +4737,10 @@ components:
           type: string
           format: uuid
           description: A request that repeats it returns the row of the first.
+        lead_id:
+          type: string
+          format: uuid
+          description: The lead that the task concerns, for export and erasure.
       required:
       - title
     NewTemplateLinkRequest:

@@ -1,6 +1,7 @@
 from django.db import models
 
 from baton.customers.models import Customer
+from baton.leads.models import Lead
 from baton.organizations.models import Membership, Record
 
 MAX_TITLE_LENGTH = 140
@@ -8,6 +9,8 @@ MAX_TITLE_LENGTH = 140
 
 class Task(Record):
     customer = models.ForeignKey(Customer, models.CASCADE, null=True, related_name="+")
+    # Export and erasure find a task without a customer through the lead that it was added from.
+    lead = models.ForeignKey(Lead, models.SET_NULL, null=True, related_name="+")
     title = models.CharField(max_length=MAX_TITLE_LENGTH)
     due_at = models.DateTimeField(null=True)
     assignee = models.ForeignKey(Membership, models.RESTRICT, related_name="+", db_index=False)

@@ -25,7 +25,9 @@ class TaskFieldsSerializer(Serializer):
 
 
 class NewTaskSerializer(TaskFieldsSerializer, IdempotentRequestSerializer):
-    pass
+    lead_id = serializers.UUIDField(
+        required=False, help_text="The lead that the task concerns, for export and erasure."
+    )
 
 
 class OptionalBooleanField(serializers.BooleanField):

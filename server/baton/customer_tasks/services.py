@@ -10,6 +10,7 @@ from baton.customer_tasks.models import Task
 from baton.customers.selectors import require_customer
 from baton.events.creation import create_row_once
 from baton.events.services import record_event
+from baton.leads.selectors import require_lead
 from baton.notifications.choices import NotificationKind
 from baton.notifications.services.notifications import notify_member
 from baton.organizations.models import Membership
@@ -22,6 +23,7 @@ class TaskFields(TypedDict, total=False):
     due_at: datetime | None
     assignee_id: UUID
     customer_id: UUID | None
+    lead_id: UUID
     done: bool
 
 
@@ -86,3 +88,5 @@ def _validate_references(fields: TaskFields) -> None:
         get_assignable_member(member_id=assignee_id, field_name="assignee_id")
     if customer_id := fields.get("customer_id"):
         require_customer(customer_id=customer_id)
+    if lead_id := fields.get("lead_id"):
+        require_lead(lead_id=lead_id)

@@ -22,6 +22,11 @@ def get_lead(*, lead_id: UUID) -> Lead:
     return list_leads().get(id=lead_id)
 
 
+def require_lead(*, lead_id: UUID) -> None:
+    if not Lead.objects.filter(id=lead_id).exists():
+        raise Lead.DoesNotExist
+
+
 def summarize_leads() -> dict[str, int]:
     """Count the leads in each stage, and total the open ones and those won this month."""
     is_won_this_month = Q(stage=LeadStage.WON, closed_at__gte=_get_month_start())

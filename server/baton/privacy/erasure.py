@@ -47,6 +47,7 @@ def erase_customer(*, member: Membership, customer_id: UUID) -> None:
     erase_held_edits(customer)
     # A notification has no `customer_id` if its task was linked after it was due.
     Notification.objects.filter(subject_id__in=records["tasks"].values("id")).delete()
+    records["tasks"].delete()
     records["leads"].delete()
     customer.delete()
     unreferenced = Attachment.objects.filter(id__in=attachment_ids, messages=None)

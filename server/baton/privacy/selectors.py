@@ -19,6 +19,7 @@ def list_customer_records(customer: Customer) -> dict[str, QuerySet[Any]]:
     by_customer = Q(customer=customer)
     by_conversation = Q(conversation__customer=customer)
     by_draft = Q(draft__conversation__customer=customer)
+    leads = list_leads().filter(by_customer | _build_unconverted_lead_condition(customer))
     return {
         "whatsapp_aliases": CustomerAlias.objects.filter(by_customer),
         "conversations": list_conversations().filter(by_customer),
@@ -26,8 +27,8 @@ def list_customer_records(customer: Customer) -> dict[str, QuerySet[Any]]:
         "files": Attachment.objects.filter(messages__conversation__customer=customer).distinct(),
         "drafts": list_drafts().filter(by_conversation),
         "notes": list_notes().filter(by_customer),
-        "tasks": list_tasks().filter(by_customer),
-        "leads": list_leads().filter(by_customer | _build_unconverted_lead_condition(customer)),
+        "tasks": list_tasks().filter(by_customer | Q(customer=None, lead__in=leads)),
+        "leads": leads,
         "learned_examples": list_learned_examples().filter(by_draft),
         "proposals": list_proposals().filter(by_draft),
         "unanswered_questions": UnansweredQuestion.objects.filter(by_conversation),

@@ -12,6 +12,7 @@ export interface NewTaskDefaults {
   customerId?: string;
   /** Shown while the store does not hold the customer. */
   customerName?: string | null;
+  leadId?: string;
   initialTitle?: string;
 }
 

@@ -49,6 +49,7 @@ function LeadContent({ lead }: { lead: Lead }): ReactNode {
     navigation.navigate('TaskEditor', {
       customerId: lead.customer_id ?? undefined,
       customerName: lead.customer_name,
+      leadId: lead.id,
       initialTitle: t('leads.followUp', { name: lead.name }),
     });
   }

@@ -24,7 +24,7 @@ import { showToast } from '../ui/toast';
 import { DueField } from './DueField';
 import { useTaskCompletion } from './useTaskCompletion';
 
-type TaskValues = Required<Omit<NewTaskRequest, 'client_id' | 'done'>>;
+type TaskValues = Required<Omit<NewTaskRequest, 'client_id' | 'done' | 'lead_id'>>;
 
 interface TaskFormProps extends NewTaskDefaults {
   /** Omitted for a new task. */
@@ -35,6 +35,7 @@ export function TaskForm({
   task,
   customerId,
   customerName,
+  leadId,
   initialTitle = '',
 }: TaskFormProps): ReactNode {
   const { t } = useTranslation();
@@ -57,7 +58,9 @@ export function TaskForm({
       : undefined;
 
   async function saveTask(values: TaskValues, changes: Partial<TaskValues>): Promise<void> {
-    const row = await (task ? updateTask(api, task.id, changes) : createTaskOnce(api, values));
+    const row = await (task
+      ? updateTask(api, task.id, changes)
+      : createTaskOnce(api, { ...values, lead_id: leadId }));
     mergeRows(store, 'tasks', [row]);
     // The previous screen may not list this task, so nothing else would confirm the save.
     showToast(t('tasks.saved'));

@@ -2,6 +2,7 @@ import pytest
 
 from baton.customer_tasks.models import Task
 from baton.customer_tasks.tests.factories import TaskFactory
+from baton.leads.tests.factories import LeadFactory
 from tests.clients import create_member_client, list_event_rows, list_ids
 from tests.factories import CustomerFactory, MembershipFactory
 
@@ -47,6 +48,20 @@ def test_customer_of_other_organization_gets_404(agent_client, other_organizatio
     customer = CustomerFactory(org=other_organization)
 
     assert post_task(agent_client, customer_id=customer.id).status_code == 404
+
+
+def test_lead_of_other_organization_gets_404(agent_client, other_organization):
+    lead = LeadFactory(org=other_organization)
+
+    assert post_task(agent_client, lead_id=lead.id).status_code == 404
+
+
+def test_task_remains_after_its_lead_is_deleted(supervisor_client):
+    task = TaskFactory(lead=LeadFactory())
+
+    supervisor_client.delete(f"/leads/{task.lead_id}")
+
+    assert Task.objects.get().lead_id is None
 
 
 @pytest.mark.parametrize("done", [True, False])

@@ -10,6 +10,7 @@ from baton.customer_tasks.services import create_task, notify_task_due, update_t
 from baton.customers.models import Customer
 from baton.events.selectors import get_latest_sequence
 from baton.leads.models import Lead
+from baton.leads.services import convert_lead
 from baton.leads.tests.factories import LeadFactory
 from baton.organizations.context import open_system_context, open_user_context
 from baton.organizations.errors import RoleForbiddenError
@@ -91,6 +92,17 @@ def test_notification_from_before_task_was_linked_is_erased(admin):
     task = create_task(member=admin, title="Call Zelmira", due_at=timezone.now())
     notify_task_due(task_id=task.id)
     update_task(task_id=task.id, member=admin, customer_id=customer.id)
+
+    erase_as_member(admin, customer)
+
+    assert find_tables_matching("zelmira") == set()
+
+
+def test_task_added_before_lead_was_converted_is_erased(admin, agent_client):
+    lead = LeadFactory(name="Zelmira")
+    agent_client.post("/tasks", {"title": "Follow up with Zelmira", "lead_id": lead.id})
+    customer = convert_lead(lead_id=lead.id, member=admin).customer
+    assert "customer_tasks_task" in find_tables_matching("zelmira")
 
     erase_as_member(admin, customer)
 
