@@ -30,7 +30,8 @@ def consume_rate_limit(*, scope: str, key: str) -> None:
 
 
 def reset_rate_limit(*, scope: str, key: str) -> None:
-    RateCounter.objects.filter(key_hash=_hash_key(scope, key)).delete()
+    # Deleting the row could fail the get_or_create of a concurrent consume_rate_limit.
+    RateCounter.objects.filter(key_hash=_hash_key(scope, key)).update(request_count=0)
 
 
 def get_client_address(request: HttpRequest) -> str:
