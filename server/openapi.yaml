@@ -3264,6 +3264,9 @@ components:
         customer_phone:
           type: string
           nullable: true
+        customer_wa_id:
+          type: string
+          nullable: true
         channel_id:
           type: string
           format: uuid
@@ -3371,6 +3374,7 @@ components:
       - customer_id
       - customer_name
       - customer_phone
+      - customer_wa_id
       - handoff_reason
       - has_pending_draft
       - id

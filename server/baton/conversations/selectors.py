@@ -49,6 +49,7 @@ def list_conversations() -> QuerySet[Conversation]:
     return Conversation.objects.annotate(
         customer_name=F("customer__name"),
         customer_phone=F("customer__phone"),
+        customer_wa_id=F("customer__wa_id"),
         channel_kind=F("channel__kind"),
     ).order_by("-last_message_at", "-id")
 

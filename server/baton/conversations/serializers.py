@@ -39,6 +39,7 @@ class ConversationSerializer(RecordSerializer):
     customer_id = serializers.UUIDField()
     customer_name = serializers.CharField()
     customer_phone = serializers.CharField(allow_null=True)
+    customer_wa_id = serializers.CharField(allow_null=True)
     channel_id = serializers.UUIDField()
     channel_kind = serializers.ChoiceField(ChannelKind.values)
     mode = serializers.ChoiceField(Mode.values)

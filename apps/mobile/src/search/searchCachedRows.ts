@@ -5,9 +5,6 @@ import { getCreationKey, sortByKey } from '../rules/sortKey';
 import { buildSearchPattern, matchesPattern } from '../rules/textMatching';
 import { type RowState, selectTable } from '../state/tables';
 
-const BRAZILIAN_MOBILE = /^(\+55\d{2})9([6-9]\d{7})$/;
-const MEXICAN_NUMBER = /^\+52(\d{10})$/;
-
 /** Applies the server's rules to the rows in the store. The results are unordered and unlimited. */
 export function searchCachedRows(state: RowState, query: string): SearchResult[] {
   const pattern = buildSearchPattern(query);
@@ -35,8 +32,7 @@ function findNewestMatches(state: RowState, pattern: string): Map<string, Messag
   return new Map(oldestFirst.map(message => [message.conversation_id, message]));
 }
 
-/** A conversation has no `wa_id`, so this derives WhatsApp's spelling from the phone. */
-function buildContact({ customer_name: name, customer_phone: phone }: Conversation): Contact {
-  const waId = phone?.replace(BRAZILIAN_MOBILE, '$1$2').replace(MEXICAN_NUMBER, '+521$1');
+function buildContact(conversation: Conversation): Contact {
+  const { customer_name: name, customer_phone: phone, customer_wa_id: waId } = conversation;
   return { name, phone, wa_id: waId };
 }

@@ -50,6 +50,7 @@ export function buildConversation(fields: Partial<Conversation> = {}): Conversat
     customer_id: `customer-of-${record.id}`,
     customer_name: 'Lucía Fernández',
     customer_phone: null,
+    customer_wa_id: null,
     channel_id: 'channel',
     channel_kind: 'web',
     mode: 'training',
