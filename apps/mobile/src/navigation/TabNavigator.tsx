@@ -1,4 +1,4 @@
-import { type ColorName, fontSize } from '@baton/design';
+import { type ColorName, fontSize, spacing } from '@baton/design';
 import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
@@ -108,7 +108,14 @@ function buildTabOptions(title: string, icon: IconName): BottomTabNavigationOpti
 }
 
 const styles = StyleSheet.create({
-  label: { fontFamily: 'System', fontSize: fontSize.badge, fontWeight: '700' },
+  label: {
+    fontFamily: 'System',
+    fontSize: fontSize.badge,
+    fontWeight: '700',
+    // On a narrow phone, a long label needs the tab's padding too.
+    marginHorizontal: -spacing.xs,
+    maxWidth: '120%',
+  },
   // The default position covers half of the icon.
   badge: { end: -10 },
 });
