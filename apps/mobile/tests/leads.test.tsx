@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLead, saveEditableRow } from './support/customerRecords';
+import { buildLead, buildTask, saveEditableRow } from './support/customerRecords';
 import { createSignedInEnvironment } from './support/environment';
 import { HttpFailure } from './support/FakeServer';
 import {
@@ -77,6 +77,16 @@ it('starts a follow-up task that names the lead', async () => {
   await pressButton('Add task');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Follow up with Café Nube');
+});
+
+it('links a follow-up task to the lead', async () => {
+  await openLead('agent');
+  server.setRoute('POST /tasks', () => server.saveRow('tasks', buildTask()));
+
+  await pressButton('Add task');
+  await pressButton('Save');
+
+  expect(server.listRequests('POST /tasks')[0].body.lead_id).toBe(lead.id);
 });
 
 it('tells an agent who can change an open lead', async () => {
