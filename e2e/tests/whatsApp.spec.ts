@@ -62,5 +62,5 @@ test('a refused reply states why, and is flagged in the inbox', async ({ app }) 
 
   await expect(app.getText(/This customer cannot be reached on WhatsApp/)).toBeVisible();
   await app.getButton('Back').click();
-  await expect(app.getRow(customer.name)).toContainText('Not delivered');
+  await expect(app.getRow(customer.name)).toContainText('Reply not delivered');
 });
