@@ -217,6 +217,15 @@ describe('while the first page loads behind cached messages', () => {
     expect(listCursors()).toEqual([null, 'older']);
   });
 
+  it('shows a spinner to a member who has scrolled to the top', async () => {
+    await openThread(buildMessages(13));
+    await scrollToOffset(600);
+
+    await scrollToOffset(0);
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
   it('loads no second page when the cached messages fit on the screen', async () => {
     const messages = buildMessages(13);
     await openThread(messages.slice(-1));

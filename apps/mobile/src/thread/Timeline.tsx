@@ -44,6 +44,8 @@ export function Timeline(source: TimelineSource): ReactNode {
       loadMoreIfAtStart();
     }
   }, [messages.isLoaded]);
+  // The oldest cached message would otherwise look like the start of the conversation.
+  const isAwaitingFirstPage = isScrolledToStart && !messages.isLoaded && !messages.error;
 
   function renderAnchoredItem({ item }: { item: TimelineItem }): ReactElement {
     const element = renderItem({ item });
@@ -71,7 +73,9 @@ export function Timeline(source: TimelineSource): ReactNode {
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={messages.loadMore}
         onEndReached={anchor?.newerMessages.loadMore}
-        ListHeaderComponent={<PageStatus list={messages} />}
+        ListHeaderComponent={
+          <PageStatus list={messages} isLoading={messages.isLoadingMore || isAwaitingFirstPage} />
+        }
         ListFooterComponent={anchor && <PageStatus list={anchor.newerMessages} />}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
