@@ -10,6 +10,7 @@ from baton.customer_tasks.models import Task
 from baton.customers.selectors import require_customer
 from baton.events.creation import create_row_once
 from baton.events.services import record_event
+from baton.leads.models import Lead
 from baton.leads.selectors import require_lead
 from baton.notifications.choices import NotificationKind
 from baton.notifications.services.notifications import notify_member
@@ -53,6 +54,14 @@ def update_task(*, task_id: UUID, member: Membership, **changes: Unpack[TaskFiel
     task.save_changes(**changes, notification_due_at=notification_due_at)
     record_event(TaskEvent.UPDATED, task.id)
     return task
+
+
+@transaction.atomic
+def link_tasks_to_lead_customer(*, lead: Lead) -> None:
+    """Set `customer_id` on each task of `lead` that has no customer."""
+    for task in Task.objects.lock_rows().filter(lead=lead, customer=None).order_by("id"):
+        task.save_changes(customer_id=lead.customer_id)
+        record_event(TaskEvent.UPDATED, task.id)
 
 
 @transaction.atomic

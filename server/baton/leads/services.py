@@ -12,6 +12,7 @@ from baton.leads.errors import LeadClosedError
 from baton.leads.events import LeadEvent
 from baton.leads.fields import parse_lead_fields
 from baton.leads.models import CLOSED_STAGES, Lead, LeadStage
+from baton.leads.signals import lead_converted
 from baton.organizations.models import Membership
 from baton.organizations.permissions import Permission, require_permission
 from baton.organizations.selectors import get_assignable_member, get_current_organization
@@ -82,6 +83,7 @@ def convert_lead(*, lead_id: UUID, member: Membership) -> Lead:
         raise LeadClosedError(stage=lead.stage)
     customer, _ = find_or_create_customer(name=lead.name, phone=lead.phone, email=lead.email)
     _save_lead(lead, customer=customer)
+    lead_converted.send(sender=None, lead=lead)
     return lead
 
 

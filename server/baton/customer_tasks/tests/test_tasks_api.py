@@ -64,6 +64,23 @@ def test_task_remains_after_its_lead_is_deleted(supervisor_client):
     assert Task.objects.get().lead_id is None
 
 
+def test_conversion_links_task_of_lead_to_customer(supervisor_client):
+    task = TaskFactory(lead=LeadFactory(), customer=None)
+
+    lead = supervisor_client.post(f"/leads/{task.lead_id}/convert").json()
+
+    rows = list_event_rows(supervisor_client, "task:updated")
+    assert [row["customer_id"] for row in rows] == [lead["customer_id"]]
+
+
+def test_conversion_keeps_customer_that_task_already_has(supervisor_client):
+    task = TaskFactory(lead=LeadFactory(), customer=CustomerFactory())
+
+    supervisor_client.post(f"/leads/{task.lead_id}/convert")
+
+    assert Task.objects.get().customer_id == task.customer_id
+
+
 @pytest.mark.parametrize("done", [True, False])
 def test_completion_and_undo_reach_colleagues_as_events(agent_client, done):
     task = TaskFactory(done=not done)

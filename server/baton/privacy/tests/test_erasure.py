@@ -109,6 +109,16 @@ def test_task_added_before_lead_was_converted_is_erased(admin, agent_client):
     assert find_tables_matching("zelmira") == set()
 
 
+def test_task_without_customer_is_erased_through_its_lead(admin):
+    customer = CustomerFactory()
+    lead = LeadFactory(customer=customer)
+    create_task(member=admin, title="Call Zelmira", lead_id=lead.id)
+
+    erase_as_member(admin, customer)
+
+    assert find_tables_matching("zelmira") == set()
+
+
 def test_lead_import_preview_is_deleted(subject, admin, supervisor):
     preview_id = upload_text(LeadImporter(supervisor), "name\nZelmira R.")
     storage_path = Attachment.objects.get(id=preview_id).storage_path
