@@ -4744,7 +4744,7 @@ components:
         lead_id:
           type: string
           format: uuid
-          description: The lead that the task concerns, for export and erasure.
+          description: The lead that the task concerns. Ignored if it no longer exists.
       required:
       - title
     NewTemplateLinkRequest:

@@ -26,7 +26,7 @@ class TaskFieldsSerializer(Serializer):
 
 class NewTaskSerializer(TaskFieldsSerializer, IdempotentRequestSerializer):
     lead_id = serializers.UUIDField(
-        required=False, help_text="The lead that the task concerns, for export and erasure."
+        required=False, help_text="The lead that the task concerns. Ignored if it no longer exists."
     )
 
 

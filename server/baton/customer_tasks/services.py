@@ -11,7 +11,7 @@ from baton.customers.selectors import require_customer
 from baton.events.creation import create_row_once
 from baton.events.services import record_event
 from baton.leads.models import Lead
-from baton.leads.selectors import require_lead
+from baton.leads.selectors import find_lead
 from baton.notifications.choices import NotificationKind
 from baton.notifications.services.notifications import notify_member
 from baton.organizations.models import Membership
@@ -24,18 +24,26 @@ class TaskFields(TypedDict, total=False):
     due_at: datetime | None
     assignee_id: UUID
     customer_id: UUID | None
-    lead_id: UUID
     done: bool
 
 
 @transaction.atomic
 def create_task(
-    *, member: Membership, client_id: UUID | None = None, **fields: Unpack[TaskFields]
+    *,
+    member: Membership,
+    client_id: UUID | None = None,
+    lead_id: UUID | None = None,
+    **fields: Unpack[TaskFields],
 ) -> Task:
-    """Create a task once per `client_id`. `assignee_id` defaults to `member`."""
+    """Create a task once per `client_id`. `assignee_id` defaults to `member`.
+
+    An unknown `lead_id` gives a task without a lead, as deleting the lead later does.
+    """
     _validate_references(fields)
     fields.setdefault("assignee_id", member.id)
     values = {"created_by": member, "notification_due_at": fields.get("due_at"), **fields}
+    if lead_id:
+        values["lead"] = find_lead(lead_id=lead_id)
     return create_row_once(Task, TaskEvent.NEW, client_id=client_id, values=values)
 
 
@@ -97,5 +105,3 @@ def _validate_references(fields: TaskFields) -> None:
         get_assignable_member(member_id=assignee_id, field_name="assignee_id")
     if customer_id := fields.get("customer_id"):
         require_customer(customer_id=customer_id)
-    if lead_id := fields.get("lead_id"):
-        require_lead(lead_id=lead_id)

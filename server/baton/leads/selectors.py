@@ -22,9 +22,8 @@ def get_lead(*, lead_id: UUID) -> Lead:
     return list_leads().get(id=lead_id)
 
 
-def require_lead(*, lead_id: UUID) -> None:
-    if not Lead.objects.filter(id=lead_id).exists():
-        raise Lead.DoesNotExist
+def find_lead(*, lead_id: UUID) -> Lead | None:
+    return Lead.objects.filter(id=lead_id).first()
 
 
 def summarize_leads() -> dict[str, int]:
