@@ -2,7 +2,6 @@ import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
-import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
@@ -44,6 +43,7 @@ const importZones = [
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/tests/**', 'e2e/**'];
 
+// The rules that need types or React's compiler are in .oxlintrc.json, where they run natively.
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -60,8 +60,6 @@ export default defineConfig(
   {
     plugins: { 'import-x': importX },
     settings: {
-      'import-x/extensions': ['.ts', '.tsx'],
-      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
     rules: {
@@ -90,19 +88,15 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    extends: [typescript.configs.recommendedTypeChecked, reactHooks.configs.flat.recommended],
-    languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-import-type-side-effects': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: importZones },
       ],
-      'react-hooks/exhaustive-deps': 'error',
     },
   },
   {

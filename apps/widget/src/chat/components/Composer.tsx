@@ -19,7 +19,7 @@ export function Composer({ value, shouldFocus, onChange, onSend }: ComposerProps
   const inputRef = useRef<HTMLTextAreaElement>(null);
   const body = value.trim();
   // The server counts code points.
-  const bodyLength = [...body].length;
+  const bodyLength = Array.from(body).length;
   const isTooLong = bodyLength > MAX_BODY_LENGTH;
   const canSend = bodyLength > 0 && !isTooLong;
 
