@@ -19,6 +19,16 @@ import {
   renderThread,
 } from './support/renderApp';
 
+// A module's own exports are read-only, so spyOn needs copies.
+jest.mock('../src/rules/timeFormat', () => ({
+  __esModule: true,
+  ...jest.requireActual('../src/rules/timeFormat'),
+}));
+jest.mock('../src/thread/useViewers', () => ({
+  __esModule: true,
+  ...jest.requireActual('../src/thread/useViewers'),
+}));
+
 let environment, server;
 
 beforeEach(async () => {
