@@ -48,5 +48,10 @@ export default defineConfig({
       checks: { moduleLevelDirective: false, bundlerTimings: false },
     },
   },
-  preview: { host: '127.0.0.1', strictPort: true },
+  preview: {
+    host: '127.0.0.1',
+    strictPort: true,
+    // Vite would otherwise compress 3 MB for each page load.
+    headers: { 'Content-Encoding': 'identity' },
+  },
 });
