@@ -35,3 +35,17 @@ export async function createOrganizations(...args: string[]): Promise<TestOrgani
     .split('\n')
     .map(line => JSON.parse(line));
 }
+
+/** Runs the operator's command, as the self-hosting page does. Returns its output. */
+export function createFirstRunOrganization(adminEmail: string): Promise<string> {
+  return runManagementCommand(
+    getStackConfiguration(),
+    'create_organization',
+    '--name=Pan de Inés',
+    '--country=MX',
+    '--time-zone=America/Mexico_City',
+    '--currency=MXN',
+    '--admin-name=Inés Vega',
+    `--admin-email=${adminEmail}`
+  );
+}

@@ -1,10 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { runManagementCommand } from '../../dev/launcher/python';
 import { AppPage } from '../support/AppPage';
 import { ConsolePage } from '../support/ConsolePage';
 import { createSecondaryConfiguration, withIsolatedStack } from '../support/isolatedStack';
 import { readEmailValue, readSignInCode } from '../support/mailbox';
+import { createFirstRunOrganization } from '../support/organizations';
 import { requestJson } from '../support/requestJson';
 import { getStackConfiguration, getUrl } from '../support/stack';
 import { DESKTOP_VIEWPORT } from '../support/widgetFixtures';
@@ -63,16 +63,7 @@ test('a team goes from an empty database to answering on both channels', async (
 });
 
 async function signInAsFirstAdmin(webConsole: ConsolePage) {
-  const output = await runManagementCommand(
-    getStackConfiguration(),
-    'create_organization',
-    '--name=Pan de Inés',
-    '--country=MX',
-    '--time-zone=America/Mexico_City',
-    '--currency=MXN',
-    '--admin-name=Inés Vega',
-    `--admin-email=${ADMIN_EMAIL}`
-  );
+  const output = await createFirstRunOrganization(ADMIN_EMAIL);
   await webConsole.page.goto(output.match(/http\S+/)![0]);
   await webConsole.submitForm('E-mail me a code', { 'Work e-mail': ADMIN_EMAIL });
   await webConsole.submitForm('Sign in', { '6-digit code': await readSignInCode(ADMIN_EMAIL) });

@@ -1,8 +1,7 @@
 import { randomInt } from 'node:crypto';
 
-import { runManagementCommand } from '../../../dev/launcher/python';
 import type { ConsolePage } from '../ConsolePage';
-import { getStackConfiguration } from '../stack';
+import { createFirstRunOrganization } from '../organizations';
 import { type InspectPage, type RouteByPageName, visitRoutes } from './scenario';
 
 const ROUTES: RouteByPageName = {
@@ -21,16 +20,7 @@ const ROUTES: RouteByPageName = {
 export async function visitFirstRun(webConsole: ConsolePage, inspectPage: InspectPage) {
   const uniqueId = String(randomInt(10 ** 11, 10 ** 12));
   const adminEmail = `ines-${uniqueId}@example.com`;
-  await runManagementCommand(
-    getStackConfiguration(),
-    'create_organization',
-    '--name=Pan de Inés',
-    '--country=MX',
-    '--time-zone=America/Mexico_City',
-    '--currency=MXN',
-    '--admin-name=Inés Vega',
-    `--admin-email=${adminEmail}`
-  );
+  await createFirstRunOrganization(adminEmail);
   await webConsole.signInByCode(adminEmail);
   await visitRoutes(webConsole, inspectPage, ROUTES);
 
