@@ -6,7 +6,8 @@ const babelJest = require('babel-jest');
 
 const CACHE_KEY_PATHS = [__filename, 'babel.config.js', '../../package-lock.json'];
 // A module loads at its first use, as it does on the phone with Metro's inline requires.
-// Testing Library is the exception, because loading it registers Jest hooks.
+// Testing Library is the exception, because loading it registers Jest hooks. SWC's patterns have no
+// lookahead, so this one excludes every scope that starts with @t.
 const LAZY_IMPORT_PATTERN = /^([^@]|@[^t])/;
 // Only Babel has the plugins for Flow, native components and worklets.
 const BABEL_SOURCE_PATTERN =
